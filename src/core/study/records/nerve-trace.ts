@@ -1,0 +1,13 @@
+import { z } from "zod";
+import { idSchema, vec3Schema } from "./primitives";
+
+/** A manual trace of one mandibular canal. */
+export const nerveTraceSchema = z.object({
+  id: idSchema,
+  side: z.enum(["right", "left"]),
+  diameterMm: z.number().positive(),
+  /** A point placed on the panorama is unconfirmed until its depth is checked on a section. */
+  points: z.array(z.object({ positionMm: vec3Schema, isConfirmed: z.boolean() })).readonly(),
+});
+
+export type NerveTrace = Readonly<z.infer<typeof nerveTraceSchema>>;

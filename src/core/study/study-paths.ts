@@ -1,0 +1,8 @@
+import type { FileService } from "@/core/services";
+
+export const STUDIES_DIRECTORY_NAME = "studies";
+
+/** Holds all of a study's files, so that removing it removes the study and its states. */
+export function getStudyDirectory(files: FileService, studyId: string): string {
+  return `${files.dataDirectory}/${STUDIES_DIRECTORY_NAME}/${studyId}`;
+}
