@@ -1,0 +1,87 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SIZES, SPACING } from "@/theme/tokens";
+import { AppText } from "./app-text";
+import { Icon, type IconComponent } from "./icon";
+import { Touchable } from "./touchable";
+
+export interface ListRowProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly icon?: IconComponent;
+  /** Secondary text at the row's end. */
+  readonly value?: string;
+  /** Not interactive when the row has `onPress`. */
+  readonly trailing?: ReactNode;
+  readonly hasChevron?: boolean;
+  readonly isDestructive?: boolean;
+  readonly isDisabled?: boolean;
+  readonly onPress?: () => void;
+  readonly role?: "button" | "switch" | "radio" | "checkbox";
+  readonly isChecked?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  value,
+  trailing,
+  hasChevron,
+  isDestructive,
+  isDisabled,
+  onPress,
+  role = "button",
+  isChecked,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={isDestructive ? "danger" : "accent"} />}
+      <View style={styles.text}>
+        <AppText
+          variant={subtitle === undefined ? "body" : "bodyStrong"}
+          color={isDestructive ? "danger" : "text"}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: "60%" },
+});

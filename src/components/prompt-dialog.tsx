@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from "react";
+import { Dialog } from "./dialog";
+import { TextField } from "./text-field";
+
+const MAX_NAME_LENGTH = 80;
+const MAX_NOTE_LENGTH = 4000;
+
+interface PromptDialogProps {
+  readonly title: string;
+  readonly message?: string;
+  readonly fieldLabel: string;
+  readonly initialText?: string;
+  readonly submitLabel?: string;
+  readonly isMultiline?: boolean;
+  readonly isEmptyAllowed?: boolean;
+  readonly isBusy?: boolean;
+  readonly errorMessage?: string;
+  /** Receives the trimmed text. The caller closes the dialog. */
+  readonly onSubmit: (text: string) => void;
+  readonly onClose: () => void;
+}
+
+/** Asks for a name or a note. */
+export function PromptDialog({
+  title,
+  message,
+  fieldLabel,
+  initialText = "",
+  submitLabel = "Save",
+  isMultiline = false,
+  isEmptyAllowed = false,
+  isBusy = false,
+  errorMessage,
+  onSubmit,
+  onClose,
+}: PromptDialogProps): ReactElement {
+  const [text, setText] = useState(initialText);
+  const canSubmit = !isBusy && (isEmptyAllowed || text.trim() !== "");
+  const submitText = (): void => {
+    if (canSubmit) onSubmit(text.trim());
+  };
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onClose={onClose}
+      actions={[{ label: submitLabel, isDisabled: !canSubmit, isBusy, onPress: submitText }]}
+    >
+      <TextField
+        label={fieldLabel}
+        defaultValue={initialText}
+        onChangeText={setText}
+        onSubmitEditing={isMultiline ? undefined : submitText}
+        multiline={isMultiline}
+        maxLength={isMultiline ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH}
+        errorMessage={errorMessage}
+        selectTextOnFocus={!isMultiline}
+        autoFocus
+      />
+    </Dialog>
+  );
+}

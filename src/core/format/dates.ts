@@ -1,0 +1,14 @@
+import dayjs from "dayjs";
+
+/** Returns "14 Mar 2026" for an ISO date or date and time. */
+export function formatDate(isoDate: string): string {
+  return dayjs(isoDate).format("D MMM YYYY");
+}
+
+/** Returns "Today 09:32", "Yesterday 09:32" or the date, in the device's time zone. */
+export function formatSavedAt(isoDateTime: string, now: Date = new Date()): string {
+  const savedAt = dayjs(isoDateTime);
+  if (savedAt.isSame(now, "day")) return savedAt.format("[Today] HH:mm");
+  if (savedAt.add(1, "day").isSame(now, "day")) return savedAt.format("[Yesterday] HH:mm");
+  return formatDate(isoDateTime);
+}
