@@ -1,0 +1,45 @@
+import type {
+  TgpuBindGroup,
+  TgpuCommandEncoder,
+  TgpuComputePipeline,
+  TgpuRenderPipeline,
+} from "typegpu";
+
+type ColorAttachments = Parameters<TgpuCommandEncoder["beginRenderPass"]>[0]["colorAttachments"];
+
+/** The workgroup size of every kernel that `dispatchGrid` runs. */
+export const GRID_WORKGROUP_SIZE = [8, 8];
+
+/** Records a pass that runs at least one thread for each cell of a 2D or 3D grid. */
+export function dispatchGrid(
+  encoder: TgpuCommandEncoder,
+  pipeline: TgpuComputePipeline,
+  bindGroups: readonly TgpuBindGroup[],
+  [width, height, depth = 1]: readonly number[],
+): void {
+  const pass = encoder.beginComputePass();
+  pass.setPipeline(pipeline);
+  for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
+  pass.dispatchWorkgroups(
+    Math.ceil(width / GRID_WORKGROUP_SIZE[0]),
+    Math.ceil(height / GRID_WORKGROUP_SIZE[1]),
+    depth,
+  );
+  pass.end();
+}
+
+/** Records a pass of a pipeline whose vertex shader is `common.fullScreenTriangle`. */
+export function drawFullScreen(
+  encoder: TgpuCommandEncoder,
+  pipeline: TgpuRenderPipeline,
+  bindGroups: readonly TgpuBindGroup[],
+  colorAttachments: ColorAttachments,
+  viewportSize?: readonly [number, number],
+): void {
+  const pass = encoder.beginRenderPass({ colorAttachments });
+  if (viewportSize) pass.setViewport(0, 0, ...viewportSize, 0, 1);
+  pass.setPipeline(pipeline);
+  for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
+  pass.draw(3);
+  pass.end();
+}

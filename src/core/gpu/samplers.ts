@@ -1,0 +1,5 @@
+import { cachePerRoot } from "./root-cache";
+
+export const getLinearSampler = cachePerRoot((root) =>
+  root.createSampler({ magFilter: "linear", minFilter: "linear" }),
+);
