@@ -1,0 +1,104 @@
+import { v4 as createUuid } from "uuid";
+import type { Source } from "@/core/services";
+import { createStudyLabel } from "@/core/study/library/study-label";
+import { hasIntactVolume, listStudies, saveStudy } from "@/core/study/library/study-repository";
+import type { Study } from "@/core/study/records/study";
+import { getStudyDirectory } from "@/core/study/study-paths";
+import { throwIfAborted } from "@/core/tasks/cancellation";
+import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
+import { DicomError } from "../dicom-error";
+import type { ImportServices } from "../scanning/input-file";
+import type { AcceptedSeries } from "../scanning/series";
+import { computeSeriesChecksum } from "./series-checksum";
+import { isSourceOfStudy } from "./study-source";
+import { writeVolume } from "./write-volume";
+
+export interface ImportRequest {
+  readonly series: AcceptedSeries;
+  readonly sources: readonly Source[];
+  /** 1 for full resolution. */
+  readonly downsampleFactor: number;
+  /** When set, the import fails with "different-study" unless `series` is that study's. */
+  readonly reselectedStudyId?: string;
+}
+
+async function createStudy(
+  services: ImportServices,
+  { series, sources, downsampleFactor }: ImportRequest,
+  existingStudies: readonly Study[],
+  options: JobOptions,
+): Promise<Study> {
+  const studyId = createUuid();
+  const { dataSet } = series.frames[0].instance;
+  const isSynthetic = dataSet.SyntheticData === "YES";
+  try {
+    const study: Study = {
+      ...(await writeVolume(services, { studyId, series, downsampleFactor }, options)),
+      id: studyId,
+      studyInstanceUid: series.studyInstanceUid,
+      seriesInstanceUid: series.seriesInstanceUid,
+      frameOfReferenceUid: dataSet.FrameOfReferenceUID ?? null,
+      label: isSynthetic ? "Sample study" : createStudyLabel(existingStudies),
+      importedAt: new Date().toISOString(),
+      acquisitionDate: series.acquisitionDate,
+      sources,
+      isDerived: series.isDerived,
+      isSynthetic,
+    };
+    await saveStudy(services.files, study);
+    throwIfAborted(options.signal);
+    return study;
+  } catch (error) {
+    await services.files.remove(getStudyDirectory(services.files, studyId));
+    throw error;
+  }
+}
+
+/** Relinks `study` to its source, and rewrites a copy that is damaged or has another resolution. */
+async function refreshStudy(
+  services: ImportServices,
+  { series, sources, downsampleFactor }: ImportRequest,
+  study: Study,
+  options: JobOptions,
+): Promise<Study> {
+  const { files } = services;
+  const isCopyCurrent =
+    study.downsampleFactor === downsampleFactor && (await hasIntactVolume(files, study));
+  const volumeFields = isCopyCurrent
+    ? null
+    : await writeVolume(services, { studyId: study.id, series, downsampleFactor }, options);
+  const refreshedStudy = { ...study, ...volumeFields, sources };
+  await saveStudy(files, refreshedStudy);
+  if (refreshedStudy.volumePath !== study.volumePath) {
+    await files.remove(`${files.dataDirectory}/${study.volumePath}`);
+  }
+  return refreshedStudy;
+}
+
+/**
+ * Copies a series into the library. A series with the UIDs and checksum of an existing study gives
+ * that study, with its states. A failed or canceled import leaves the library as it was.
+ */
+export async function importSeries(
+  services: ImportServices,
+  request: ImportRequest,
+  options: JobOptions = {},
+): Promise<Study> {
+  const { series, reselectedStudyId } = request;
+  const { studies } = await listStudies(services.files);
+  const candidates = studies.filter(
+    (study) => isSourceOfStudy(series, study) && study.id === (reselectedStudyId ?? study.id),
+  );
+  const compareShare = candidates.length > 0 ? 0.5 : 0;
+  const copyOptions = createStageOptions(options, compareShare, 1);
+  if (candidates.length > 0) {
+    const compareOptions = createStageOptions(options, 0, compareShare);
+    const checksum = await computeSeriesChecksum(services, series, compareOptions);
+    const existingStudy = candidates.find((study) => study.checksum === checksum);
+    if (existingStudy) return refreshStudy(services, request, existingStudy, copyOptions);
+  }
+  if (reselectedStudyId !== undefined) {
+    throw new DicomError("different-study", `UIDs or checksum differ from ${reselectedStudyId}`);
+  }
+  return createStudy(services, request, studies, copyOptions);
+}

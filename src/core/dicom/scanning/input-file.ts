@@ -1,0 +1,73 @@
+import type { SequentialReader } from "@/core/archive/inflating-reader";
+import { readZipEntries, type ZipEntry } from "@/core/archive/zip-directory";
+import { openZipEntry } from "@/core/archive/zip-entry";
+import type { Services, Source, SourceFile } from "@/core/services";
+import { DicomError } from "../dicom-error";
+import { MAX_FILE_COUNT, MAX_INFLATED_BYTE_LENGTH } from "../import-limits";
+
+export type ImportServices = Pick<Services, "files" | "sources" | "codecs">;
+
+/** A picked file, or with `zipEntry` a file inside that ZIP. */
+export interface InputFile {
+  readonly sourceFile: SourceFile;
+  readonly zipEntry?: ZipEntry;
+}
+
+const ZIP_LIMITS = {
+  maxEntryCount: MAX_FILE_COUNT,
+  maxUnpackedByteLength: MAX_INFLATED_BYTE_LENGTH,
+};
+
+export function getInputByteLength({ sourceFile, zipEntry }: InputFile): number {
+  return (zipEntry ?? sourceFile).byteLength;
+}
+
+export function enforceFileCount(fileCount: number): void {
+  if (fileCount > MAX_FILE_COUNT) {
+    throw new DicomError("exceeds-limits", `fileCount exceeds ${MAX_FILE_COUNT}`);
+  }
+}
+
+export async function listSourceFiles(
+  services: ImportServices,
+  sources: readonly Source[],
+): Promise<InputFile[]> {
+  const files: InputFile[] = [];
+  for (const source of sources) {
+    const sourceFiles = await services.sources.listFiles(source, MAX_FILE_COUNT + 1);
+    for (const sourceFile of sourceFiles) files.push({ sourceFile });
+    enforceFileCount(files.length);
+  }
+  return files;
+}
+
+export async function listArchiveFiles(
+  services: ImportServices,
+  sourceFile: SourceFile,
+  signal?: AbortSignal,
+): Promise<InputFile[]> {
+  const reader = await services.sources.openReader(sourceFile);
+  try {
+    const entries = await readZipEntries(reader, ZIP_LIMITS, signal);
+    return entries.map((zipEntry) => ({ sourceFile, zipEntry }));
+  } finally {
+    await reader.close();
+  }
+}
+
+/** The result also allows random access, unless `file` is a ZIP entry. */
+export async function openInputFile(
+  services: ImportServices,
+  file: InputFile,
+  signal?: AbortSignal,
+): Promise<SequentialReader> {
+  const reader = await services.sources.openReader(file.sourceFile);
+  if (!file.zipEntry) return reader;
+  try {
+    const entryReader = await openZipEntry(services.codecs, reader, file.zipEntry, signal);
+    return { read: entryReader.read, close: () => entryReader.close().then(() => reader.close()) };
+  } catch (error) {
+    await reader.close();
+    throw error;
+  }
+}

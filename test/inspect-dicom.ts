@@ -1,0 +1,76 @@
+import { createHash } from "node:crypto";
+import { convertErrorToRefusal, type Refusal } from "@/core/dicom/dicom-error";
+import { importSeries } from "@/core/dicom/importing/import-series";
+import { decodeStoredValue, viewPixelWords } from "@/core/dicom/pixels/stored-values";
+import type { ImportServices } from "@/core/dicom/scanning/input-file";
+import { scanSources } from "@/core/dicom/scanning/scan-sources";
+import type { Series } from "@/core/dicom/scanning/series";
+import type { VoxelGrid } from "@/core/geometry/voxel-grid";
+import type { FileService, Source } from "@/core/services";
+import type { Study } from "@/core/study/records/study";
+import { createSource } from "./services/node-sources";
+
+export type SeriesReport = { readonly seriesInstanceUid?: string } & (
+  | ({ readonly outcome: "accept"; readonly volumeSha256: string } & VoxelGrid)
+  | ({ readonly outcome: "reject" } & Refusal)
+);
+
+/** Returns one slice of a study's volume file, masked to BitsStored and sign-extended. */
+export async function readStoredSlice(
+  files: FileService,
+  study: Study,
+  sliceIndex: number,
+): Promise<Int32Array> {
+  const byteLength = (study.dims[0] * study.dims[1] * study.bitsAllocated) / 8;
+  const reader = await files.openReader(`${files.dataDirectory}/${study.volumePath}`);
+  const buffer = await reader
+    .read(sliceIndex * byteLength, byteLength)
+    .finally(() => reader.close());
+  const words = viewPixelWords(new Uint8Array(buffer), study.bitsAllocated);
+  return new Int32Array(words).map((word) => decodeStoredValue(word, study));
+}
+
+async function computeVolumeSha256(files: FileService, study: Study): Promise<string> {
+  const hash = createHash("sha256");
+  for (let sliceIndex = 0; sliceIndex < study.dims[2]; sliceIndex++) {
+    hash.update(await readStoredSlice(files, study, sliceIndex));
+  }
+  return hash.digest("hex");
+}
+
+function reportError(error: unknown): SeriesReport {
+  const refusal = convertErrorToRefusal(error);
+  if (!refusal) throw error;
+  return { outcome: "reject", ...refusal };
+}
+
+async function inspectSeries(
+  services: ImportServices,
+  series: Series,
+  sources: readonly Source[],
+): Promise<SeriesReport> {
+  if (series.outcome === "reject") return { outcome: "reject", ...series.refusal };
+  const study = await importSeries(services, { series, sources, downsampleFactor: 1 });
+  const { dims, spacingMm, originMm, orientation } = study;
+  const volumeSha256 = await computeVolumeSha256(services.files, study);
+  return { outcome: "accept", dims, spacingMm, originMm, orientation, volumeSha256 };
+}
+
+/** Imports every series at `path` into `services`, and reports each in rank order. */
+export async function inspectDicom(
+  services: ImportServices,
+  path: string,
+): Promise<SeriesReport[]> {
+  try {
+    const sources = [createSource(path)];
+    const scan = await scanSources(services, sources);
+    const reports: SeriesReport[] = [];
+    for (const series of scan.series) {
+      const report = await inspectSeries(services, series, sources).catch(reportError);
+      reports.push({ ...report, seriesInstanceUid: series.seriesInstanceUid });
+    }
+    return reports.concat(scan.fileRefusals.map((refusal) => ({ outcome: "reject", ...refusal })));
+  } catch (error) {
+    return [reportError(error)];
+  }
+}
