@@ -17,8 +17,7 @@ export function adaptOnnxSession(
   let lastRun: Promise<unknown> = Promise.resolve();
 
   async function runModel({ values, shape }: Tensor): Promise<Tensor> {
-    // The browser's runtime transfers its input to a worker, so it gets a copy.
-    const feeds = { [session.inputNames[0]]: new OnnxTensor("float32", values.slice(), shape) };
+    const feeds = { [session.inputNames[0]]: new OnnxTensor("float32", values, shape) };
     const outputs = await session.run(feeds).catch(throwInferenceError);
     const { dims, data } = outputs[session.outputNames[0]];
     return { shape: [...dims], values: data as Float32Array };
