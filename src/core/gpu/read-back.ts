@@ -1,8 +1,12 @@
 import type { TgpuRoot } from "typegpu";
 
-/** WebGPU aligns the rows of a texture-to-buffer copy to this many bytes. */
 const ROW_ALIGNMENT_BYTES = 256;
 const RGBA_BYTES_PER_PIXEL = 4;
+
+/** Returns the row pitch that WebGPU requires of a copy between a buffer and a texture. */
+export function alignRowByteLength(byteLength: number): number {
+  return Math.ceil(byteLength / ROW_ALIGNMENT_BYTES) * ROW_ALIGNMENT_BYTES;
+}
 
 async function readCopy(
   { device }: TgpuRoot,
@@ -43,7 +47,7 @@ export async function readPixels(
   heightPx: number,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const packedRowBytes = widthPx * RGBA_BYTES_PER_PIXEL;
-  const bytesPerRow = Math.ceil(packedRowBytes / ROW_ALIGNMENT_BYTES) * ROW_ALIGNMENT_BYTES;
+  const bytesPerRow = alignRowByteLength(packedRowBytes);
   const pixels = new Uint8Array(
     await readCopy(root, bytesPerRow * heightPx, (encoder, buffer) =>
       encoder.copyTextureToBuffer({ texture }, { buffer, bytesPerRow }, [widthPx, heightPx]),

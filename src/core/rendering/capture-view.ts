@@ -1,0 +1,74 @@
+import type { AlphaType, ColorType, SkImage } from "@shopify/react-native-skia";
+import { readPixels } from "@/core/gpu/read-back";
+import type { SkiaApi } from "@/core/services";
+import type { Renderer } from "./renderer";
+import type { PixelSize } from "./view-renderer";
+import type { ViewSpec } from "./view-spec";
+
+const CAPTURE_FORMAT = "rgba8unorm";
+// Importing Skia's enums as values would load its native module into `core`.
+const SKIA_ALPHA_TYPE_OPAQUE = 1 as AlphaType.Opaque;
+const SKIA_COLOR_TYPE_RGBA_8888 = 4 as ColorType.RGBA_8888;
+
+/** Draws the complete view offscreen and returns its tightly packed RGBA rows. */
+export async function renderToPixels(
+  renderer: Renderer,
+  spec: ViewSpec,
+  { widthPx, heightPx }: PixelSize,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const { root } = renderer.volume;
+  await renderer.prepareView(spec);
+  const texture = root.device.createTexture({
+    size: [widthPx, heightPx],
+    format: CAPTURE_FORMAT,
+    usage: GPUTextureUsage.RENDER_ATTACHMENT | GPUTextureUsage.COPY_SRC,
+  });
+  try {
+    const target = {
+      view: texture.createView(),
+      format: CAPTURE_FORMAT,
+      widthPx,
+      heightPx,
+    } as const;
+    renderer.renderView(spec, target);
+    return await readPixels(root, texture, widthPx, heightPx);
+  } finally {
+    texture.destroy();
+  }
+}
+
+/** The caller disposes of the image. */
+export async function renderToImage(
+  renderer: Renderer,
+  spec: ViewSpec,
+  size: PixelSize,
+  skia: SkiaApi,
+): Promise<SkImage> {
+  const pixels = await renderToPixels(renderer, spec, size);
+  const image = skia.Image.MakeImage(
+    {
+      width: size.widthPx,
+      height: size.heightPx,
+      alphaType: SKIA_ALPHA_TYPE_OPAQUE,
+      colorType: SKIA_COLOR_TYPE_RGBA_8888,
+    },
+    skia.Data.fromBytes(pixels),
+    pixels.length / size.heightPx,
+  );
+  if (!image) throw new Error(`Skia could not allocate ${size.widthPx} × ${size.heightPx} pixels`);
+  return image;
+}
+
+export async function renderToPng(
+  renderer: Renderer,
+  spec: ViewSpec,
+  size: PixelSize,
+  skia: SkiaApi,
+): Promise<Uint8Array> {
+  const image = await renderToImage(renderer, spec, size, skia);
+  try {
+    return image.encodeToBytes();
+  } finally {
+    image.dispose();
+  }
+}

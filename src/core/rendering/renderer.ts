@@ -1,0 +1,43 @@
+import type { Vec2, Vec3 } from "@/core/geometry/vector";
+import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { createImageRenderer } from "./image/image-renderer";
+import { createSliceRenderer } from "./image/slice-renderer";
+import { createMeshRenderer } from "./mesh/mesh-renderer";
+import type { RenderTarget, ViewRenderer } from "./view-renderer";
+import type { ViewSpec, VolumeViewSpec } from "./view-spec";
+import { createVolumeRenderer } from "./volume/volume-renderer";
+
+/** Draws every view of one study: panes, the loupe, thumbnails and exports. */
+export interface Renderer {
+  readonly volume: GpuVolume;
+  /** Submits one frame. Returns false when the frame lacks something that `prepareView` builds. */
+  renderView(spec: ViewSpec, target: RenderTarget): boolean;
+  prepareView(spec: ViewSpec): Promise<void>;
+  /** Returns the patient point on the surface that `spec` shows at `positionPt`, or null. */
+  pickSurface(spec: VolumeViewSpec, positionPt: Vec2): Promise<Vec3 | null>;
+  /** Frees everything but `volume`. */
+  destroy(): void;
+}
+
+type ViewRenderers = { [Spec in ViewSpec as Spec["kind"]]: ViewRenderer<Spec> };
+
+export function createRenderer(volume: GpuVolume): Renderer {
+  const imageRenderer = createImageRenderer(volume);
+  const volumeRenderer = createVolumeRenderer(volume);
+  const renderers: ViewRenderers = {
+    slice: createSliceRenderer(volume, imageRenderer),
+    volume: volumeRenderer,
+    mesh: createMeshRenderer(volume.root),
+  };
+  const getRenderer = (spec: ViewSpec): ViewRenderer<ViewSpec> => renderers[spec.kind];
+  return {
+    volume,
+    renderView: (spec, target) => getRenderer(spec).render(spec, target),
+    prepareView: (spec) => getRenderer(spec).prepare(spec),
+    pickSurface: (spec, positionPt) => volumeRenderer.pickSurface(spec, positionPt),
+    destroy() {
+      for (const renderer of Object.values(renderers)) renderer.destroy();
+      imageRenderer.destroy();
+    },
+  };
+}

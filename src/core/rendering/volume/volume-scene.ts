@@ -1,0 +1,96 @@
+/**
+ * The uniform of a 3D view. View coordinates are in mm from the camera plane's origin: rightward,
+ * downward and away from the viewer.
+ */
+import { d, tgpu } from "typegpu";
+import {
+  computeSignedDistanceMm,
+  getPlaneNormal,
+  type SlicePlane,
+} from "@/core/geometry/slice-plane";
+import { addVectors, type Vec3 } from "@/core/geometry/vector";
+import {
+  convertPatientToVoxel,
+  convertVectorToVoxel,
+  convertVoxelToPatient,
+  type VoxelGrid,
+} from "@/core/geometry/voxel-grid";
+import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { getPresetThreshold } from "@/core/volume/tissue-levels";
+import { createVoxelTransform, PATIENT_GRID } from "@/core/volume/voxel-transform";
+import type { PixelSize } from "../view-renderer";
+import type { VolumeViewSpec } from "../view-spec";
+import { convertToDensity } from "./density-field";
+
+export const VolumeScene = d.struct({
+  viewToField: d.mat4x4f,
+  /** A view point `p` is visible where `dot(cutPlane.xyz, p) + cutPlane.w` is not negative. */
+  cutPlane: d.vec4f,
+  /** The visible box, in field voxel indices. */
+  minCorner: d.vec3f,
+  /** The field's mean voxel spacing. */
+  pitchMm: d.f32,
+  maxCorner: d.vec3f,
+  surfaceDensity: d.f32,
+  sizeMm: d.vec2f,
+  sizePx: d.vec2f,
+  softTissueDensity: d.f32,
+  boneDensity: d.f32,
+  enamelDensity: d.f32,
+});
+
+export const sceneLayout = tgpu.bindGroupLayout({ scene: { uniform: VolumeScene } });
+
+/** Returns 0 for soft tissue and 1 for bone. */
+export const convertToContrast = tgpu.fn(
+  [d.f32],
+  d.f32,
+)((density) => {
+  "use gpu";
+  const scene = sceneLayout.$.scene;
+  return (density - scene.softTissueDensity) / (scene.boneDensity - scene.softTissueDensity);
+});
+
+const NO_CUT_PLANE = [0, 0, 0, 1000] as const;
+
+/** Returns the grid whose voxel indices are `camera`'s view coordinates. */
+export function createViewGrid({ originMm, rightAxis, downAxis }: SlicePlane): VoxelGrid {
+  return { ...PATIENT_GRID, originMm, orientation: [...rightAxis, ...downAxis] };
+}
+
+export function encodeScene(
+  volume: GpuVolume,
+  fieldGrid: VoxelGrid,
+  { viewport, region, cutPlane }: VolumeViewSpec,
+  { widthPx, heightPx }: PixelSize,
+): d.InferInput<typeof VolumeScene> {
+  const { study, levels } = volume;
+  const { plane, size, mmPerPt } = viewport;
+  const viewGrid = createViewGrid(plane);
+  const convertCorner = (corner: Vec3): Vec3 =>
+    convertPatientToVoxel(
+      fieldGrid,
+      convertVoxelToPatient(study, addVectors(corner, [-0.5, -0.5, -0.5])),
+    );
+  return {
+    viewToField: createVoxelTransform(viewGrid, fieldGrid),
+    cutPlane: cutPlane
+      ? [
+          ...convertVectorToVoxel(viewGrid, getPlaneNormal(cutPlane)),
+          computeSignedDistanceMm(cutPlane, plane.originMm),
+        ]
+      : NO_CUT_PLANE,
+    minCorner: convertCorner(region?.cropBox.start ?? [0, 0, 0]),
+    maxCorner: convertCorner(region?.cropBox.end ?? study.dims),
+    pitchMm: Math.cbrt(fieldGrid.spacingMm.reduce((product, mm) => product * mm)),
+    sizeMm: [size.widthPt * mmPerPt, size.heightPt * mmPerPt],
+    sizePx: [widthPx, heightPx],
+    surfaceDensity: convertToDensity(
+      volume,
+      region?.intensity ?? getPresetThreshold(levels, "bone"),
+    ),
+    softTissueDensity: convertToDensity(volume, levels.softTissue),
+    boneDensity: convertToDensity(volume, levels.bone),
+    enamelDensity: convertToDensity(volume, levels.enamel),
+  };
+}
