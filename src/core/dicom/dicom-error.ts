@@ -19,6 +19,7 @@ export type RefusalReason =
   | "unsafe-archive"
   | "nested-archive"
   | "vendor-project"
+  | "state-file"
   | "unreadable-source"
   | "disk-full"
   | "different-study";

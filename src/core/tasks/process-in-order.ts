@@ -13,7 +13,8 @@ export async function processInOrder<Item, Loaded>(
   items: readonly Item[],
   { concurrency, load, consume }: PipelineStages<Item, Loaded>,
 ): Promise<void> {
-  const startLoad = (item: Item) => Promise.allSettled([load(item)]);
+  const startLoad = (item: Item): Promise<PromiseSettledResult<Loaded>[]> =>
+    Promise.allSettled([load(item)]);
   const queue = items.slice(0, concurrency).map(startLoad);
   try {
     for (let index = 0; index < items.length; index++) {

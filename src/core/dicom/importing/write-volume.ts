@@ -16,6 +16,7 @@ import { decodeStoredValue } from "../pixels/stored-values";
 import type { FrameConsumer } from "../pixels/stream-frames";
 import { requireFreeSpace } from "../pixels/unpack-input";
 import type { Frame, Rescale } from "../scanning/frame";
+import { hasInvertedPolarity } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
 import type { AcceptedSeries } from "../scanning/series";
 import { computeSeriesChecksum } from "./series-checksum";
@@ -46,12 +47,11 @@ function describeValues({ instance, rescale }: Frame, commonRescale: Rescale | n
   const format = commonRescale ? REQUANTIZED_FORMAT : instance.format;
   const { slope, intercept } = commonRescale ?? rescale;
   const paddingWord = commonRescale ? null : parseNumber(instance.dataSet.PixelPaddingValue);
-  const isMonochrome1 = instance.dataSet.PhotometricInterpretation === "MONOCHROME1";
   return {
     bitsAllocated: format.bitsAllocated === 8 ? 8 : 16,
     bitsStored: format.bitsStored,
     signed: format.signed,
-    hasInvertedPolarity: slope < 0 ? !isMonochrome1 : isMonochrome1,
+    hasInvertedPolarity: hasInvertedPolarity(instance, slope),
     rescaleSlope: slope,
     rescaleIntercept: intercept,
     paddingValue: paddingWord === null ? null : decodeStoredValue(paddingWord, format),

@@ -39,7 +39,7 @@ export async function computeCommonRescale(
 ): Promise<Rescale> {
   let minValue = Infinity;
   let maxValue = -Infinity;
-  const extendRange = (value: number) => {
+  const extendRange = (value: number): void => {
     if (value < minValue) minValue = value;
     if (value > maxValue) maxValue = value;
   };

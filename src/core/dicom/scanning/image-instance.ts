@@ -37,6 +37,12 @@ export function isEncapsulated({ pixelData }: ImageInstance): boolean {
   return pixelData.valueByteLength === UNDEFINED_LENGTH;
 }
 
+/** True when denser tissue has lower stored values. */
+export function hasInvertedPolarity({ dataSet }: ImageInstance, rescaleSlope: number): boolean {
+  const isMonochrome1 = dataSet.PhotometricInterpretation === "MONOCHROME1";
+  return rescaleSlope < 0 ? !isMonochrome1 : isMonochrome1;
+}
+
 function parsePixelFormat(dataSet: DataSet): PixelFormat {
   const bitsAllocated = Number(dataSet.BitsAllocated) || 0;
   const declaredBitsStored = Number(dataSet.BitsStored) || bitsAllocated;

@@ -95,7 +95,8 @@ function validateSeries(frames: readonly Frame[]): Series {
 export function createSeries(frames: readonly Frame[]): Series[] {
   const series = validateSeries(frames);
   if (series.outcome === "accept") return [series];
-  const getFileKey = ({ instance }: Frame) => (instance.frameCount > 1 ? instance : null);
+  const getFileKey = ({ instance }: Frame): Frame["instance"] | null =>
+    instance.frameCount > 1 ? instance : null;
   const fileKeys = [...new Set(frames.map(getFileKey))];
   if (fileKeys.length === 1) return [series];
   return fileKeys.map((key) => validateSeries(frames.filter((frame) => getFileKey(frame) === key)));
@@ -107,7 +108,7 @@ export function isVolume(series: Series): boolean {
 
 /** Ranks original volumes, derived volumes, lone slices, then refusals; larger first within each. */
 export function compareSeries(a: Series, b: Series): number {
-  const getSize = (series: Series) =>
+  const getSize = (series: Series): number =>
     series.outcome === "accept" ? countVoxels(series.grid) : series.frames.length;
   return (
     Number(b.outcome === "accept") - Number(a.outcome === "accept") ||

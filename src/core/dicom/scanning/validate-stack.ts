@@ -57,7 +57,7 @@ function isEvenlySpaced(gapsMm: readonly number[], stepMm: number, roundingMm: n
 function hasMissingSlices(gapsMm: readonly number[]): boolean {
   const minGapMm = Math.min(...gapsMm);
   const ratios = gapsMm.map((gapMm) => gapMm / minGapMm);
-  const isWhole = (ratio: number) =>
+  const isWhole = (ratio: number): boolean =>
     Math.abs(ratio - Math.round(ratio)) <= ratio * MAX_ROUNDING_TOLERANCE;
   return ratios.every(isWhole) && ratios.some((ratio) => Math.round(ratio) > 1);
 }

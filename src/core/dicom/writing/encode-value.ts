@@ -24,7 +24,7 @@ function formatDecimalString(value: number): string {
 function truncateUtf8(text: string, maxByteLength: number): string {
   const bytes = new TextEncoder().encode(text);
   let endIndex = Math.min(bytes.length, maxByteLength);
-  const isContinuationByte = (byte = 0) => (byte & 0xc0) === 0x80;
+  const isContinuationByte = (byte = 0): boolean => (byte & 0xc0) === 0x80;
   while (isContinuationByte(bytes[endIndex])) endIndex--;
   return new TextDecoder().decode(bytes.subarray(0, endIndex));
 }

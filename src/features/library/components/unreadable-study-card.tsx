@@ -1,0 +1,46 @@
+import FileX from "lucide-react-native/icons/file-x";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import type { ReactElement } from "react";
+import { IconButton } from "@/components/icon-button";
+import { ListGroup } from "@/components/list-group";
+import { ListRow } from "@/components/list-row";
+import type { UnreadableStudy } from "@/core/study/library/study-repository";
+import type { StudyHandlers } from "./study-card";
+
+interface UnreadableStudyCardProps extends Pick<StudyHandlers, "onAction"> {
+  readonly study: UnreadableStudy;
+}
+
+const TEXTS: Record<UnreadableStudy["reason"], { title: string; subtitle: string }> = {
+  damaged: {
+    title: "Damaged study",
+    subtitle: "Its record can’t be read. Open the scan again from its source.",
+  },
+  "newer-version": {
+    title: "Study from a newer version",
+    subtitle: "Update Lamina to open it. It has not been changed.",
+  },
+};
+
+export function UnreadableStudyCard({ study, onAction }: UnreadableStudyCardProps): ReactElement {
+  const { title, subtitle } = TEXTS[study.reason];
+  const requestRemoval = (): void =>
+    onAction({ kind: "remove", study: { id: study.id, label: title, sources: [] } });
+  return (
+    <ListGroup>
+      <ListRow
+        icon={FileX}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <IconButton
+            icon={Trash2}
+            label={`Remove ${title.toLowerCase()}`}
+            color="danger"
+            onPress={requestRemoval}
+          />
+        }
+      />
+    </ListGroup>
+  );
+}
