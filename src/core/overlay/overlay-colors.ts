@@ -8,6 +8,7 @@ export const OVERLAY_COLORS = {
   invalidMeasurement: "#FCA5A5",
   nerve: "#FF5D5D",
   text: "#EAF7FA",
+  paneBackground: "#000000",
   labelBackground: "#081820D9",
   /** Under a thin line, so that it stays visible on enamel. */
   outline: "#000000A6",

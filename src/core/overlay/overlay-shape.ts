@@ -31,3 +31,14 @@ export interface LabelShape {
 }
 
 export type OverlayShape = PathShape | CircleShape | LabelShape;
+
+/** The lengths of a dash and of the gap after it. */
+export const DASH_PATTERN_PT: readonly number[] = [3, 4];
+
+/** Returns SVG path data. */
+export function formatPathData({ pointsPt, isClosed }: PathShape): string {
+  const commands = pointsPt.map(
+    ([x, y], index) => `${index === 0 ? "M" : "L"}${x.toFixed(2)} ${y.toFixed(2)}`,
+  );
+  return commands.join("") + (isClosed && commands.length > 0 ? "Z" : "");
+}

@@ -3,6 +3,7 @@ import type { Renderer } from "@/core/rendering/renderer";
 import { createScene } from "@/core/scene/scene";
 import type { Study } from "@/core/study/records/study";
 import { getPresetWindow } from "@/core/volume/window-presets";
+import { trackRoiStatistics } from "./roi-tracking";
 import {
   createStudyActions,
   createStudyStore,
@@ -26,6 +27,7 @@ export function createStudySession(
   const { study, levels } = renderer.volume;
   const scene = createScene(study, getPresetWindow(levels, "auto"), decimalCount);
   const store = createStudyStore(scene, renderer);
+  trackRoiStatistics(store, signal);
   return { study, store, signal, ...createStudyActions(store) };
 }
 

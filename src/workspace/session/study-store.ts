@@ -80,3 +80,8 @@ export function createStudyActions({ setState }: StudyStore): StudyActions {
 export function hasUnsavedEdits({ document, savedDocument }: StudyStoreState): boolean {
   return document !== savedDocument;
 }
+
+/** Keeps its identity during a drag. */
+export function getCommittedAnnotations(state: StudyStoreState): ReviewDocument["annotations"] {
+  return (state.previewBase ?? state.document).annotations;
+}

@@ -1,0 +1,93 @@
+import { addVectors, subtractVectors, type Vec2, type Vec3 } from "@/core/geometry/vector";
+import { computeDistance2, computeSegmentDistance2 } from "@/core/geometry/vector2";
+import type { AnnotationLayout } from "@/core/overlay/annotation-layout";
+import { containsPoint, getLabelBox } from "@/core/overlay/label-placement";
+import type { Annotation } from "@/core/study/records/annotation";
+
+const HANDLE_HIT_RADIUS_PT = 22;
+const OUTLINE_HIT_DISTANCE_PT = 12;
+const LABEL_HIT_MARGIN_PT = 8;
+
+type AnnotationPart =
+  { readonly kind: "handle"; readonly pointIndex: number } | { readonly kind: "label" | "outline" };
+
+export interface AnnotationHit {
+  readonly annotation: Annotation;
+  readonly part: AnnotationPart;
+  /** The point of the part that follows the finger. */
+  readonly anchorPt: Vec2;
+}
+
+function findHandleHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): AnnotationHit | null {
+  let nearestHit: AnnotationHit | null = null;
+  let nearestDistancePt = HANDLE_HIT_RADIUS_PT;
+  for (const { annotation, handlesPt } of layouts) {
+    for (const [pointIndex, anchorPt] of handlesPt.entries()) {
+      const distancePt = computeDistance2(anchorPt, touchPt);
+      if (distancePt > nearestDistancePt) continue;
+      nearestDistancePt = distancePt;
+      nearestHit = { annotation, part: { kind: "handle", pointIndex }, anchorPt };
+    }
+  }
+  return nearestHit;
+}
+
+function findLabelHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): AnnotationHit | null {
+  for (const { annotation, label } of layouts) {
+    if (label && containsPoint(getLabelBox(label, LABEL_HIT_MARGIN_PT), touchPt)) {
+      return { annotation, part: { kind: "label" }, anchorPt: label.centerPt };
+    }
+  }
+  return null;
+}
+
+function findOutlineHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): AnnotationHit | null {
+  const layout = layouts.find(({ outlinePt }) =>
+    outlinePt
+      .slice(1)
+      .some(
+        (endPt, index) =>
+          computeSegmentDistance2(touchPt, outlinePt[index], endPt) <= OUTLINE_HIT_DISTANCE_PT,
+      ),
+  );
+  if (!layout) return null;
+  return { annotation: layout.annotation, part: { kind: "outline" }, anchorPt: touchPt };
+}
+
+/** Handles take precedence over labels, and labels over outlines. */
+export function findAnnotationHit(
+  layouts: readonly AnnotationLayout[],
+  touchPt: Vec2,
+): AnnotationHit | null {
+  return (
+    findHandleHit(layouts, touchPt) ??
+    findLabelHit(layouts, touchPt) ??
+    findOutlineHit(layouts, touchPt)
+  );
+}
+
+/** Returns the annotation after its hit part was dragged from `startMm` to `endMm`. */
+export function dragAnnotationPart(
+  { annotation, part }: AnnotationHit,
+  startMm: Vec3,
+  endMm: Vec3,
+): Annotation {
+  const { pointsMm, labelPositionMm } = annotation;
+  switch (part.kind) {
+    case "handle":
+      return {
+        ...annotation,
+        pointsMm: pointsMm.map((pointMm, index) => (index === part.pointIndex ? endMm : pointMm)),
+      };
+    case "label":
+      return { ...annotation, labelPositionMm: endMm };
+    case "outline": {
+      const offsetMm = subtractVectors(endMm, startMm);
+      return {
+        ...annotation,
+        pointsMm: pointsMm.map((pointMm) => addVectors(pointMm, offsetMm)),
+        labelPositionMm: labelPositionMm && addVectors(labelPositionMm, offsetMm),
+      };
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import { convertToRadians } from "@/core/geometry/scalar";
+import { getPlaneNormal, type SlicePlane } from "@/core/geometry/slice-plane";
+import { scaleVector, type Vec2, type Vec3 } from "@/core/geometry/vector";
+import { translatePoint2 } from "@/core/geometry/vector2";
+import type { Viewport, ViewSize } from "@/core/geometry/viewport";
+import { measureLabel } from "./label-metrics";
+import { OVERLAY_COLORS } from "./overlay-colors";
+import type { LabelShape, OverlayShape } from "./overlay-shape";
+
+/** The negative and the positive direction of each LPS axis. */
+const AXIS_LETTERS = [
+  ["R", "L"],
+  ["A", "P"],
+  ["I", "S"],
+] as const;
+/** Each axis has the color of the plane that it is normal to. */
+const AXIS_COLORS = [OVERLAY_COLORS.sagittal, OVERLAY_COLORS.coronal, OVERLAY_COLORS.axial];
+const MIN_NAMED_COMPONENT = Math.sin(convertToRadians(10));
+const FONT_SIZE_PT = 11;
+const EDGE_INSET_PT = 5;
+const EDGE_DIRECTIONS = { left: [-1, 0], right: [1, 0], top: [0, -1], bottom: [0, 1] } as const;
+
+const MARKER_INSET_PT = 36;
+const MARKER_AXIS_LENGTH_PT = 23;
+const MARKER_FONT_SIZE_PT = 9;
+/** A shorter axis points nearly at the viewer, and its letter would cover the others. */
+const MIN_MARKER_FORESHORTENING = 0.4;
+
+export type EdgeLabels = Readonly<Partial<Record<keyof typeof EDGE_DIRECTIONS, string>>>;
+
+/** Returns "L" for the patient's left, or "LP" for left and, to a lesser degree, posterior. */
+function formatDirection(direction: Vec3): string {
+  return direction
+    .map((component, axis) => ({
+      letter: AXIS_LETTERS[axis][component > 0 ? 1 : 0],
+      magnitude: Math.abs(component),
+    }))
+    .filter(({ magnitude }) => magnitude >= MIN_NAMED_COMPONENT)
+    .sort((a, b) => b.magnitude - a.magnitude)
+    .map(({ letter }) => letter)
+    .join("");
+}
+
+export function getOrientationLabels({ rightAxis, downAxis }: SlicePlane): EdgeLabels {
+  return {
+    left: formatDirection(scaleVector(rightAxis, -1)),
+    right: formatDirection(rightAxis),
+    top: formatDirection(scaleVector(downAxis, -1)),
+    bottom: formatDirection(downAxis),
+  };
+}
+
+export function buildEdgeLabels(labels: EdgeLabels, size: ViewSize): LabelShape[] {
+  return (["left", "right", "top", "bottom"] as const).flatMap((edge) => {
+    const text = labels[edge];
+    if (text === undefined) return [];
+    const content = { lines: [text], fontSizePt: FONT_SIZE_PT };
+    const { widthPt, heightPt } = measureLabel(content);
+    const [xDirection, yDirection] = EDGE_DIRECTIONS[edge];
+    const centerPt: Vec2 = [
+      size.widthPt / 2 + xDirection * ((size.widthPt - widthPt) / 2 - EDGE_INSET_PT),
+      size.heightPt / 2 + yDirection * ((size.heightPt - heightPt) / 2 - EDGE_INSET_PT),
+    ];
+    return { kind: "label", centerPt, color: OVERLAY_COLORS.text, ...content };
+  });
+}
+
+/** Draws, in a 3D view's corner, the superior axis and the nearer end of the other two. */
+export function buildOrientationMarker({ plane, size }: Viewport): OverlayShape[] {
+  const originPt: Vec2 = [MARKER_INSET_PT, size.heightPt - MARKER_INSET_PT];
+  const normal = getPlaneNormal(plane);
+  const signs = [normal[0] > 0 ? -1 : 1, normal[1] < 0 ? 1 : -1, 1];
+  return signs.flatMap((sign, axis): OverlayShape[] => {
+    const direction: Vec2 = [sign * plane.rightAxis[axis], sign * plane.downAxis[axis]];
+    if (Math.hypot(...direction) < MIN_MARKER_FORESHORTENING) return [];
+    const centerPt = translatePoint2(originPt, direction, MARKER_AXIS_LENGTH_PT);
+    const color = AXIS_COLORS[axis];
+    const lines = [AXIS_LETTERS[axis][sign > 0 ? 1 : 0]];
+    return [
+      { kind: "path", pointsPt: [originPt, centerPt], strokeColor: color, strokeWidthPt: 1.5 },
+      { kind: "label", centerPt, lines, color, fontSizePt: MARKER_FONT_SIZE_PT },
+    ];
+  });
+}

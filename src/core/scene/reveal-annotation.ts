@@ -1,0 +1,57 @@
+import {
+  createOrthogonalPlane,
+  type OrthogonalPlaneKind,
+  type SlicePlane,
+} from "@/core/geometry/slice-plane";
+import { addVectors, scaleVector } from "@/core/geometry/vector";
+import { arePlanesParallel } from "@/core/measurement/annotation-plane";
+import type { Annotation } from "@/core/study/records/annotation";
+import type { ViewState } from "@/core/study/records/view-state";
+import { keepCrosshairInView, moveCrosshair, setObliqueAxes } from "./crosshair";
+import { alignPlanes, getCrosshairPlane } from "./plane-axes";
+import type { Scene } from "./scene";
+
+function findObliqueAxes(
+  view: ViewState,
+  kind: OrthogonalPlaneKind,
+  plane: SlicePlane,
+): ViewState["obliqueAxes"] {
+  if (arePlanesParallel(plane, getCrosshairPlane(view, kind))) return view.obliqueAxes;
+  if (arePlanesParallel(plane, createOrthogonalPlane(kind, plane.originMm))) return null;
+  return alignPlanes(view, kind, plane);
+}
+
+function revealOnSlice(
+  scene: Scene,
+  kind: OrthogonalPlaneKind,
+  { slicePlane, slab, pointsMm }: Annotation,
+): ViewState {
+  const view = setObliqueAxes(scene, findObliqueAxes(scene.view, kind, slicePlane));
+  const centerMm = scaleVector(pointsMm.reduce(addVectors), 1 / pointsMm.length);
+  const movedView = moveCrosshair({ ...scene, view }, centerMm, kind);
+  return {
+    ...keepCrosshairInView({ ...scene, view: movedView }, kind),
+    screen: "Slices",
+    mode: "measure",
+    activePane: kind,
+    maximizedPaneId: view.maximizedPaneId === null ? null : kind,
+    slab,
+  };
+}
+
+export function showMeasurements(view: ViewState): ViewState {
+  return { ...view, areOverlaysHidden: false, overlays: { ...view.overlays, measurements: true } };
+}
+
+/** Returns the view that shows `annotation` on the slice plane and slab on which it was made. */
+export function revealAnnotation(currentScene: Scene, annotation: Annotation): ViewState {
+  const scene = { ...currentScene, view: showMeasurements(currentScene.view) };
+  switch (annotation.plane) {
+    case "cross":
+      return { ...scene.view, screen: "Arch" };
+    case "tooth":
+      return { ...scene.view, screen: "Endo" };
+    default:
+      return revealOnSlice(scene, annotation.plane, annotation);
+  }
+}

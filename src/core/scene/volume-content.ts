@@ -1,0 +1,71 @@
+import { getPlaneNormal, type SlicePlane } from "@/core/geometry/slice-plane";
+import { computeDot, scaleVector } from "@/core/geometry/vector";
+import type { ViewSize } from "@/core/geometry/viewport";
+import { computeGridExtentMm, getGridCenterMm, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { buildCrosshairMarker } from "@/core/overlay/crosshair-shapes";
+import { buildOrientationMarker } from "@/core/overlay/orientation-labels";
+import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
+import type { OverlayShape } from "@/core/overlay/overlay-shape";
+import type { MeshViewSpec, Tube, VolumeViewSpec } from "@/core/rendering/view-spec";
+import type { ViewState } from "@/core/study/records/view-state";
+import { createCameraViewport, type CameraFraming } from "./camera";
+import { getCrosshairPlane, PLANE_KINDS } from "./plane-axes";
+import { isOverlayVisible, type Scene, type ViewContent } from "./scene";
+
+/** Frames the whole of `grid`. */
+export function getStudyFraming(grid: VoxelGrid, paneId: string): CameraFraming {
+  const widthMm = Math.max(
+    computeGridExtentMm(grid, [1, 0, 0]),
+    computeGridExtentMm(grid, [0, 1, 0]),
+  );
+  const heightMm = Math.max(widthMm, computeGridExtentMm(grid, [0, 0, 1]));
+  return { paneId, centerMm: getGridCenterMm(grid), fieldMm: [widthMm, heightMm] };
+}
+
+export function getNerveTubes({ view, document }: Scene): Tube[] {
+  if (!isOverlayVisible(view, "traces")) return [];
+  return document.nerveTraces.map(({ points, diameterMm }) => ({
+    pointsMm: points.map(({ positionMm }) => positionMm),
+    diameterMm,
+    color: OVERLAY_COLORS.nerve,
+  }));
+}
+
+/** Returns the crosshair's plane that faces the camera most, with its front toward the camera. */
+function getCutPlane(view: ViewState, camera: SlicePlane): SlicePlane {
+  const planes = PLANE_KINDS.map((kind) => getCrosshairPlane(view, kind));
+  const cosines = planes.map((plane) => computeDot(getPlaneNormal(plane), getPlaneNormal(camera)));
+  const magnitudes = cosines.map(Math.abs);
+  const index = magnitudes.indexOf(Math.max(...magnitudes));
+  const rightAxis = scaleVector(planes[index].rightAxis, Math.sign(cosines[index]));
+  return { ...planes[index], rightAxis };
+}
+
+/** Adds the title and the orientation marker of a 3D view. */
+export function createOrbitContent<Spec extends VolumeViewSpec | MeshViewSpec>(
+  { view }: Scene,
+  spec: Spec,
+  shapes: readonly OverlayShape[] = [],
+): ViewContent<Spec> {
+  const hasMarker = isOverlayVisible(view, "scaleAndOrientation");
+  return {
+    spec,
+    shapes: hasMarker ? [...shapes, ...buildOrientationMarker(spec.viewport)] : shapes,
+    title: "3D",
+    color: OVERLAY_COLORS.text,
+  };
+}
+
+/** The 3D view of the Slices screen. */
+export function buildVolumeContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec> {
+  const { study, view } = scene;
+  const viewport = createCameraViewport(view, getStudyFraming(study, "volume"), size);
+  const spec: VolumeViewSpec = {
+    kind: "volume",
+    viewport,
+    preset: view.volumePreset,
+    cutPlane: view.isCutAway ? getCutPlane(view, viewport.plane) : undefined,
+    tubes: getNerveTubes(scene),
+  };
+  return createOrbitContent(scene, spec, buildCrosshairMarker(view, viewport));
+}

@@ -1,0 +1,64 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import Redo2 from "lucide-react-native/icons/redo-2";
+import Share from "lucide-react-native/icons/share";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { AppText } from "@/components/app-text";
+import { IconButton } from "@/components/icon-button";
+import { useAppNavigation } from "@/components/use-app-navigation";
+import { useColors } from "@/theme/color-scheme";
+import { SPACING } from "@/theme/tokens";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { SaveStateButton } from "@/workspace/states/save-state-button";
+import { SavedStatus } from "@/workspace/states/saved-status";
+
+/** On a narrower screen, Help is only in the view options. */
+const MIN_HELP_BUTTON_WIDTH_PT = 375;
+
+export function StudyHeader(): ReactElement {
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const { study, undo, redo } = useSession();
+  const sourceScreen = useStudyStore(({ view }) => view.screen);
+  const canUndo = useStudyStore(({ undoStack }) => undoStack.length > 0);
+  const canRedo = useStudyStore(({ redoStack }) => redoStack.length > 0);
+  return (
+    <SafeAreaView
+      edges={["top", "left", "right"]}
+      style={[styles.header, { backgroundColor: colors.background }]}
+    >
+      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      <View style={styles.title}>
+        <AppText role="heading" variant="heading" isCompact>
+          {study.label}
+        </AppText>
+        <SavedStatus />
+      </View>
+      <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={undo} />
+      <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={redo} />
+      <SaveStateButton />
+      <IconButton
+        icon={Share}
+        label="Export"
+        onPress={() => navigation.navigate("Export", { sourceScreen })}
+      />
+      {width >= MIN_HELP_BUTTON_WIDTH_PT && (
+        <IconButton
+          icon={CircleQuestionMark}
+          label="Help"
+          color="textSecondary"
+          onPress={() => navigation.navigate("Guide")}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+  title: { flex: 1 },
+});

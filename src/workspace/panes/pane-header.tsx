@@ -1,0 +1,63 @@
+import Maximize2 from "lucide-react-native/icons/maximize-2";
+import Minimize2 from "lucide-react-native/icons/minimize-2";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
+import { RADII, SIZES, SPACING } from "@/theme/tokens";
+import { PaneButton } from "./pane-button";
+import type { MaximizeControl } from "./use-maximize";
+
+interface PaneHeaderProps {
+  readonly title: string;
+  readonly color: string;
+  readonly badges: readonly string[];
+  readonly maximizeControl: MaximizeControl | null;
+}
+
+export function PaneHeader({
+  title,
+  color,
+  badges,
+  maximizeControl,
+}: PaneHeaderProps): ReactElement {
+  return (
+    <>
+      <View style={[styles.labels, maximizeControl && styles.labelsBesideButton]}>
+        <View aria-hidden style={styles.pill}>
+          <AppText variant="smallLabel" isCompact numberOfLines={2} style={{ color }}>
+            {title}
+          </AppText>
+        </View>
+        {badges.map((badge) => (
+          <View key={badge} style={styles.pill}>
+            <AppText variant="smallLabel" color="warning" isCompact style={styles.badgeText}>
+              {badge}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {maximizeControl && (
+        <PaneButton
+          corner="topRight"
+          icon={maximizeControl.isMaximized ? Minimize2 : Maximize2}
+          label={maximizeControl.isMaximized ? "Show all panes" : `Maximize ${title}`}
+          onPress={maximizeControl.toggleMaximized}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { alignItems: "flex-start", gap: 2, padding: SPACING.xs + 1, pointerEvents: "none" },
+  labelsBesideButton: { paddingRight: SIZES.touchTarget - SPACING.md },
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: SPACING.sm - 1,
+    paddingVertical: 2,
+    borderRadius: RADII.field - 3,
+    backgroundColor: OVERLAY_COLORS.labelBackground,
+  },
+  badgeText: { fontSize: 10, lineHeight: 12 },
+});

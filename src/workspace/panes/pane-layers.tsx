@@ -1,0 +1,81 @@
+/** The parts of a pane that re-render during a gesture. */
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
+import type { ViewContent } from "@/core/scene/scene";
+import { useColors } from "@/theme/color-scheme";
+import { RADII, SPACING } from "@/theme/tokens";
+import { Loupe } from "./loupe";
+import type { PaneStore } from "./pane-store";
+import { ShapeOverlay } from "./shape-overlay";
+
+interface LayerProps<Content extends ViewContent> {
+  readonly paneStore: PaneStore<Content>;
+}
+
+export function ContentLayer<Content extends ViewContent>({
+  paneStore,
+}: LayerProps<Content>): ReactElement | null {
+  const shapes = useStore(paneStore, ({ content }) => content?.shapes);
+  return shapes ? <ShapeOverlay shapes={shapes} /> : null;
+}
+
+export function FeedbackLayer<Content extends ViewContent>({
+  paneStore,
+}: LayerProps<Content>): ReactElement | null {
+  const feedback = useStore(paneStore, (state) => state.feedback);
+  const content = useStore(paneStore, (state) => (state.feedback ? state.content : null));
+  if (!feedback || !content) return null;
+  return (
+    <>
+      {feedback.shapes.length > 0 && <ShapeOverlay shapes={feedback.shapes} />}
+      {feedback.loupeTargetPt && <Loupe content={content} targetPt={feedback.loupeTargetPt} />}
+    </>
+  );
+}
+
+export function StatusLayer<Content extends ViewContent>({
+  paneStore,
+  onRetry,
+}: LayerProps<Content> & { readonly onRetry: () => void }): ReactElement {
+  const colors = useColors();
+  const status = useStore(paneStore, (state) => state.status);
+  if (status === "failed") {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.center, styles.failure]}>
+        <AppText role="alert" variant="caption" color="textSecondary" align="center">
+          This view couldn’t be drawn. Your work is intact.
+        </AppText>
+        <Button label="Try again" variant="secondary" size="medium" onPress={onRetry} />
+      </View>
+    );
+  }
+  return (
+    <View
+      aria-busy={status !== "complete"}
+      style={[StyleSheet.absoluteFill, styles.center, styles.passThrough]}
+    >
+      {status === "loading" && (
+        <ActivityIndicator
+          aria-label="Preparing view"
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: "center", justifyContent: "center" },
+  passThrough: { pointerEvents: "none" },
+  failure: { gap: SPACING.sm, padding: SPACING.md, backgroundColor: OVERLAY_COLORS.paneBackground },
+  spinner: {
+    padding: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: OVERLAY_COLORS.labelBackground,
+  },
+});

@@ -1,0 +1,87 @@
+import type { TgpuRoot } from "typegpu";
+import { createGpuRoot, subscribeToDeviceLoss } from "@/core/gpu/gpu-root";
+import { pauseSubmissions } from "@/core/gpu/submissions";
+import { createRenderer, type Renderer } from "@/core/rendering/renderer";
+import type { Services } from "@/core/services";
+import { readStudy } from "@/core/study/library/study-repository";
+import type { Study } from "@/core/study/records/study";
+import { throwIfAborted } from "@/core/tasks/cancellation";
+import type { JobOptions } from "@/core/tasks/job-options";
+import { loadVolume } from "@/core/volume/gpu-volume";
+import { isAppInForeground, subscribeToAppState, waitForForeground } from "./app-visibility";
+import { createStudySession, type StudySession } from "./study-session";
+
+/** Holds batched jobs while the app is in the background, for as long as the device lives. */
+function pauseJobsInBackground(root: TgpuRoot): void {
+  let resumeJobs: (() => void) | undefined;
+  const unsubscribe = subscribeToAppState(() => {
+    resumeJobs?.();
+    resumeJobs = isAppInForeground() ? undefined : pauseSubmissions(root);
+  });
+  subscribeToDeviceLoss(root, () => {
+    unsubscribe();
+    resumeJobs?.();
+  });
+}
+
+async function loadRenderer(
+  { gpu, files }: Services,
+  study: Study,
+  jobOptions: JobOptions,
+): Promise<Renderer> {
+  await waitForForeground();
+  const root = await createGpuRoot(gpu);
+  pauseJobsInBackground(root);
+  try {
+    const volume = await loadVolume(root, files, study, jobOptions);
+    throwIfAborted(jobOptions.signal);
+    return createRenderer(volume);
+  } catch (error) {
+    root.device.destroy();
+    throw error;
+  }
+}
+
+/** Frees the session's current GPU device when the session closes, and replaces it when lost. */
+function superviseDevice(services: Services, session: StudySession): void {
+  const { renderer } = session.store.getState();
+  const { root } = renderer.volume;
+  const releaseDevice = (): void => {
+    unsubscribe();
+    session.signal.removeEventListener("abort", releaseDevice);
+    renderer.destroy();
+    renderer.volume.destroy();
+    root.device.destroy();
+  };
+  const unsubscribe = subscribeToDeviceLoss(root, () => {
+    releaseDevice();
+    void recoverDevice(services, session);
+  });
+  session.signal.addEventListener("abort", releaseDevice);
+}
+
+/** Loads the study onto a new device. The document and the view are CPU values and are kept. */
+export async function recoverDevice(services: Services, session: StudySession): Promise<void> {
+  const { store, study, signal } = session;
+  store.setState({ gpuStatus: "recovering" });
+  try {
+    const renderer = await loadRenderer(services, study, { signal });
+    store.setState({ renderer, gpuStatus: "ready" });
+    superviseDevice(services, session);
+  } catch {
+    store.setState({ gpuStatus: "failed" });
+  }
+}
+
+/** Aborting `jobOptions.signal` cancels the opening, or closes the session once it is open. */
+export async function openSession(
+  services: Services,
+  { studyId, decimalCount }: { readonly studyId: string; readonly decimalCount: number },
+  jobOptions: Required<JobOptions>,
+): Promise<StudySession> {
+  const study = await readStudy(services.files, studyId);
+  const renderer = await loadRenderer(services, study, jobOptions);
+  const session = createStudySession(renderer, decimalCount, jobOptions.signal);
+  superviseDevice(services, session);
+  return session;
+}
