@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Dialog } from "./dialog";
 import { TextField } from "./text-field";
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MAX_NOTE_LENGTH = 4000;
 
 interface PromptDialogProps {

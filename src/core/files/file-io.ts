@@ -32,11 +32,3 @@ export async function readBytes(
     await reader.close();
   }
 }
-
-export function writeJson(files: FileService, path: string, value: unknown): Promise<void> {
-  return writeBytes(files, path, new TextEncoder().encode(JSON.stringify(value)));
-}
-
-export async function readJson(files: FileService, path: string): Promise<unknown> {
-  return JSON.parse(new TextDecoder().decode(await readBytes(files, path)));
-}

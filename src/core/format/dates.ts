@@ -12,3 +12,9 @@ export function formatSavedAt(isoDateTime: string, now: Date = new Date()): stri
   if (savedAt.add(1, "day").isSame(now, "day")) return savedAt.format("[Yesterday] HH:mm");
   return formatDate(isoDateTime);
 }
+
+/** Returns "09:32" for today, and the date for any other day. */
+export function formatTimeOrDate(isoDateTime: string): string {
+  const dateTime = dayjs(isoDateTime);
+  return dateTime.isSame(dayjs(), "day") ? dateTime.format("HH:mm") : formatDate(isoDateTime);
+}

@@ -20,7 +20,9 @@ export interface VoxelGrid {
 }
 
 /** Returns the unit directions of increasing column, row and slice index. */
-export function getGridAxes({ orientation }: VoxelGrid): readonly [Vec3, Vec3, Vec3] {
+export function getGridAxes({
+  orientation,
+}: Pick<VoxelGrid, "orientation">): readonly [Vec3, Vec3, Vec3] {
   const columnAxis = normalizeVector([orientation[0], orientation[1], orientation[2]]);
   const rowAxis = normalizeVector([orientation[3], orientation[4], orientation[5]]);
   return [columnAxis, rowAxis, normalizeVector(computeCross(columnAxis, rowAxis))];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { readJson, writeJson } from "@/core/files/file-io";
+import { readBytes, writeBytes } from "@/core/files/file-io";
 import type { FileService } from "@/core/services";
 
 /** The storage format's version, written to every record. See docs/storage-format.md. */
@@ -23,12 +23,21 @@ function validateValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   return result.data;
 }
 
-export function addSchemaVersion(record: object): object {
-  return { schemaVersion: SCHEMA_VERSION, ...record };
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    throw new RecordError("damaged", `The record's ${bytes.length} bytes are not JSON`);
+  }
 }
 
-/** Throws `RecordError` when `value` is from a newer format version or does not match `schema`. */
-export function parseRecord<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+export function encodeRecord(record: object): Uint8Array<ArrayBuffer> {
+  return new TextEncoder().encode(JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record }));
+}
+
+/** Throws `RecordError` when `bytes` is from a newer format version or does not match `schema`. */
+export function decodeRecord<Value>(schema: z.ZodType<Value>, bytes: Uint8Array): Value {
+  const value = parseJson(bytes);
   const { schemaVersion } = validateValue(versionSchema, value);
   if (schemaVersion > SCHEMA_VERSION) {
     throw new RecordError(
@@ -44,13 +53,9 @@ export async function readRecord<Value>(
   path: string,
   schema: z.ZodType<Value>,
 ): Promise<Value> {
-  try {
-    return parseRecord(schema, await readJson(files, path));
-  } catch (error) {
-    throw error instanceof SyntaxError ? new RecordError("damaged", `${path} is not JSON`) : error;
-  }
+  return decodeRecord(schema, await readBytes(files, path));
 }
 
 export function writeRecord(files: FileService, path: string, record: object): Promise<void> {
-  return writeJson(files, path, addSchemaVersion(record));
+  return writeBytes(files, path, encodeRecord(record));
 }

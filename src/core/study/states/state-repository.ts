@@ -1,0 +1,95 @@
+import type { FileService, Services } from "@/core/services";
+import { RecordError } from "@/core/study/records/record-file";
+import type { Study } from "@/core/study/records/study";
+import { getStudyDirectory } from "@/core/study/study-paths";
+import { decodeState, type DecodedState } from "./decode-state";
+import { encodeState, type StateIdentity } from "./encode-state";
+import {
+  hasManifest,
+  readStateDirectory,
+  removeStateDirectory,
+  writeStateDirectory,
+} from "./state-directory";
+import type { Review, StateManifest } from "./state-files";
+
+export interface UnreadableState {
+  readonly id: string;
+  readonly reason: RecordError["reason"];
+}
+
+export interface StateListing {
+  /** The most recently saved first. */
+  readonly states: readonly StateManifest[];
+  readonly unreadableStates: readonly UnreadableState[];
+}
+
+function getStatesDirectory(files: FileService, studyId: string): string {
+  return `${getStudyDirectory(files, studyId)}/states`;
+}
+
+export function getStateDirectory(files: FileService, studyId: string, stateId: string): string {
+  return `${getStatesDirectory(files, studyId)}/${stateId}`;
+}
+
+/** Creates the state `identity.id`, or replaces it atomically. */
+export async function saveState(
+  services: Services,
+  study: Study,
+  identity: StateIdentity,
+  review: Review,
+): Promise<StateManifest> {
+  const stateFiles = await encodeState(services, study, identity, review);
+  await writeStateDirectory(
+    services.files,
+    getStateDirectory(services.files, study.id, identity.id),
+    stateFiles,
+  );
+  return stateFiles.manifest;
+}
+
+export async function loadState(
+  { files, codecs }: Services,
+  study: Study,
+  stateId: string,
+): Promise<DecodedState> {
+  return decodeState(
+    codecs,
+    study,
+    await readStateDirectory(files, getStateDirectory(files, study.id, stateId)),
+  );
+}
+
+export async function listStates(files: FileService, studyId: string): Promise<StateListing> {
+  const statesDirectory = getStatesDirectory(files, studyId);
+  const entries = (await files.getInfo(statesDirectory))
+    ? await files.listDirectory(statesDirectory)
+    : [];
+  const states: StateManifest[] = [];
+  const unreadableStates: UnreadableState[] = [];
+  for (const { name: id, isDirectory } of entries) {
+    const directory = getStateDirectory(files, studyId, id);
+    if (!isDirectory || !(await hasManifest(files, directory))) continue;
+    try {
+      states.push((await readStateDirectory(files, directory)).manifest);
+    } catch (error) {
+      if (!(error instanceof RecordError)) throw error;
+      unreadableStates.push({ id, reason: error.reason });
+    }
+  }
+  states.sort((a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt));
+  return { states, unreadableStates };
+}
+
+export async function renameState(
+  files: FileService,
+  studyId: string,
+  { id, name }: StateIdentity,
+): Promise<void> {
+  const directory = getStateDirectory(files, studyId, id);
+  const { manifest, readEntityFile } = await readStateDirectory(files, directory);
+  await writeStateDirectory(files, directory, { manifest: { ...manifest, name }, readEntityFile });
+}
+
+export function removeState(files: FileService, studyId: string, stateId: string): Promise<void> {
+  return removeStateDirectory(files, getStateDirectory(files, studyId, stateId));
+}

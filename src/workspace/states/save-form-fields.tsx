@@ -1,0 +1,54 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/banner";
+import { Dialog } from "@/components/dialog";
+import { MAX_NAME_LENGTH } from "@/components/prompt-dialog";
+import { TextField } from "@/components/text-field";
+import { formatCount } from "@/core/format/quantities";
+import { describeSaveError } from "./state-text";
+import type { SaveForm } from "./use-save-form";
+
+interface SaveFormFieldsProps {
+  readonly form: SaveForm;
+  readonly hasNameField: boolean;
+}
+
+/** The parts of a save that the sheet and the unsaved-changes dialog share. */
+export function SaveFormFields({ form, hasNameField }: SaveFormFieldsProps): ReactElement {
+  return (
+    <>
+      {form.jobState.status === "failed" && (
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          message={describeSaveError(form.jobState.error)}
+        />
+      )}
+      {hasNameField && (
+        <TextField
+          label="Name of the new state"
+          placeholder={form.defaultName}
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+          onChangeText={form.setName}
+          onSubmitEditing={() => form.requestSave(null)}
+        />
+      )}
+      {form.isAskingAboutUnaccepted && (
+        <Dialog
+          title={`${formatCount(form.unacceptedCount, "segment is", "segments are")} not accepted`}
+          message="A state stores only accepted segments. Proposals and brush edits that you have not accepted are left out."
+          actions={[
+            { label: "Accept and save", onPress: () => form.resolveUnaccepted("accept") },
+            {
+              label: "Save without them",
+              variant: "secondary",
+              onPress: () => form.resolveUnaccepted("omit"),
+            },
+          ]}
+          onClose={() => form.resolveUnaccepted("cancel")}
+        />
+      )}
+    </>
+  );
+}

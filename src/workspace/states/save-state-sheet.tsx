@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/button";
+import { Divider } from "@/components/divider";
+import { SectionHeading } from "@/components/section-heading";
+import { Sheet } from "@/components/sheet";
+import { EMPTY_DOCUMENT } from "@/core/study/review-document";
+import { useSession } from "@/workspace/session/session-context";
+import { OpenStateFileRow } from "./open-state-file-row";
+import { SaveFormFields } from "./save-form-fields";
+import { SavedStateRows } from "./saved-state-rows";
+import type { StateChangeListener } from "./state-menu";
+import { getStatesStore } from "./states-store";
+import { useSaveForm } from "./use-save-form";
+
+interface SaveStateSheetProps {
+  readonly onRestore: (stateId: string) => void;
+  readonly onClose: () => void;
+}
+
+export function SaveStateSheet({ onRestore, onClose }: SaveStateSheetProps): ReactElement {
+  const session = useSession();
+  const form = useSaveForm(onClose);
+  const { currentState } = form;
+  const isBusy = form.jobState.status === "running";
+
+  const handleStateChange: StateChangeListener = (stateId, name) => {
+    if (stateId !== currentState?.id) return;
+    getStatesStore(session).setState({
+      currentState: name === null ? null : { ...currentState, name },
+    });
+    if (name === null) session.markSaved(EMPTY_DOCUMENT);
+  };
+
+  return (
+    <Sheet title="Save State" onClose={onClose}>
+      {currentState && (
+        <Button
+          label={`Update “${currentState.name}”`}
+          isBusy={isBusy}
+          onPress={() => form.requestSave(currentState)}
+        />
+      )}
+      <SaveFormFields form={form} hasNameField />
+      <Button
+        label="Save new state"
+        variant={currentState ? "secondary" : "primary"}
+        isBusy={isBusy}
+        onPress={() => form.requestSave(null)}
+      />
+      <SectionHeading title="Restore" />
+      <View>
+        <SavedStateRows
+          study={session.study}
+          onRestore={onRestore}
+          onUpdate={form.requestSave}
+          onChange={handleStateChange}
+        />
+        <Divider />
+        <OpenStateFileRow study={session.study} onImported={onRestore} />
+      </View>
+    </Sheet>
+  );
+}

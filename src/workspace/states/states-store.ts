@@ -1,0 +1,15 @@
+import type { StateManifest } from "@/core/study/states/state-files";
+import { defineSessionStore } from "@/workspace/session/study-session";
+
+export type CurrentState = Pick<StateManifest, "id" | "name" | "savedAt">;
+
+interface StatesStoreState {
+  /** The state that was last saved or restored, which Save updates by default. */
+  readonly currentState: CurrentState | null;
+  readonly isSheetOpen: boolean;
+}
+
+export const getStatesStore = defineSessionStore<StatesStoreState>(() => ({
+  currentState: null,
+  isSheetOpen: false,
+}));
