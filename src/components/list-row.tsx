@@ -10,6 +10,7 @@ export interface ListRowProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly icon?: IconComponent;
+  readonly leading?: ReactNode;
   /** Secondary text at the row's end. */
   readonly value?: string;
   /** Not interactive when the row has `onPress`. */
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  leading,
   value,
   trailing,
   hasChevron,
@@ -37,6 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
+      {leading}
       {icon && <Icon icon={icon} color={isDestructive ? "danger" : "accent"} />}
       <View style={styles.text}>
         <AppText
