@@ -61,6 +61,8 @@ module.exports = {
     buildDependencies: { config: [__filename, resolvePath("babel.config.js")] },
   },
   stats: "minimal",
+  // react-native-svg requires this package only on older versions of react-native-web.
+  ignoreWarnings: [/@react-native\/assets-registry/],
   // A separate chunk for libraries keeps rebuilds short.
   optimization: { splitChunks: { chunks: "all" } },
   resolve: {

@@ -1,22 +1,18 @@
 import type { Page } from "@playwright/test";
-import { PROXY_PATH } from "../../dev/webgpu-proxy/protocol";
 
 const DISCONNECT_EVENT_NAME = "disconnect-gpu";
 
 /** Makes the page use the WebGPU proxy on every machine, so that `loseGpuDevice` can disconnect it. */
 export async function trackGpuConnections(page: Page): Promise<void> {
-  await page.addInitScript(
-    ([proxyPath, eventName]) => {
-      Reflect.deleteProperty(Navigator.prototype, "gpu");
-      window.WebSocket = class extends WebSocket {
-        constructor(url: string | URL, protocols?: string | string[]) {
-          super(url, protocols);
-          if (this.url.endsWith(proxyPath)) window.addEventListener(eventName, () => this.close());
-        }
-      };
-    },
-    [PROXY_PATH, DISCONNECT_EVENT_NAME],
-  );
+  await page.addInitScript((eventName) => {
+    Reflect.deleteProperty(Navigator.prototype, "gpu");
+    window.SharedWorker = class extends SharedWorker {
+      constructor(...args: ConstructorParameters<typeof SharedWorker>) {
+        super(...args);
+        window.addEventListener(eventName, () => this.port.postMessage(null));
+      }
+    };
+  }, DISCONNECT_EVENT_NAME);
 }
 
 /** Ends the page's GPU process: every device is lost, with everything that was uploaded to it. */

@@ -34,4 +34,16 @@ function getDawnGpu() {
   return scope.dawnGpu;
 }
 
-module.exports = { getDawnGpu };
+/**
+ * Dawn polls for finished work through the global `setImmediate`, which takes a whole core from a
+ * software driver. This replaces that global with a timer, for the whole process.
+ *
+ * @returns {void}
+ */
+function throttleDawnPolling() {
+  Object.assign(globalThis, {
+    setImmediate: (/** @type {() => void} */ callback) => setTimeout(callback),
+  });
+}
+
+module.exports = { getDawnGpu, throttleDawnPolling };

@@ -1,6 +1,6 @@
 import { decode, encode, Encoder, ExtensionCodec } from "@msgpack/msgpack";
 import { concatenateBytes } from "@/core/files/byte-arrays";
-import { HANDLE_EXTENSION_TYPE, PROXY_PATH, type Command, type ServerMessage } from "../protocol";
+import { HANDLE_EXTENSION_TYPE, type Command, type ServerMessage } from "../protocol";
 
 /** Stands for a WebGPU object in the dev server. */
 export class RemoteObject {
@@ -22,7 +22,10 @@ extensionCodec.register({
 const commandEncoder = new Encoder({ extensionCodec, ignoreUndefined: true });
 
 export class Connection {
-  private readonly socket = new WebSocket(`ws://${location.host}${PROXY_PATH}`);
+  /** The unique name gives each connection a worker of its own, which ends with the page. */
+  private readonly worker = new SharedWorker(new URL("./socket-worker.ts", import.meta.url), {
+    name: crypto.randomUUID(),
+  });
   private readonly encodedCommands: Uint8Array[] = [];
   private readonly pendingRequests = new Map<number, PromiseWithResolvers<unknown>>();
   private readonly collectedObjects = new FinalizationRegistry<number>((target) =>
@@ -30,16 +33,12 @@ export class Connection {
   );
   private lastHandle = 0;
   private lastRequestId = 0;
+  isClosed = false;
 
   constructor() {
-    this.socket.binaryType = "arraybuffer";
-    this.socket.onopen = () => this.flush();
-    this.socket.onmessage = ({ data }) => this.receive(decode(data) as ServerMessage);
-    this.socket.onclose = () => this.rejectPendingRequests();
-  }
-
-  get isClosed(): boolean {
-    return this.socket.readyState >= WebSocket.CLOSING;
+    this.worker.port.onmessage = ({ data }) =>
+      data ? this.receive(decode(data) as ServerMessage) : this.markClosed();
+    this.worker.onerror = () => this.markClosed();
   }
 
   /** The server's object is released once the returned one has been garbage collected. */
@@ -70,14 +69,14 @@ export class Connection {
 
   /** Encodes at once, because WebGPU lets the caller reuse its arguments after the call. */
   private enqueue(command: Command): void {
-    if (this.isClosed) return this.rejectPendingRequests();
+    if (this.isClosed) return this.markClosed();
     if (this.encodedCommands.length === 0) queueMicrotask(() => this.flush());
     this.encodedCommands.push(commandEncoder.encode(command));
   }
 
   private flush(): void {
-    if (this.socket.readyState !== WebSocket.OPEN) return;
-    this.socket.send(concatenateBytes(this.encodedCommands.splice(0)));
+    const batch = concatenateBytes(this.encodedCommands.splice(0));
+    this.worker.port.postMessage(batch, [batch.buffer]);
   }
 
   private receive(message: ServerMessage): void {
@@ -90,7 +89,8 @@ export class Connection {
     else reply?.resolve(message.value);
   }
 
-  private rejectPendingRequests(): void {
+  private markClosed(): void {
+    this.isClosed = true;
     const error = new DOMException("The WebGPU proxy connection closed", "AbortError");
     this.pendingRequests.forEach((reply) => reply.reject(error));
     this.pendingRequests.clear();

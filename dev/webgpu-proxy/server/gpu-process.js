@@ -1,13 +1,10 @@
 /** Runs one page's WebGPU calls on Dawn, and exits when that page or the dev server disconnects. */
 const { encode } = require("@msgpack/msgpack");
 const { WebSocketServer } = require("ws");
-const { getDawnGpu } = require("../../../test/services/dawn");
+const { getDawnGpu, throttleDawnPolling } = require("../../../test/services/dawn");
 const { createCommandExecutor } = require("./command-executor");
 
-// Dawn polls for finished work with setImmediate, which takes a whole core from a software driver.
-Object.assign(globalThis, {
-  setImmediate: (/** @type {() => void} */ callback) => setTimeout(callback),
-});
+throttleDawnPolling();
 
 /**
  * @param {import("ws").WebSocket} webSocket
