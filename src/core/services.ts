@@ -69,6 +69,7 @@ export interface Source {
 }
 
 export interface SourceFile {
+  /** A real location that is valid for this launch only: never store or log it. */
   readonly uri: string;
   /** Relative to the source. It may contain a patient's name: never store or log it. */
   readonly relativePath: string;
@@ -81,6 +82,7 @@ export interface SourceService {
   pickFiles(): Promise<Source[]>;
   pickDirectory(): Promise<Source[]>;
   hasAccess(source: Source): Promise<boolean>;
+  /** Picking an item twice can give the same `uri`, and so one grant for both sources. */
   releaseAccess(source: Source): Promise<void>;
   /** Lists a directory recursively, or a file as itself. Stops after `maxFileCount` files. */
   listFiles(source: Source, maxFileCount: number): Promise<SourceFile[]>;
@@ -150,6 +152,7 @@ export interface SharedFile {
 export type ShareOutcome = "completed" | "canceled";
 
 export interface ShareService {
+  /** Can resolve before the receiving app has read the file, so the file must stay in place. */
   shareFile(file: SharedFile): Promise<ShareOutcome>;
   saveFile(file: SharedFile): Promise<ShareOutcome>;
 }
@@ -195,5 +198,6 @@ export interface Services {
   /** Returns false when the device has no mail app. */
   openMailDraft(mailtoUrl: string): Promise<boolean>;
   copyText(text: string): Promise<void>;
+  /** Call it on every launch once links are handled: iOS then delivers a pending help link. */
   indexHelpArticles(entries: readonly HelpIndexEntry[]): Promise<void>;
 }
