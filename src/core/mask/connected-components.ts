@@ -2,17 +2,20 @@
  * Connected components of a mask, found on its runs. Voxels that share a face or an edge are
  * connected, as they are in a smooth surface.
  */
+import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { VoxelBox } from "@/core/rendering/view-spec";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { DisjointSets } from "./disjoint-sets";
-import type { Mask } from "./mask";
-import { createMaskEditor } from "./mask-editor";
+import { createEmptyMask, type Mask } from "./mask";
+import { createMaskEditor, type MaskEditor } from "./mask-editor";
 import { createRunReader } from "./mask-runs";
 import { cacheMaskStatistics, computeMaskBounds } from "./mask-statistics";
 
 const ROWS_PER_STEP = 64;
 const RUNS_PER_STEP = 16384;
+/** The share of a job's progress that labeling takes. */
+const LABELING_FRACTION = 0.6;
 
 interface Row {
   readonly y: number;
@@ -22,12 +25,7 @@ interface Row {
   readonly firstRunIndex: number;
 }
 
-interface Component {
-  readonly rootRunIndex: number;
-  readonly voxelCount: number;
-}
-
-export interface ComponentFilter {
+interface ComponentFilter {
   /** Smaller components are removed. */
   readonly minVolumeMm3?: number;
   /** Only this many of the largest components are kept. */
@@ -94,45 +92,68 @@ async function labelRuns(mask: Mask, bounds: VoxelBox, options: JobOptions): Pro
   return sets;
 }
 
-/** Returns the components of at least `minVoxelCount` voxels, largest first. */
-async function listComponents(
+/** Returns the root run of each component that `filter` keeps, largest first. */
+async function selectComponents(
   sets: DisjointSets,
-  minVoxelCount: number,
-  signal?: AbortSignal,
-): Promise<Component[]> {
-  const yieldIfDue = createTimeSlicer(signal);
-  const components: Component[] = [];
+  { spacingMm }: VoxelGrid,
+  { minVolumeMm3 = 0, maxComponentCount = Infinity }: ComponentFilter,
+): Promise<number[]> {
+  const minVoxelCount = Math.max(minVolumeMm3 / (spacingMm[0] * spacingMm[1] * spacingMm[2]), 1);
+  const yieldIfDue = createTimeSlicer();
+  const roots: number[] = [];
   for (let runIndex = 0; runIndex < sets.elementCount; runIndex++) {
     if (runIndex % RUNS_PER_STEP === 0) await yieldIfDue();
-    const voxelCount = sets.getRootWeight(runIndex);
-    if (voxelCount >= minVoxelCount) components.push({ rootRunIndex: runIndex, voxelCount });
+    if (sets.getRootWeight(runIndex) >= minVoxelCount) roots.push(runIndex);
   }
-  return components.sort((first, second) => second.voxelCount - first.voxelCount);
+  return roots
+    .sort((first, second) => sets.getRootWeight(second) - sets.getRootWeight(first))
+    .slice(0, maxComponentCount);
+}
+
+/** Passes each run of `row` to the editor of its component, if that component has one. */
+function editRuns(
+  sets: DisjointSets,
+  { y, z, runBounds, firstRunIndex }: Row,
+  getEditor: (rootRunIndex: number) => MaskEditor | undefined,
+): void {
+  for (let index = 0; index < runBounds.length; index += 2) {
+    const editor = getEditor(sets.findRoot(firstRunIndex + index / 2));
+    editor?.editSpan(y, z, runBounds[index], runBounds[index + 1]);
+  }
 }
 
 /** Returns `mask` itself when `filter` removes nothing. */
 export async function filterComponents(
   mask: Mask,
-  { minVolumeMm3 = 0, maxComponentCount = Infinity }: ComponentFilter,
+  filter: ComponentFilter,
   options: JobOptions = {},
 ): Promise<Mask> {
   const bounds = computeMaskBounds(mask);
   if (!bounds) return mask;
-  const sets = await labelRuns(mask, bounds, createStageOptions(options, 0, 0.6));
-  const [spacingX, spacingY, spacingZ] = mask.grid.spacingMm;
-  const minVoxelCount = Math.max(minVolumeMm3 / (spacingX * spacingY * spacingZ), 1);
-  const components = await listComponents(sets, minVoxelCount, options.signal);
-  const keptRoots = new Set(
-    components.slice(0, maxComponentCount).map(({ rootRunIndex }) => rootRunIndex),
-  );
-
+  const sets = await labelRuns(mask, bounds, createStageOptions(options, 0, LABELING_FRACTION));
+  const keptRoots = new Set(await selectComponents(sets, mask.grid, filter));
   const editor = createMaskEditor(mask, { operation: "erase" });
-  function eraseRemovedRuns({ y, z, runBounds, firstRunIndex }: Row): void {
-    for (let index = 0; index < runBounds.length; index += 2) {
-      if (keptRoots.has(sets.findRoot(firstRunIndex + index / 2))) continue;
-      editor.editSpan(y, z, runBounds[index], runBounds[index + 1]);
-    }
-  }
-  await visitRows(mask, bounds, eraseRemovedRuns, createStageOptions(options, 0.6, 1));
+  const eraseRow = (row: Row): void =>
+    editRuns(sets, row, (root) => (keptRoots.has(root) ? undefined : editor));
+  await visitRows(mask, bounds, eraseRow, createStageOptions(options, LABELING_FRACTION, 1));
   return cacheMaskStatistics(editor.getMask(), options.signal);
+}
+
+/** Returns a mask for each component that `filter` keeps, largest first. */
+export async function splitComponents(
+  mask: Mask,
+  filter: ComponentFilter,
+  options: JobOptions = {},
+): Promise<Mask[]> {
+  const bounds = computeMaskBounds(mask);
+  if (!bounds) return [];
+  const sets = await labelRuns(mask, bounds, createStageOptions(options, 0, LABELING_FRACTION));
+  const keptRoots = await selectComponents(sets, mask.grid, filter);
+  const emptyMask = createEmptyMask(mask.grid);
+  const editors = new Map(
+    keptRoots.map((root) => [root, createMaskEditor(emptyMask, { operation: "paint" })]),
+  );
+  const copyRow = (row: Row): void => editRuns(sets, row, (root) => editors.get(root));
+  await visitRows(mask, bounds, copyRow, createStageOptions(options, LABELING_FRACTION, 1));
+  return [...editors.values()].map((editor) => editor.getMask());
 }
