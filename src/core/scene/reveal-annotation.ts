@@ -1,3 +1,4 @@
+import { revealOnTooth } from "@/core/endo/tooth-view";
 import {
   createOrthogonalPlane,
   type OrthogonalPlaneKind,
@@ -50,7 +51,7 @@ export function revealAnnotation(currentScene: Scene, annotation: Annotation): V
     case "cross":
       return { ...scene.view, screen: "Arch" };
     case "tooth":
-      return { ...scene.view, screen: "Endo" };
+      return revealOnTooth(scene, annotation);
     default:
       return revealOnSlice(scene, annotation.plane, annotation);
   }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { endoViewSchema } from "./endo-view";
 import { slabSchema, slicePlaneSchema, vec3Schema } from "./primitives";
 
 const planeAxesSchema = slicePlaneSchema.omit({ originMm: true });
@@ -41,7 +42,9 @@ export const viewStateSchema = z.object({
     .object({ superResolutionStrength: strengthSchema, metalReductionStrength: strengthSchema })
     .prefault({}),
   volumePreset: z.enum(["bone", "teeth", "xray"]).default("bone"),
+  segmentsPlane: z.enum(["axial", "coronal", "sagittal"]).default("coronal"),
   isCutAway: z.boolean().default(false),
+  endo: endoViewSchema.prefault({}),
   areOverlaysHidden: z.boolean().default(false),
   overlays: z
     .object({

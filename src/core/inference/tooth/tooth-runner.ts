@@ -1,0 +1,129 @@
+/** The tooth pipeline: find the tooth at the target, center the crop on it, then outline it. */
+import { computeCross, computeDistance, normalizeVector, type Vec3 } from "@/core/geometry/vector";
+import { computeCentroid } from "@/core/inference/anatomy/mask-points";
+import { encloseGrid, encloseMasks, type Bounds } from "@/core/inference/anatomy/model-grid";
+import { createModelRunner, type ModelRunner } from "@/core/inference/model-runner";
+import { runWithSession, type InferenceServices } from "@/core/inference/model-session";
+import { filterComponents } from "@/core/mask/connected-components";
+import { isMaskEmpty, type Mask } from "@/core/mask/mask";
+import { intersectMasks } from "@/core/mask/mask-operations";
+import type { InferenceSession } from "@/core/services";
+import type { EndoTooth, ToothFrame } from "@/core/study/records/endo";
+import type { JobOptions } from "@/core/tasks/job-options";
+import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { ARCH_SLICE_SIZE, estimateArchDirection } from "./arch-direction";
+import { estimateLongAxis, sampleTooth, type ToothSample } from "./long-axis";
+import { thresholdPrediction, type Prediction } from "./threshold-prediction";
+import { readCrop, type CropSize } from "./tooth-crop";
+
+export interface ToothTarget {
+  readonly volume: GpuVolume;
+  readonly pointMm: Vec3;
+}
+
+export interface ToothPosition extends Pick<EndoTooth, "jaw" | "side"> {
+  readonly frame: ToothFrame;
+}
+
+export interface ToothProposal {
+  /** On the study's grid. The tooth includes its pulp. */
+  readonly masks: { readonly tooth: Mask; readonly pulp: Mask };
+  readonly position: ToothPosition;
+}
+
+/** Resolves with null when there is no tooth at the target. */
+export type ToothRunner = ModelRunner<ToothTarget, ToothProposal | null>;
+
+/** The progress at which the second and third stages start. */
+export const STAGE_START_FRACTIONS = { outline: 0.4, align: 0.8 };
+
+/** Keep `spacingMm` in step with training/tooth/network.py. Each side is a multiple of 16. */
+const MODEL_CROP_SIZE: CropSize = { dims: [80, 80, 112], spacingMm: 0.3 };
+/** Less than half of a lower incisor. */
+const MIN_TOOTH_VOLUME_MM3 = 80;
+/** A tap on a prosthetic crown can be this far from the tooth under it. */
+const MAX_TARGET_DISTANCE_MM = 3;
+const MIN_PULP_PART_VOLUME_MM3 = 0.2;
+
+interface Detection {
+  readonly prediction: Prediction;
+  readonly bounds: Bounds;
+  readonly samples: readonly ToothSample[];
+}
+
+async function detectTooth(
+  session: InferenceSession,
+  { volume, pointMm }: ToothTarget,
+  signal: AbortSignal,
+): Promise<Detection | null> {
+  const { grid, values } = await readCrop(volume, pointMm, MODEL_CROP_SIZE, signal);
+  const [width, height, depth] = grid.dims;
+  const output = await session.run({ shape: [1, 1, depth, height, width], values }, signal);
+  const prediction = { grid, probabilities: output.values };
+  const request = { labels: ["tooth"], grid, bounds: encloseGrid(grid) } as const;
+  const [candidates] = await thresholdPrediction(volume.root, prediction, request, signal);
+  const filter = { maxComponentCount: 1, minVolumeMm3: MIN_TOOTH_VOLUME_MM3 };
+  const mask = await filterComponents(candidates, filter, { signal });
+  const bounds = encloseMasks([mask], MODEL_CROP_SIZE.spacingMm);
+  const samples = await sampleTooth(mask, values, signal);
+  const isAtTarget = samples.some(
+    (sample) => computeDistance(sample.pointMm, pointMm) < MAX_TARGET_DISTANCE_MM,
+  );
+  return bounds && isAtTarget ? { prediction, bounds, samples } : null;
+}
+
+async function createStudyMasks(
+  { root, study }: GpuVolume,
+  { prediction, bounds }: Detection,
+  signal: AbortSignal,
+): Promise<ToothProposal["masks"]> {
+  const request = { labels: ["tooth", "pulp"], grid: study, bounds } as const;
+  const [toothVoxels, pulpVoxels] = await thresholdPrediction(root, prediction, request, signal);
+  const tooth = await filterComponents(toothVoxels, { maxComponentCount: 1 }, { signal });
+  const innerPulp = await intersectMasks(pulpVoxels, tooth);
+  const pulp = await filterComponents(
+    innerPulp,
+    { minVolumeMm3: MIN_PULP_PART_VOLUME_MM3 },
+    { signal },
+  );
+  return { tooth, pulp };
+}
+
+async function estimatePosition(
+  volume: GpuVolume,
+  { samples }: Detection,
+  signal: AbortSignal,
+): Promise<ToothPosition> {
+  const { jaw, centerMm, apicalAxis, lengthMm } = estimateLongAxis(samples);
+  const { tangent, side } = estimateArchDirection(
+    await readCrop(volume, centerMm, ARCH_SLICE_SIZE, signal),
+  );
+  const archAxis = normalizeVector(computeCross(computeCross(apicalAxis, tangent), apicalAxis));
+  return { frame: { centerMm, apicalAxis, archAxis, lengthMm }, jaw, side };
+}
+
+async function proposeTooth(
+  session: InferenceSession,
+  target: ToothTarget,
+  { signal, onProgress }: Required<JobOptions>,
+): Promise<ToothProposal | null> {
+  const { volume } = target;
+  const located = await detectTooth(session, target, signal);
+  if (!located) return null;
+  onProgress(STAGE_START_FRACTIONS.outline);
+  // A crop around a tap on the crown cuts off the apices.
+  const centroidMm = computeCentroid(located.samples.map(({ pointMm }) => pointMm));
+  const centered = await detectTooth(session, { volume, pointMm: centroidMm }, signal);
+  if (!centered) return null;
+  onProgress(STAGE_START_FRACTIONS.align);
+  const position = await estimatePosition(volume, centered, signal);
+  const masks = await createStudyMasks(volume, centered, signal);
+  onProgress(1);
+  return isMaskEmpty(masks.tooth) ? null : { masks, position };
+}
+
+export function createToothRunner(services: InferenceServices): ToothRunner {
+  return createModelRunner((target, options) =>
+    runWithSession(services, "tooth", (session) => proposeTooth(session, target, options)),
+  );
+}
