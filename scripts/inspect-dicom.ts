@@ -1,5 +1,5 @@
 /** Runs the importer on each PATH argument and prints one JSON line for it. See docs/dicom.md. */
-import { resolve } from "node:path";
+import { dirname, resolve } from "node:path";
 import { inspectDicom } from "@test/inspect-dicom";
 import { createNodeServices } from "@test/services/node-services";
 
@@ -8,7 +8,7 @@ async function printReports(paths: readonly string[]): Promise<void> {
     const services = createNodeServices();
     // npm runs scripts in the package root, and names the caller's directory in INIT_CWD.
     const series = await inspectDicom(services, resolve(process.env.INIT_CWD ?? "", path));
-    await services.files.remove(services.files.dataDirectory);
+    await services.files.remove(dirname(services.files.dataDirectory));
     console.log(JSON.stringify({ path, series }));
   }
 }

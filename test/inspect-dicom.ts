@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
 import { convertErrorToRefusal, type Refusal } from "@/core/dicom/dicom-error";
 import { importSeries } from "@/core/dicom/importing/import-series";
-import { decodeStoredValue, viewPixelWords } from "@/core/dicom/pixels/stored-values";
+import { hasUniformRescale } from "@/core/dicom/pixels/requantize";
+import { viewPixelWords, type ValueFormat } from "@/core/dicom/pixels/stored-values";
+import { streamFrames } from "@/core/dicom/pixels/stream-frames";
 import type { ImportServices } from "@/core/dicom/scanning/input-file";
 import { scanSources } from "@/core/dicom/scanning/scan-sources";
 import type { Series } from "@/core/dicom/scanning/series";
@@ -15,6 +17,16 @@ export type SeriesReport = { readonly seriesInstanceUid?: string } & (
   | ({ readonly outcome: "reject" } & Refusal)
 );
 
+function decodeStoredValues(pixels: Uint8Array, format: ValueFormat): Int32Array {
+  const values = new Int32Array(viewPixelWords(pixels, format.bitsAllocated));
+  const shift = 32 - format.bitsStored;
+  const mask = format.signed ? -1 : 2 ** format.bitsStored - 1;
+  for (let index = 0; index < values.length; index++) {
+    values[index] = ((values[index] << shift) >> shift) & mask;
+  }
+  return values;
+}
+
 /** Returns one slice of a study's volume file, masked to BitsStored and sign-extended. */
 export async function readStoredSlice(
   files: FileService,
@@ -26,14 +38,28 @@ export async function readStoredSlice(
   const buffer = await reader
     .read(sliceIndex * byteLength, byteLength)
     .finally(() => reader.close());
-  const words = viewPixelWords(new Uint8Array(buffer), study.bitsAllocated);
-  return new Int32Array(words).map((word) => decodeStoredValue(word, study));
+  return decodeStoredValues(new Uint8Array(buffer), study);
 }
 
-async function computeVolumeSha256(files: FileService, study: Study): Promise<string> {
+/** Hashes the volume file, or the decoded frames where the import requantized their values. */
+async function computeVolumeSha256(
+  services: ImportServices,
+  { frames }: Series,
+  study: Study,
+): Promise<string> {
   const hash = createHash("sha256");
-  for (let sliceIndex = 0; sliceIndex < study.dims[2]; sliceIndex++) {
-    hash.update(await readStoredSlice(files, study, sliceIndex));
+  if (hasUniformRescale(frames)) {
+    for (let sliceIndex = 0; sliceIndex < study.dims[2]; sliceIndex++) {
+      hash.update(await readStoredSlice(services.files, study, sliceIndex));
+    }
+  } else {
+    const { format } = frames[0].instance;
+    await streamFrames(
+      services,
+      frames,
+      (pixels) => void hash.update(decodeStoredValues(pixels, format)),
+      {},
+    );
   }
   return hash.digest("hex");
 }
@@ -52,7 +78,7 @@ async function inspectSeries(
   if (series.outcome === "reject") return { outcome: "reject", ...series.refusal };
   const study = await importSeries(services, { series, sources, downsampleFactor: 1 });
   const { dims, spacingMm, originMm, orientation } = study;
-  const volumeSha256 = await computeVolumeSha256(services.files, study);
+  const volumeSha256 = await computeVolumeSha256(services, series, study);
   return { outcome: "accept", dims, spacingMm, originMm, orientation, volumeSha256 };
 }
 

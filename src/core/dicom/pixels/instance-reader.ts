@@ -8,7 +8,7 @@ import type { JobOptions } from "@/core/tasks/job-options";
 import { DicomError } from "../dicom-error";
 import { getFrameByteLength, isEncapsulated, type ImageInstance } from "../scanning/image-instance";
 import { openInputFile, type ImportServices } from "../scanning/input-file";
-import { locateRleFragments } from "./rle";
+import { locateRleFragments } from "./rle-layout";
 import { unpackInput } from "./unpack-input";
 
 export interface InstanceReader {

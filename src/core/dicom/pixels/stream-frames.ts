@@ -3,10 +3,10 @@ import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import { processInOrder } from "@/core/tasks/process-in-order";
 import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import type { Frame } from "../scanning/frame";
-import { getFrameByteLength, isEncapsulated, type ImageInstance } from "../scanning/image-instance";
+import { getFrameByteLength } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
-import { needsUnpacking, openInstanceReader, type InstanceReader } from "./instance-reader";
-import { decodeRleFrame } from "./rle";
+import { createFrameReader } from "./frame-reader";
+import { needsUnpacking } from "./instance-reader";
 
 /** Receives one frame's little-endian pixels and its index in `frames`. */
 export type FrameConsumer = (pixels: Uint8Array, sliceIndex: number) => Promise<void> | void;
@@ -26,37 +26,20 @@ export async function streamFrames(
   const isUnpackedFirst = firstInstance.frameCount > 1 && needsUnpacking(firstInstance);
   const unpackShare = isUnpackedFirst ? UNPACK_PROGRESS_SHARE : 0;
   const { signal, onProgress } = createStageOptions(options, unpackShare, 1);
-  const multiFrameReaders = new Map<ImageInstance, Promise<InstanceReader>>();
-  const yieldIfDue = createTimeSlicer(signal);
-
-  async function readFrame({ instance, frameIndex }: Frame): Promise<Uint8Array> {
-    if (instance.frameCount === 1) {
-      const reader = await openInstanceReader(services, instance, { signal });
-      return reader.readFrame(0).finally(() => reader.close());
-    }
-    const unpackOptions =
-      instance === firstInstance ? createStageOptions(options, 0, unpackShare) : { signal };
-    const reader =
-      multiFrameReaders.get(instance) ?? openInstanceReader(services, instance, unpackOptions);
-    multiFrameReaders.set(instance, reader);
-    return (await reader).readFrame(frameIndex);
-  }
-
+  const reader = createFrameReader(services, createStageOptions(options, 0, unpackShare));
   const readAheadCount = READ_AHEAD_BYTE_LENGTH / getFrameByteLength(firstInstance.format);
+  const yieldIfDue = createTimeSlicer(signal);
   try {
     await processInOrder(frames, {
       concurrency: clampValue(Math.floor(readAheadCount), 1, MAX_READ_AHEAD_FRAME_COUNT),
-      load: readFrame,
-      async consume(bytes, index) {
+      load: (frame) => reader.readPixels(frame),
+      async consume(pixels, index) {
         await yieldIfDue();
-        const { instance } = frames[index];
-        const pixels = isEncapsulated(instance) ? decodeRleFrame(bytes, instance.format) : bytes;
         await consumeFrame(pixels, index);
         onProgress?.((index + 1) / frames.length);
       },
     });
   } finally {
-    const readers = [...multiFrameReaders.values()];
-    await Promise.allSettled(readers.map(async (reader) => (await reader).close()));
+    await reader.close();
   }
 }

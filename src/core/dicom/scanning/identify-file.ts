@@ -1,3 +1,4 @@
+import { MANIFEST_FILE_NAME } from "@/core/study/states/state-files";
 import { convertErrorToRefusal, type Refusal } from "../dicom-error";
 import {
   findFirstElement,
@@ -21,7 +22,6 @@ const UNSUPPORTED_ARCHIVES = [
   { formatName: "7z", signature: "7z\u00bc\u00af\u0027\u001c" },
 ];
 const VENDOR_PROJECT_PATTERN = /\.(inv|vol)$|_vol_0_[^/]*$/i;
-const STATE_RECORD_NAME = "state.json";
 const DICOMDIR_SOP_CLASS_UID = "1.2.840.10008.1.3.10";
 /** CT Image Storage and its enhanced forms. */
 const CT_SOP_CLASS_PATTERN = /^1\.2\.840\.10008\.5\.1\.4\.1\.1\.2(\.|$)/;
@@ -39,17 +39,17 @@ function identifyOtherFormat(file: InputFile, signatureBytes: Uint8Array): FileC
       : { kind: "zip" };
   }
   const name = file.zipEntry?.name ?? file.sourceFile.relativePath;
-  if (name === STATE_RECORD_NAME) return { kind: "other", refusal: { reason: "state-file" } };
+  if (name === MANIFEST_FILE_NAME) return { kind: "other", refusal: { reason: "state-file" } };
   const reason = VENDOR_PROJECT_PATTERN.test(name) ? "vendor-project" : "not-an-image";
   return { kind: "other", refusal: { reason } };
 }
 
 function explainMissingPixels({ fileMeta, dataSet }: DicomHeader): Refusal {
-  const sopClassUid = fileMeta.MediaStorageSOPClassUID ?? dataSet.SOPClassUID ?? "";
-  if (sopClassUid === DICOMDIR_SOP_CLASS_UID) {
+  if (fileMeta.MediaStorageSOPClassUID === DICOMDIR_SOP_CLASS_UID) {
     return { reason: "not-an-image", variant: "dicomdir-only" };
   }
-  const isImage = dataSet.BitsAllocated !== undefined || CT_SOP_CLASS_PATTERN.test(sopClassUid);
+  const isImage =
+    dataSet.BitsAllocated !== undefined || CT_SOP_CLASS_PATTERN.test(dataSet.SOPClassUID ?? "");
   return { reason: isImage ? "truncated-file" : "not-an-image" };
 }
 

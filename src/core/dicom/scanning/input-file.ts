@@ -5,7 +5,7 @@ import type { Services, Source, SourceFile } from "@/core/services";
 import { DicomError } from "../dicom-error";
 import { MAX_FILE_COUNT, MAX_INFLATED_BYTE_LENGTH } from "../import-limits";
 
-export type ImportServices = Pick<Services, "files" | "sources" | "codecs">;
+export type ImportServices = Pick<Services, "files" | "sources" | "codecs" | "gpu">;
 
 /** A picked file, or with `zipEntry` a file inside that ZIP. */
 export interface InputFile {

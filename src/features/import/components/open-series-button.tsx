@@ -7,7 +7,7 @@ import type { AcceptedSeries } from "@/core/dicom/scanning/series";
 import { formatVoxelSize } from "@/core/format/grid-size";
 import { formatByteCount } from "@/core/format/quantities";
 import type { SeriesChoice } from "../hooks/use-import-flow";
-import { useMemoryBudget } from "../hooks/use-memory-budget";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 
 interface OpenSeriesButtonProps {
   readonly series: AcceptedSeries | null;

@@ -16,7 +16,7 @@ import { formatByteCount, formatCount } from "@/core/format/quantities";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
 import { getSeriesTitle } from "../domain/series-list";
-import { useMemoryBudget } from "../hooks/use-memory-budget";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 import { useSeriesThumbnail } from "../hooks/use-series-thumbnail";
 import { SeriesStatistics } from "./series-statistics";
 

@@ -7,7 +7,7 @@ import { formatByteCount } from "@/core/format/quantities";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
-import { useMemoryBudget } from "../hooks/use-memory-budget";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 
 export function SeriesStatistics({ grid }: { readonly grid: VoxelGrid }): ReactElement {
   const colors = useColors();

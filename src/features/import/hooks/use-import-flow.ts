@@ -12,7 +12,7 @@ import type { Study } from "@/core/study/records/study";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { findAutoOpenSeries } from "../domain/series-list";
-import { useMemoryBudget } from "./use-memory-budget";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 
 export type SeriesChoice = Pick<ImportRequest, "series" | "downsampleFactor">;
 

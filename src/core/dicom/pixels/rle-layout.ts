@@ -14,7 +14,6 @@ const ITEM_HEADER_BYTE_LENGTH = 8;
 const RLE_HEADER_BYTE_LENGTH = 64;
 /** PackBits at most doubles its input; the rest allows for padding. */
 const MAX_EXPANSION_RATIO = 3;
-const NO_OPERATION = 128;
 
 /** Returns the range of each frame's fragment. It walks the items, as offset tables can be wrong. */
 export async function locateRleFragments(
@@ -42,38 +41,19 @@ export async function locateRleFragments(
   return fragments;
 }
 
-/** Returns the PackBits segments of a fragment, most significant byte plane first. */
-function splitSegments(fragment: Uint8Array, segmentCount: number): Uint8Array[] {
+/** Returns the range of each PackBits segment in a fragment, least significant byte plane first. */
+export function locateRleSegments(fragment: Uint8Array, segmentCount: number): ByteRange[] {
   const header = createDataView(fragment);
   if (fragment.length < RLE_HEADER_BYTE_LENGTH || header.getUint32(0, true) !== segmentCount) {
     throw new DicomError("malformed-file", `RLE header does not declare ${segmentCount} segments`);
   }
   const offsets = Array.from({ length: segmentCount }, (_, index) =>
-    header.getUint32(4 + index * 4, true),
+    Math.min(header.getUint32(4 + index * 4, true), fragment.length),
   );
-  return offsets.map((offset, index) => fragment.subarray(offset, offsets[index + 1]));
-}
-
-export function decodeRleFrame(fragment: Uint8Array, format: PixelFormat): Uint8Array {
-  const stride = format.bitsAllocated / 8;
-  const pixels = new Uint8Array(getFrameByteLength(format));
-  splitSegments(fragment, stride).forEach((segment, segmentIndex) => {
-    let input = 0;
-    let output = stride - 1 - segmentIndex;
-    while (output < pixels.length && input < segment.length) {
-      const control = segment[input++];
-      if (control < NO_OPERATION) {
-        for (let count = control + 1; count > 0; count--, output += stride)
-          pixels[output] = segment[input++];
-      } else if (control > NO_OPERATION) {
-        const value = segment[input++];
-        for (let count = 257 - control; count > 0; count--, output += stride)
-          pixels[output] = value;
-      }
-    }
-    if (output < pixels.length || input > segment.length) {
-      throw new DicomError("malformed-file", "An RLE segment ends before its last pixel");
-    }
-  });
-  return pixels;
+  return offsets
+    .map((byteOffset, index) => ({
+      byteOffset,
+      byteLength: (offsets.at(index + 1) ?? fragment.length) - byteOffset,
+    }))
+    .reverse();
 }
