@@ -1,0 +1,70 @@
+import { getPlaneNormal } from "@/core/geometry/slice-plane";
+import { applyBrushStroke } from "@/core/mask/brush-stroke";
+import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
+import type { CircleShape } from "@/core/overlay/overlay-shape";
+import { upsertRecord } from "@/core/study/review-document";
+import { editSegment } from "@/core/study/segments/segment-review";
+import type { PanePointer, PointerDrag } from "@/workspace/gestures/pointer-tool";
+import type { StudySession } from "@/workspace/session/study-session";
+import { getBrushStore } from "./brush-store";
+
+/** A finger hides a cursor with a smaller radius than this. */
+const MAX_LOUPE_RADIUS_PT = 24;
+
+interface BrushTarget {
+  readonly segmentId: string;
+  readonly operation: "paint" | "erase";
+}
+
+function buildCursor(
+  { positionPt, viewport }: PanePointer,
+  radiusMm: number,
+  isDashed: boolean,
+): CircleShape[] {
+  const circle = {
+    kind: "circle",
+    centerPt: positionPt,
+    radiusPt: radiusMm / viewport.mmPerPt,
+  } as const;
+  return [
+    { ...circle, strokeColor: OVERLAY_COLORS.outline, strokeWidthPt: 3 },
+    { ...circle, strokeColor: OVERLAY_COLORS.text, strokeWidthPt: 1.25, isDashed },
+  ];
+}
+
+/** Starts a stroke under `start`. The whole stroke is one undo step, and canceling reverts it. */
+export function startBrushDrag(
+  session: StudySession,
+  { segmentId, operation }: BrushTarget,
+  start: PanePointer,
+): PointerDrag {
+  const { radiusMm, shape, limit } = getBrushStore(session).getState();
+  const discNormal = shape === "disc" ? getPlaneNormal(start.viewport.plane) : undefined;
+  const brush = { operation, radiusMm, discNormal, limitMask: limit?.mask };
+  let previousPointMm = start.pointMm;
+
+  function extendStroke({ pointMm }: PanePointer): void {
+    const stroke = { ...brush, startMm: previousPointMm, endMm: pointMm };
+    previousPointMm = pointMm;
+    session.previewDocument((document) => {
+      const segment = document.segments.find(({ id }) => id === segmentId);
+      if (!segment) return document;
+      const editedSegment = editSegment(segment, applyBrushStroke(segment.mask, stroke));
+      if (editedSegment === segment) return document;
+      // Nobody should change a mask without seeing the change.
+      return upsertRecord(document, "segments", { ...editedSegment, isVisible: true });
+    });
+  }
+
+  extendStroke(start);
+  return {
+    onMove: extendStroke,
+    onEnd: (pointer) => {
+      extendStroke(pointer);
+      session.commitPreview();
+    },
+    onCancel: session.cancelPreview,
+    buildShapes: (pointer) => buildCursor(pointer, radiusMm, operation === "erase"),
+    hasLoupe: radiusMm / start.viewport.mmPerPt < MAX_LOUPE_RADIUS_PT,
+  };
+}

@@ -1,0 +1,10 @@
+import type { SurfaceSource } from "@/core/mesh/surface-source";
+
+/** One row of the STL export sheet. */
+export interface StlSurface {
+  readonly id: string;
+  readonly name: string;
+  readonly source: SurfaceSource;
+  /** Tells the user why the surface cannot be exported. */
+  readonly unavailableReason?: string;
+}
