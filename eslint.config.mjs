@@ -43,7 +43,6 @@ const RESTRICTED_GLOBALS = [
     "indexedDB",
     "localStorage",
     "location",
-    "navigator",
     "sessionStorage",
     "window",
   ]),
