@@ -32,6 +32,14 @@ function StudyScreens(): ReactElement {
         name="Slices"
         getComponent={() => require("@/features/slices/screens/slices-screen").SlicesScreen}
       />
+      <Tab.Screen
+        name="Endo"
+        getComponent={() => require("@/features/endo/screens/endo-screen").EndoScreen}
+      />
+      <Tab.Screen
+        name="Surface"
+        getComponent={() => require("@/features/surface/screens/surface-screen").SurfaceScreen}
+      />
     </Tab.Navigator>
   );
 }

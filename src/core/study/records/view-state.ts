@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { endoViewSchema } from "./endo-view";
 import { slabSchema, slicePlaneSchema, vec3Schema } from "./primitives";
+import { surfaceViewSchema } from "./surface-view";
 
 const planeAxesSchema = slicePlaneSchema.omit({ originMm: true });
 
@@ -43,6 +44,7 @@ export const viewStateSchema = z.object({
     .prefault({}),
   volumePreset: z.enum(["bone", "teeth", "xray"]).default("bone"),
   segmentsPlane: z.enum(["axial", "coronal", "sagittal"]).default("coronal"),
+  surface: surfaceViewSchema.prefault({}),
   isCutAway: z.boolean().default(false),
   endo: endoViewSchema.prefault({}),
   areOverlaysHidden: z.boolean().default(false),

@@ -1,0 +1,80 @@
+import Axis3d from "lucide-react-native/icons/axis-3d";
+import BrushCleaning from "lucide-react-native/icons/brush-cleaning";
+import Crop from "lucide-react-native/icons/crop";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "@/components/button";
+import { IconButton } from "@/components/icon-button";
+import { ToolButton } from "@/components/tool-button";
+import { PLANE_KINDS } from "@/core/scene/plane-axes";
+import { getSurfaceStore, updateSurface } from "@/features/surface/store/surface-store";
+import { SPACING } from "@/theme/tokens";
+import { SliceSlider } from "@/workspace/panes/slice-slider";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { CropControls } from "./crop-controls";
+import { ThresholdControls } from "./threshold-controls";
+
+interface SurfaceControlsProps {
+  readonly canExport: boolean;
+  readonly onExport: () => void;
+}
+
+export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): ReactElement {
+  const session = useSession();
+  const surfaceStore = getSurfaceStore(session);
+  const isCropping = useStore(surfaceStore, (state) => state.isCropping);
+  const plane = useStudyStore(({ view }) => view.surface.plane);
+  const removesSmallParts = useStudyStore(({ view }) => view.surface.removesSmallParts);
+  const nextPlane = PLANE_KINDS[(PLANE_KINDS.indexOf(plane) + 1) % PLANE_KINDS.length];
+  return (
+    <>
+      <View style={styles.sliceRow}>
+        <View style={styles.sliceSlider}>
+          <SliceSlider kind={plane} />
+        </View>
+        <IconButton
+          icon={Axis3d}
+          label={`Show the ${nextPlane} slice`}
+          onPress={() => updateSurface(session, { plane: nextPlane })}
+        />
+      </View>
+      {isCropping ? <CropControls /> : <ThresholdControls />}
+      <View style={styles.actions}>
+        <ToolButton
+          icon={Crop}
+          label="Crop"
+          isSelected={isCropping}
+          onPress={() => surfaceStore.setState({ isCropping: !isCropping })}
+        />
+        <ToolButton
+          icon={BrushCleaning}
+          label="Remove small parts"
+          isSelected={removesSmallParts}
+          onPress={() => updateSurface(session, { removesSmallParts: !removesSmallParts })}
+        />
+        <Button
+          label="Export STL"
+          size="medium"
+          isDisabled={!canExport}
+          onPress={onExport}
+          style={styles.exportButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sliceRow: { flexDirection: "row", alignItems: "center" },
+  sliceSlider: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.xs,
+    rowGap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  exportButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

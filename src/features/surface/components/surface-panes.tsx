@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import type { ViewSize } from "@/core/geometry/viewport";
+import type { Mask } from "@/core/mask/mask";
+import type { MeshViewSpec, VolumeViewSpec } from "@/core/rendering/view-spec";
+import type { Scene, ViewContent } from "@/core/scene/scene";
+import type { SliceDefinition } from "@/core/scene/slice-content";
+import {
+  buildSurfaceContent,
+  getSurfaceRegion,
+  SURFACE_PANE_ID,
+} from "@/core/scene/surface-content";
+import { buildCropOutline, buildCropWireframe } from "@/features/surface/domain/crop-shapes";
+import { startCropDrag } from "@/features/surface/domain/crop-drag";
+import { getSurfaceStore } from "@/features/surface/store/surface-store";
+import { useColors } from "@/theme/color-scheme";
+import { PaneGrid } from "@/workspace/frame/pane-grid";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { OrbitPane } from "@/workspace/panes/orbit-pane";
+import { OrthogonalPane } from "@/workspace/panes/orthogonal-pane";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+
+const SLICE_CELL_ID = "surface-slice";
+const LAYER_ID = "general-surface";
+const MESH_COLOR = "#EBDDBF";
+
+interface SurfacePaneProps {
+  /** The result without its small parts, which the panes then show in place of the threshold. */
+  readonly cleanedMask: Mask | null;
+}
+
+function PreviewPane({ cleanedMask }: SurfacePaneProps): ReactElement {
+  const isCropping = useStore(getSurfaceStore(useSession()), (state) => state.isCropping);
+  const levels = useStudyStore(({ renderer }) => renderer.volume.levels);
+
+  function buildContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec | MeshViewSpec> {
+    const content = buildSurfaceContent(scene, levels, size);
+    const { viewport } = content.spec;
+    const { cropBox } = getSurfaceRegion(scene, levels);
+    const cropShapes = isCropping ? buildCropWireframe(scene.study, cropBox, viewport) : [];
+    const masks = cleanedMask && [
+      { id: LAYER_ID, mask: cleanedMask, color: MESH_COLOR, opacity: 1 },
+    ];
+    return {
+      ...content,
+      spec: masks ? { kind: "mesh", viewport, masks } : content.spec,
+      shapes: [...cropShapes, ...content.shapes],
+    };
+  }
+
+  return <OrbitPane paneId={SURFACE_PANE_ID} buildContent={buildContent} />;
+}
+
+function TintedSlicePane({ cleanedMask }: SurfacePaneProps): ReactElement {
+  const session = useSession();
+  const color = useColors().accent;
+  const isCropping = useStore(getSurfaceStore(session), (state) => state.isCropping);
+  const levels = useStudyStore(({ renderer }) => renderer.volume.levels);
+  const plane = useStudyStore(({ view }) => view.surface.plane);
+
+  function adaptSlice(slice: SliceDefinition, scene: Scene): SliceDefinition {
+    const region = getSurfaceRegion(scene, levels);
+    return {
+      ...slice,
+      slab: { ...slice.slab, thicknessMm: 0 },
+      tint: cleanedMask ? undefined : { region, color },
+      masks: cleanedMask ? [{ id: LAYER_ID, mask: cleanedMask, color, opacity: 1 }] : [],
+      buildShapes: (viewport) =>
+        isCropping ? buildCropOutline(scene.study, region.cropBox, viewport) : [],
+    };
+  }
+
+  return (
+    <OrthogonalPane
+      kind={plane}
+      adaptSlice={adaptSlice}
+      tool={isCropping ? (pointer) => startCropDrag(session, pointer) : undefined}
+    />
+  );
+}
+
+export function SurfacePanes(props: SurfacePaneProps): ReactElement {
+  const { hasSidePanel } = useStudyLayout();
+  return (
+    <PaneGrid
+      rows={
+        hasSidePanel ? [[SURFACE_PANE_ID, SLICE_CELL_ID]] : [[SURFACE_PANE_ID], [SLICE_CELL_ID]]
+      }
+      rowFlexes={[1.25, 1]}
+      renderPane={(cellId) =>
+        cellId === SURFACE_PANE_ID ? <PreviewPane {...props} /> : <TintedSlicePane {...props} />
+      }
+    />
+  );
+}
