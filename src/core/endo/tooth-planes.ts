@@ -27,6 +27,7 @@ import {
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { EndoTooth, ToothFrame } from "@/core/study/records/endo";
 import type { EndoView } from "@/core/study/records/endo-view";
+import type { ViewState } from "@/core/study/records/view-state";
 import { getToothCenterMm } from "./tooth-records";
 
 /** How far the plane across the root can move past the crown and the apex. */
@@ -39,6 +40,11 @@ export function getAlignedFrame(tooth: EndoTooth, view: EndoView): ToothFrame | 
 
 export function getFocusMm(tooth: EndoTooth, view: EndoView): Vec3 {
   return addVectors(getToothCenterMm(tooth), view.focusOffsetMm);
+}
+
+/** Returns `view` with an unrotated crosshair at the focus, for the functions that take a crosshair. */
+export function getFocusView(view: ViewState, tooth: EndoTooth): ViewState {
+  return { ...view, crosshairMm: getFocusMm(tooth, view.endo), obliqueAxes: null };
 }
 
 /** Superior is up in both long planes; the mesiodistal plane is seen from the buccal side. */

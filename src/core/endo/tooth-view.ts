@@ -1,5 +1,4 @@
-import { computeDot, subtractVectors } from "@/core/geometry/vector";
-import { computeCentroid } from "@/core/inference/anatomy/mask-points";
+import { computeCentroid, computeDot, subtractVectors } from "@/core/geometry/vector";
 import { arePlanesParallel } from "@/core/measurement/annotation-plane";
 import { resetPanes } from "@/core/scene/pane-transform";
 import { PLANE_KINDS } from "@/core/scene/plane-axes";

@@ -1,0 +1,97 @@
+import Download from "lucide-react-native/icons/download";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { Badge } from "@/components/badge";
+import { Button } from "@/components/button";
+import { getFocusMm } from "@/core/endo/tooth-planes";
+import { listToothSegments } from "@/core/endo/tooth-records";
+import type { EndoTooth } from "@/core/study/records/endo";
+import { SPACING } from "@/theme/tokens";
+import { STATUS_BADGES } from "@/workspace/segments/status-badges";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
+import { acceptToothMasks, discardToothMasks } from "../domain/mask-review";
+import { useMaskStatus } from "../hooks/use-tooth-records";
+import { useUndoableEdit } from "../hooks/use-undoable-edit";
+
+function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const segments = useStudyStore(useShallow(({ document }) => listToothSegments(document, tooth)));
+  const [isExporting, setIsExporting] = useState(false);
+  const namePrefix = tooth.toothNumber ? `Tooth ${tooth.toothNumber}` : undefined;
+  return (
+    <>
+      <Button
+        label="Export STL"
+        icon={Download}
+        variant="secondary"
+        size="medium"
+        onPress={() => setIsExporting(true)}
+        style={styles.action}
+      />
+      {isExporting && (
+        <SegmentExportSheet
+          segments={segments}
+          namePrefix={namePrefix}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const { editDocument } = useSession();
+  const editWithUndo = useUndoableEdit();
+  return (
+    <>
+      <Button
+        label="Discard"
+        variant="secondary"
+        size="medium"
+        onPress={() => editWithUndo("Discarded", (document) => discardToothMasks(document, tooth))}
+        style={styles.action}
+      />
+      <Button
+        label="Accept"
+        size="medium"
+        onPress={() => editDocument((document) => acceptToothMasks(document, tooth))}
+        style={styles.action}
+      />
+    </>
+  );
+}
+
+interface MaskActionsProps {
+  readonly tooth: EndoTooth;
+  readonly onRunModel: (tooth: EndoTooth) => void;
+}
+
+/** The next step for a tooth's masks: propose, review or export them. */
+export function MaskActions({ tooth, onRunModel }: MaskActionsProps): ReactElement {
+  const { store } = useSession();
+  const status = useMaskStatus(tooth);
+  // Until the model has found the tooth, the user can move the focus to correct the target.
+  const runModel = (): void =>
+    onRunModel(
+      tooth.frame ? tooth : { ...tooth, targetMm: getFocusMm(tooth, store.getState().view.endo) },
+    );
+
+  if (!status)
+    return <Button label="Find tooth and pulp" icon={Sparkles} size="medium" onPress={runModel} />;
+  return (
+    <View style={styles.row}>
+      <View style={styles.status}>
+        <Badge {...STATUS_BADGES[status]} />
+      </View>
+      {status === "accepted" ? <ExportButton tooth={tooth} /> : <ReviewButtons tooth={tooth} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  status: { minWidth: 76, flexDirection: "row", justifyContent: "center" },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,116 @@
+import type { ReactElement } from "react";
+import { RulerSlider } from "@/components/ruler-slider";
+import {
+  DEPTH_MARGIN_MM,
+  getAlignedFrame,
+  getFocusDepthMm,
+  getFocusView,
+  moveFocusToDepth,
+} from "@/core/endo/tooth-planes";
+import { formatLengthMm } from "@/core/format/quantities";
+import type { OrthogonalPlaneKind } from "@/core/geometry/slice-plane";
+import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
+import { moveToSlice } from "@/core/scene/crosshair";
+import { getSliceIndex, getSliceStack } from "@/core/scene/orthogonal-slice";
+import { PLANE_TITLES } from "@/core/scene/plane-axes";
+import type { Scene } from "@/core/scene/scene";
+import type { EndoTooth, ToothFrame } from "@/core/study/records/endo";
+import { MAX_TOOTH_ROTATION_DEG } from "@/core/study/records/endo-view";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { moveFocus, updateEndoView } from "../store/endo-store";
+
+const DEPTH_STEP_MM = 0.1;
+const DRAG_DISTANCE_PER_STEP_PT = 3;
+
+function RotationSlider(): ReactElement {
+  const session = useSession();
+  const rotationDeg = useStudyStore(({ view }) => view.endo.rotationDeg);
+  return (
+    <RulerSlider
+      label="Rotate"
+      value={rotationDeg}
+      valueText={`${rotationDeg}°`}
+      minimum={-MAX_TOOTH_ROTATION_DEG}
+      maximum={MAX_TOOTH_ROTATION_DEG}
+      step={1}
+      ptPerStep={DRAG_DISTANCE_PER_STEP_PT}
+      markerColor={OVERLAY_COLORS.sagittal}
+      onChange={(value) => updateEndoView(session, { rotationDeg: value })}
+    />
+  );
+}
+
+function DepthSlider({ frame }: { readonly frame: ToothFrame }): ReactElement {
+  const session = useSession();
+  const focusOffsetMm = useStudyStore(({ view }) => view.endo.focusOffsetMm);
+  const depthMm = getFocusDepthMm(frame, focusOffsetMm);
+  return (
+    <RulerSlider
+      label="Depth"
+      value={depthMm}
+      valueText={formatLengthMm(depthMm, 1)}
+      minimum={-DEPTH_MARGIN_MM}
+      maximum={Math.floor(frame.lengthMm) + DEPTH_MARGIN_MM}
+      step={DEPTH_STEP_MM}
+      ptPerStep={DRAG_DISTANCE_PER_STEP_PT}
+      markerColor={OVERLAY_COLORS.axial}
+      onChange={(value) =>
+        updateEndoView(session, { focusOffsetMm: moveFocusToDepth(frame, focusOffsetMm, value) })
+      }
+    />
+  );
+}
+
+interface AcquiredSliceSliderProps {
+  readonly tooth: EndoTooth;
+  readonly kind: OrthogonalPlaneKind;
+}
+
+function AcquiredSliceSlider({ tooth, kind }: AcquiredSliceSliderProps): ReactElement {
+  const session = useSession();
+  const getFocusScene = (scene: Scene): Scene => ({
+    ...scene,
+    view: getFocusView(scene.view, tooth),
+  });
+  const sliceIndex = useStudyStore((scene) => getSliceIndex(getFocusScene(scene), kind));
+  const sliceCount = useStudyStore((scene) => getSliceStack(getFocusScene(scene), kind).sliceCount);
+  const showSlice = (index: number): void => {
+    const { crosshairMm } = moveToSlice(getFocusScene(session.store.getState()), kind, index);
+    moveFocus(session, tooth, crosshairMm);
+  };
+  return (
+    <RulerSlider
+      label={PLANE_TITLES[kind]}
+      value={sliceIndex}
+      valueText={`${sliceIndex + 1} / ${sliceCount}`}
+      minimum={0}
+      maximum={sliceCount - 1}
+      step={1}
+      markerColor={OVERLAY_COLORS[kind]}
+      onChange={showSlice}
+    />
+  );
+}
+
+interface PlaneSlidersProps {
+  readonly tooth: EndoTooth;
+  /** Shows only the slider of the pane that was last touched. */
+  readonly isCompact: boolean;
+}
+
+/** One slider for the long planes, and one that moves from crown to apex. */
+export function PlaneSliders({ tooth, isCompact }: PlaneSlidersProps): ReactElement {
+  const frame = useStudyStore(({ view }) => getAlignedFrame(tooth, view.endo));
+  const activePlane = useStudyStore(({ view }) => view.endo.activePlane);
+  const longPlane = activePlane === "axial" ? "sagittal" : activePlane;
+  const kinds: OrthogonalPlaneKind[] = isCompact ? [activePlane] : [longPlane, "axial"];
+  const renderSlider = (kind: OrthogonalPlaneKind): ReactElement => {
+    if (!frame) return <AcquiredSliceSlider key={kind} tooth={tooth} kind={kind} />;
+    return kind === "axial" ? (
+      <DepthSlider key="depth" frame={frame} />
+    ) : (
+      <RotationSlider key="rotation" />
+    );
+  };
+  return <>{kinds.map(renderSlider)}</>;
+}

@@ -1,0 +1,81 @@
+import Sparkles from "lucide-react-native/icons/sparkles";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { openTooth } from "@/core/endo/tooth-view";
+import type { EndoTooth } from "@/core/study/records/endo";
+import { SPACING } from "@/theme/tokens";
+import { SliceSlider } from "@/workspace/panes/slice-slider";
+import { ModelRunNotice } from "@/workspace/segments/model-run-notice";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { describeFailure } from "../domain/run-text";
+import { createTooth, saveTooth } from "../domain/tooth-edits";
+import type { ToothModel } from "../hooks/use-tooth-model";
+import { updateEndoView } from "../store/endo-store";
+import { RunProgress } from "./run-progress";
+
+export function TargetControls({
+  model: { job, runModel },
+}: {
+  readonly model: ToothModel;
+}): ReactElement {
+  const session = useSession();
+  const activePlane = useStudyStore(({ view }) => view.endo.activePlane);
+  const hasNotice = job.state.status === "failed" || job.state.status === "canceled";
+  const createTargetTooth = (): EndoTooth => createTooth(session.store.getState().view.crosshairMm);
+
+  const skipModel = (): void => {
+    const tooth = createTargetTooth();
+    job.reset();
+    session.editDocument((document) => saveTooth(document, tooth));
+    session.updateView(({ view }) => openTooth(view, tooth.id));
+    updateEndoView(session, { mode: "trace" });
+  };
+
+  return (
+    <>
+      <View style={styles.message}>
+        {hasNotice ? (
+          <ModelRunNotice job={job} describeFailure={describeFailure} />
+        ) : (
+          <>
+            <AppText role="heading" variant="heading">
+              Tap a tooth
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              Tap it on a slice or in 3D, then drag the ring until it is inside the tooth in every
+              view.
+            </AppText>
+          </>
+        )}
+      </View>
+      <SliceSlider kind={activePlane} />
+      <RunProgress job={job}>
+        <View style={styles.actions}>
+          <Button
+            label="Find tooth and pulp"
+            icon={Sparkles}
+            size="medium"
+            onPress={() => runModel(createTargetTooth())}
+            style={styles.action}
+          />
+          <Button
+            label="Skip model"
+            variant="secondary"
+            size="medium"
+            onPress={skipModel}
+            style={styles.action}
+          />
+        </View>
+      </RunProgress>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as a notice, so that one does not resize the panes.
+  message: { minHeight: 64, marginTop: SPACING.xs, justifyContent: "center", gap: 2 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import Box from "lucide-react-native/icons/box";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { Icon } from "@/components/icon";
+import { buildToothSurface, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
+import { listToothSegments, listToothTraces } from "@/core/endo/tooth-records";
+import { isMaskEmpty } from "@/core/mask/mask";
+import { PLANE_KINDS } from "@/core/scene/plane-axes";
+import type { EndoTooth } from "@/core/study/records/endo";
+import { SPACING } from "@/theme/tokens";
+import { PaneGrid } from "@/workspace/frame/pane-grid";
+import { MeshPane } from "@/workspace/mesh/mesh-pane";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { moveFocus } from "../store/endo-store";
+import { ToothSlicePane } from "./tooth-slice-pane";
+
+const PANE_ROWS = [
+  [TOOTH_PANE_IDS.sagittal, TOOTH_PANE_IDS.coronal],
+  [TOOTH_PANE_IDS.axial, TOOTH_PANE_IDS.surface],
+];
+
+function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const session = useSession();
+  const isEmpty = useStudyStore(
+    ({ document }) =>
+      listToothSegments(document, tooth).every(({ mask }) => isMaskEmpty(mask)) &&
+      listToothTraces(document, tooth).every(({ pointsMm }) => pointsMm.length < 2),
+  );
+  return (
+    <MeshPane
+      paneId={TOOTH_PANE_IDS.surface}
+      buildContent={(scene, size) => buildToothSurface(scene, tooth, size)}
+      onPick={(pointMm) => moveFocus(session, tooth, pointMm)}
+    >
+      {isEmpty && (
+        <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+          <Icon icon={Box} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" align="center">
+            Masks and traces appear here.
+          </AppText>
+        </View>
+      )}
+    </MeshPane>
+  );
+}
+
+export function ToothPanes({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const renderPane = (paneId: string): ReactElement => {
+    const kind = PLANE_KINDS.find((each) => TOOTH_PANE_IDS[each] === paneId);
+    return kind ? <ToothSlicePane tooth={tooth} kind={kind} /> : <ToothSurfacePane tooth={tooth} />;
+  };
+  return <PaneGrid rows={PANE_ROWS} renderPane={renderPane} />;
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    padding: SPACING.xxl,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import type { EndoTooth } from "@/core/study/records/endo";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { useSession } from "@/workspace/session/session-context";
+import { createTrace } from "../domain/trace-edits";
+import { useToothTraces } from "../hooks/use-tooth-records";
+import { getEndoStore, getTraceSelection, saveTrace, selectTracePoint } from "../store/endo-store";
+import { EmptyTraceCard } from "./trace-card";
+import { TraceList } from "./trace-list";
+import { TracePicker } from "./trace-picker";
+import { TraceTools } from "./trace-tools";
+
+export function TraceControls({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const session = useSession();
+  const { hasSidePanel, isTablet } = useStudyLayout();
+  const traces = useToothTraces(tooth);
+  const selection = getTraceSelection(useStore(getEndoStore(session)), traces);
+  const TraceChooser = hasSidePanel && isTablet ? TraceList : TracePicker;
+
+  const addTrace = (): void => {
+    const trace = createTrace(tooth.id, traces);
+    saveTrace(session, trace);
+    selectTracePoint(session, tooth, { trace, pointIndex: 0 });
+  };
+
+  return (
+    <>
+      {selection ? (
+        <TraceChooser
+          traces={traces}
+          selectedTrace={selection.trace}
+          onSelect={(trace) => selectTracePoint(session, tooth, { trace, pointIndex: 0 })}
+        />
+      ) : (
+        <EmptyTraceCard />
+      )}
+      <TraceTools tooth={tooth} selection={selection} onAddTrace={addTrace} />
+    </>
+  );
+}
