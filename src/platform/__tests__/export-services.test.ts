@@ -1,0 +1,77 @@
+import { androidShare, iosShare, picker, videoEncoder } from "@test/native-library-fakes";
+import { Platform } from "react-native";
+import { shareService } from "../share-service";
+import { createVideoWriter } from "../video-writer";
+
+const FILE = { path: "/caches/lamina/Tooth #36 100%.pdf", mimeType: "application/pdf" };
+const FILE_URI = "file:///caches/lamina/Tooth%20%2336%20100%25.pdf";
+
+describe("shareFile", () => {
+  test("passes an unescaped path on iOS, where the library escapes it", async () => {
+    jest.replaceProperty(Platform, "OS", "ios");
+
+    await shareService.shareFile(FILE);
+
+    expect(iosShare.presentOptionsMenu).toHaveBeenCalledWith(FILE.path);
+  });
+
+  test("passes an escaped URI on Android", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    androidShare.open.mockResolvedValue({ success: true });
+
+    await shareService.shareFile(FILE);
+
+    expect(androidShare.open.mock.calls[0][0]).toMatchObject({ url: FILE_URI });
+  });
+
+  test("reports a dismissed Android sheet as canceled", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    androidShare.open.mockResolvedValue({ success: false, dismissedAction: true });
+
+    expect(await shareService.shareFile(FILE)).toBe("canceled");
+  });
+});
+
+describe("saveFile", () => {
+  test("saves a copy under the file's name", async () => {
+    picker.saveDocuments.mockResolvedValue([{ error: null }]);
+
+    await shareService.saveFile(FILE);
+
+    expect(picker.saveDocuments).toHaveBeenCalledWith({
+      sourceUris: [FILE_URI],
+      fileName: "Tooth #36 100%.pdf",
+      mimeType: "application/pdf",
+      copy: true,
+    });
+  });
+
+  test("reports a dismissed picker as canceled", async () => {
+    picker.saveDocuments.mockRejectedValue({ code: "OPERATION_CANCELED" });
+
+    expect(await shareService.saveFile(FILE)).toBe("canceled");
+  });
+
+  test("rejects when the result holds a write error", async () => {
+    picker.saveDocuments.mockResolvedValue([{ error: "write failed: ENOSPC" }]);
+
+    await expect(shareService.saveFile(FILE)).rejects.toMatchObject({ code: "disk-full" });
+  });
+});
+
+describe("createVideoWriter", () => {
+  test("sends only a frame's bytes when it is part of a larger buffer", async () => {
+    const writer = await createVideoWriter({
+      outputPath: "/caches/a.mp4",
+      widthPx: 2,
+      heightPx: 2,
+      framesPerSecond: 30,
+    });
+    const frame = new Uint8Array(48).subarray(16, 32).fill(9);
+
+    await writer.appendFrame(frame);
+
+    const [, buffer] = videoEncoder.appendFrame.mock.calls[0];
+    expect(new Uint8Array(buffer)).toEqual(new Uint8Array(16).fill(9));
+  });
+});

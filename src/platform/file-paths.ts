@@ -1,0 +1,11 @@
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1);
+}
+
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf("/"));
+}
+
+export function toFileUri(path: string): string {
+  return `file://${path.split("/").map(encodeURIComponent).join("/")}`;
+}

@@ -1,0 +1,39 @@
+import { saveDocuments } from "@react-native-documents/picker";
+import { Platform } from "react-native";
+import BlobUtil from "react-native-blob-util";
+import Share from "react-native-share";
+import type { SharedFile, ShareOutcome, ShareService } from "@/core/services";
+import { callNative } from "./call-native";
+import { getFileName, toFileUri } from "./file-paths";
+import { catchPickerCancellation } from "./picker-cancellation";
+
+async function shareFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
+  if (Platform.OS === "ios") {
+    // Its promise, which the library's types omit, settles when the sheet appears.
+    await Promise.resolve(BlobUtil.ios.presentOptionsMenu(path));
+    return "completed";
+  }
+  const result = await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
+  return result.success ? "completed" : "canceled";
+}
+
+async function saveFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
+  // Without `copy`, iOS moves the file.
+  const results = await catchPickerCancellation(
+    saveDocuments({
+      sourceUris: [toFileUri(path)],
+      fileName: getFileName(path),
+      mimeType,
+      copy: true,
+    }),
+  );
+  if (!results) return "canceled";
+  // Android reports a failed write in the result instead of rejecting.
+  if (results[0].error) throw new Error(results[0].error);
+  return "completed";
+}
+
+export const shareService: ShareService = {
+  shareFile: (file) => callNative("shareFile", () => shareFile(file)),
+  saveFile: (file) => callNative("saveFile", () => saveFile(file)),
+};
