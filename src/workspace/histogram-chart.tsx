@@ -8,8 +8,6 @@ import { getMaxIntensity, type Histogram } from "@/core/volume/histogram";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
 
-/** The chart leaves this much space above its plot. */
-const CHART_TOP_INSET_PT = 10;
 const RANGE_FILL_ALPHA = "29";
 
 interface HistogramChartProps {
@@ -33,7 +31,7 @@ const HistogramPlot = memo(function HistogramPlot({
       data={values.map((value) => ({ value }))}
       maxValue={Math.max(...values)}
       width={widthPt}
-      height={heightPt - CHART_TOP_INSET_PT}
+      height={heightPt - SPACING.xs}
       spacing={widthPt / values.length}
       initialSpacing={widthPt / values.length / 2}
       endSpacing={0}
@@ -88,6 +86,11 @@ export function HistogramChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { overflow: "hidden", pointerEvents: "none", borderRadius: SPACING.sm },
+  chart: {
+    paddingTop: SPACING.xs,
+    overflow: "hidden",
+    pointerEvents: "none",
+    borderRadius: SPACING.sm,
+  },
   range: { position: "absolute", top: 0, bottom: 0, borderLeftWidth: 2, borderRightWidth: 2 },
 });

@@ -17,7 +17,7 @@ import { createVolume, type GpuVolume } from "@/core/volume/gpu-volume";
 export type Phantom = (pointMm: Vec3) => number;
 
 /** Without an `originMm`, the study is centered on the patient origin. */
-function createPhantomStudy(overrides: Partial<Study>): Study {
+export function createPhantomStudy(overrides: Partial<Study>): Study {
   const id = overrides.id ?? randomUUID();
   const study: Study = {
     id,

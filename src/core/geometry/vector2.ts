@@ -41,12 +41,16 @@ export function computeSignedAngleRad(a: Vec2, b: Vec2): number {
   return Math.atan2(computeCross2(a, b), computeDot2(a, b));
 }
 
-export function computeSegmentDistance2(point: Vec2, start: Vec2, end: Vec2): number {
+function projectOnSegment2(point: Vec2, start: Vec2, end: Vec2): Vec2 {
   const direction = subtractVectors2(end, start);
   const squaredLength = computeDot2(direction, direction);
-  if (squaredLength === 0) return computeDistance2(point, start);
+  if (squaredLength === 0) return start;
   const fraction = computeDot2(subtractVectors2(point, start), direction) / squaredLength;
-  return computeDistance2(point, interpolatePoints2(start, end, clampValue(fraction, 0, 1)));
+  return interpolatePoints2(start, end, clampValue(fraction, 0, 1));
+}
+
+export function computeSegmentDistance2(point: Vec2, start: Vec2, end: Vec2): number {
+  return computeDistance2(point, projectOnSegment2(point, start, end));
 }
 
 /** Returns the index of the point nearest to `target`, or -1 when none is within `maxDistance`. */
@@ -58,4 +62,12 @@ export function findNearestPointIndex(
   const distances = points.map((point) => computeDistance2(point, target));
   const minDistance = Math.min(...distances);
   return minDistance <= maxDistance ? distances.indexOf(minDistance) : -1;
+}
+
+/** Returns the point of `polyline`, which has at least one vertex, that is nearest to `point`. */
+export function projectOnPolyline2(point: Vec2, polyline: readonly Vec2[]): Vec2 {
+  const projections = polyline.map((start, index) =>
+    projectOnSegment2(point, start, polyline.at(index + 1) ?? start),
+  );
+  return projections[findNearestPointIndex(projections, point, Infinity)];
 }

@@ -1,5 +1,5 @@
 import { addVectors, subtractVectors, type Vec2, type Vec3 } from "@/core/geometry/vector";
-import { computeDistance2, computeSegmentDistance2 } from "@/core/geometry/vector2";
+import { computeDistance2, projectOnPolyline2 } from "@/core/geometry/vector2";
 import type { AnnotationLayout } from "@/core/overlay/annotation-layout";
 import { containsPoint, getLabelBox } from "@/core/overlay/label-placement";
 import type { Annotation } from "@/core/study/records/annotation";
@@ -42,13 +42,9 @@ function findLabelHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): Anno
 }
 
 function findOutlineHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): AnnotationHit | null {
-  const layout = layouts.find(({ outlinePt }) =>
-    outlinePt
-      .slice(1)
-      .some(
-        (endPt, index) =>
-          computeSegmentDistance2(touchPt, outlinePt[index], endPt) <= OUTLINE_HIT_DISTANCE_PT,
-      ),
+  const layout = layouts.find(
+    ({ outlinePt }) =>
+      computeDistance2(touchPt, projectOnPolyline2(touchPt, outlinePt)) <= OUTLINE_HIT_DISTANCE_PT,
   );
   if (!layout) return null;
   return { annotation: layout.annotation, part: { kind: "outline" }, anchorPt: touchPt };

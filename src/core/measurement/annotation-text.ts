@@ -4,11 +4,8 @@ import { createSliceStack, findNearestSliceIndex } from "@/core/geometry/slice-s
 import { PLANE_TITLES } from "@/core/scene/plane-axes";
 import type { Scene } from "@/core/scene/scene";
 import type { Annotation, AnnotationKind } from "@/core/study/records/annotation";
-import { arePlanesParallel } from "./annotation-plane";
+import { arePlanesParallel, isProjection } from "./annotation-plane";
 import { measureAnnotation, type AnnotationValue, type InvalidReason } from "./annotation-value";
-
-/** Points on a thicker slab can lie at different depths, so their distance is a projection. */
-const MAX_IN_PLANE_SLAB_MM = 1;
 
 export const ANNOTATION_KIND_NAMES: Record<AnnotationKind, string> = {
   distance: "Distance",
@@ -66,7 +63,7 @@ function formatStatistics({ roiStatistics }: TextContext, { pointsMm }: Annotati
 }
 
 function formatProjection({ slab }: Annotation): string[] {
-  if (slab.thicknessMm <= MAX_IN_PLANE_SLAB_MM) return [];
+  if (!isProjection(slab)) return [];
   return [`Projection, ${formatLengthMm(slab.thicknessMm, 1)} slab`];
 }
 

@@ -16,6 +16,7 @@ import {
   getLabelBox,
   type Box,
 } from "./label-placement";
+import { SIDE_LABEL_HEIGHT_FRACTION } from "./orientation-labels";
 import { OVERLAY_COLORS } from "./overlay-colors";
 import type { LabelShape } from "./overlay-shape";
 
@@ -107,7 +108,9 @@ export function layOutAnnotations(scene: Scene, viewport: Viewport): AnnotationL
   if (!isOverlayVisible(view, "measurements")) return [];
   const annotations = document.annotations.concat(draftAnnotation ?? []);
   const { widthPt, heightPt } = viewport.size;
-  const obstacles = [0, widthPt].map((x) => createCenteredBox([x, heightPt / 2], EDGE_LABEL_AREA));
+  const obstacles = [0, widthPt].map((x) =>
+    createCenteredBox([x, heightPt * SIDE_LABEL_HEIGHT_FRACTION], EDGE_LABEL_AREA),
+  );
   return filterAnnotationsOnPlane(annotations, viewport.plane, study).map((annotation) => {
     const recentObstacles = obstacles.slice(-MAX_OBSTACLE_COUNT);
     const layout = layOutAnnotation(scene, annotation, viewport, recentObstacles);

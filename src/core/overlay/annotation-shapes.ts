@@ -2,7 +2,7 @@ import type { Vec2 } from "@/core/geometry/vector";
 import {
   computeDistance2,
   computeSignedAngleRad,
-  findNearestPointIndex,
+  projectOnPolyline2,
   subtractVectors2,
   translatePoint2,
 } from "@/core/geometry/vector2";
@@ -37,7 +37,7 @@ function buildAngleArc({ annotation, handlesPt, color }: AnnotationLayout): Over
 /** Ties a label to its shape, so that a value is never read as its neighbor's. */
 function buildLeaderLine({ outlinePt, label, color }: AnnotationLayout): OverlayShape[] {
   if (!label) return [];
-  const startPt = outlinePt[findNearestPointIndex(outlinePt, label.centerPt, Infinity)];
+  const startPt = projectOnPolyline2(label.centerPt, outlinePt);
   const endPt = clampToBox(startPt, getLabelBox(label, 0));
   if (computeDistance2(startPt, endPt) < POINT_RADIUS_PT) return [];
   const pointsPt = [startPt, endPt];

@@ -1,4 +1,4 @@
-import { convertToRadians } from "@/core/geometry/scalar";
+import { clampValue, convertToRadians } from "@/core/geometry/scalar";
 import { getPlaneNormal, type SlicePlane } from "@/core/geometry/slice-plane";
 import { scaleVector, type Vec2, type Vec3 } from "@/core/geometry/vector";
 import { translatePoint2 } from "@/core/geometry/vector2";
@@ -18,7 +18,15 @@ const AXIS_COLORS = [OVERLAY_COLORS.sagittal, OVERLAY_COLORS.coronal, OVERLAY_CO
 const MIN_NAMED_COMPONENT = Math.sin(convertToRadians(10));
 const FONT_SIZE_PT = 11;
 const EDGE_INSET_PT = 5;
-const EDGE_DIRECTIONS = { left: [-1, 0], right: [1, 0], top: [0, -1], bottom: [0, 1] } as const;
+/** Above the middle, where the crosshair starts out. */
+export const SIDE_LABEL_HEIGHT_FRACTION = 0.38;
+/** In fractions of the view's width and height. */
+const EDGE_POSITIONS = {
+  left: [0, SIDE_LABEL_HEIGHT_FRACTION],
+  right: [1, SIDE_LABEL_HEIGHT_FRACTION],
+  top: [0.5, 0],
+  bottom: [0.5, 1],
+} as const;
 
 const MARKER_INSET_PT = 36;
 const MARKER_AXIS_LENGTH_PT = 23;
@@ -26,7 +34,7 @@ const MARKER_FONT_SIZE_PT = 9;
 /** A shorter axis points nearly at the viewer, and its letter would cover the others. */
 const MIN_MARKER_FORESHORTENING = 0.4;
 
-export type EdgeLabels = Readonly<Partial<Record<keyof typeof EDGE_DIRECTIONS, string>>>;
+export type EdgeLabels = Readonly<Partial<Record<keyof typeof EDGE_POSITIONS, string>>>;
 
 /** Returns "L" for the patient's left, or "LP" for left and, to a lesser degree, posterior. */
 function formatDirection(direction: Vec3): string {
@@ -56,10 +64,13 @@ export function buildEdgeLabels(labels: EdgeLabels, size: ViewSize): LabelShape[
     if (text === undefined) return [];
     const content = { lines: [text], fontSizePt: FONT_SIZE_PT };
     const { widthPt, heightPt } = measureLabel(content);
-    const [xDirection, yDirection] = EDGE_DIRECTIONS[edge];
+    const [xFraction, yFraction] = EDGE_POSITIONS[edge];
+    const [xInsetPt, yInsetPt] = [widthPt, heightPt].map(
+      (lengthPt) => lengthPt / 2 + EDGE_INSET_PT,
+    );
     const centerPt: Vec2 = [
-      size.widthPt / 2 + xDirection * ((size.widthPt - widthPt) / 2 - EDGE_INSET_PT),
-      size.heightPt / 2 + yDirection * ((size.heightPt - heightPt) / 2 - EDGE_INSET_PT),
+      clampValue(xFraction * size.widthPt, xInsetPt, size.widthPt - xInsetPt),
+      clampValue(yFraction * size.heightPt, yInsetPt, size.heightPt - yInsetPt),
     ];
     return { kind: "label", centerPt, color: OVERLAY_COLORS.text, ...content };
   });

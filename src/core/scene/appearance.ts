@@ -1,3 +1,5 @@
+import { formatLengthMm } from "@/core/format/quantities";
+import { isProjection } from "@/core/measurement/annotation-plane";
 import type { ImageAppearance, MaskLayer, ViewSpec } from "@/core/rendering/view-spec";
 import type { Study } from "@/core/study/records/study";
 import type { ReviewDocument } from "@/core/study/review-document";
@@ -26,6 +28,9 @@ export function getImageAppearance(
 export function getViewBadges(study: Study, spec: ViewSpec): string[] {
   const isEnhanced = "enhancement" in spec && spec.enhancement !== undefined;
   return [
+    ...(spec.kind === "slice" && isProjection(spec.slab)
+      ? [`${formatLengthMm(spec.slab.thicknessMm, 1)} slab`]
+      : []),
     ...(isEnhanced ? ["Enhanced"] : []),
     ...(study.downsampleFactor > 1 ? ["Reduced resolution"] : []),
     ...(study.isDerived ? ["Derived"] : []),

@@ -15,7 +15,7 @@ import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { SaveStateButton } from "@/workspace/states/save-state-button";
 import { SavedStatus } from "@/workspace/states/saved-status";
 
-/** On a narrower screen, Help is only in the view options. */
+/** On a narrower screen, Help is only in the Overlays sheet. */
 const MIN_HELP_BUTTON_WIDTH_PT = 375;
 
 export function StudyHeader(): ReactElement {

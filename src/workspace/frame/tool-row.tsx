@@ -7,5 +7,5 @@ export function ToolRow({ children }: { readonly children: ReactNode }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 2, height: 50 },
+  row: { flexDirection: "row", alignItems: "center", gap: 3, height: 50 },
 });

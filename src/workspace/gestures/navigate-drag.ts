@@ -34,7 +34,8 @@ export function startNavigateDrag(
   const { view } = startScene;
   const centerPt = convertPatientToScreen(start.viewport, view.crosshairMm);
 
-  const onCancel = (): void => updateView(view);
+  const { crosshairMm, obliqueAxes, paneTransforms } = view;
+  const onCancel = (): void => updateView({ crosshairMm, obliqueAxes, paneTransforms });
   const moveCenter = ({ pointMm }: PanePointer): void =>
     updateView((scene) => moveCrosshair(scene, pointMm, kind));
   const scrollSlices = (stepCount: number): void =>

@@ -69,6 +69,10 @@ export class PointerController {
     }
   }
 
+  hasTouch(): boolean {
+    return this.touch !== null;
+  }
+
   cancelTouch(): void {
     if (!this.touch) return;
     const { drag } = this.touch;

@@ -36,6 +36,7 @@ export class FrameLoop<Content extends ViewContent> {
   private needsRedraw = false;
   private isRequested = false;
   private isInFlight = false;
+  private isLoading = true;
   private isPreparing = false;
   private isStopped = false;
 
@@ -87,12 +88,14 @@ export class FrameLoop<Content extends ViewContent> {
     const isMoving = is3d && hasChanged;
     const restPixelRatio = is3d ? Math.min(pixelRatio, MAX_3D_PIXEL_RATIO) : pixelRatio;
     const size = this.resizeSurface(spec, restPixelRatio * (isMoving ? MOVING_3D_SCALE : 1));
+    if (isMoving && !this.isLoading) this.source.onStatusChange("moving");
     const view = surface.getCurrentTexture().createView();
     const isComplete = renderer.renderView(spec, { view, format, ...size });
     await surface.present();
     if (this.isStopped) return;
 
-    if (!isComplete) {
+    this.isLoading = !isComplete;
+    if (this.isLoading) {
       this.source.onStatusChange("loading");
       this.prepareSpec(spec).catch(() => this.reportFailure());
     } else if (isMoving) {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useShowToast } from "@/components/toast";
 import type { Vec3 } from "@/core/geometry/vector";
 import { subtractVectors2 } from "@/core/geometry/vector2";
+import { pickMeshPoint } from "@/core/rendering/mesh/pick-mesh";
 import type { MeshViewSpec, VolumeViewSpec } from "@/core/rendering/view-spec";
 import { computeCameraAngles, setCameraAngles } from "@/core/scene/camera";
 import type { ViewContent } from "@/core/scene/scene";
@@ -18,7 +19,7 @@ const ORBIT_DEG_PER_PT = 0.5;
 type OrbitContent = ViewContent<VolumeViewSpec | MeshViewSpec>;
 
 interface OrbitPaneProps extends Omit<PaneProps<OrbitContent>, "tool"> {
-  /** Receives the tapped point on the surface of a volume view. */
+  /** Receives the tapped point on the surface. */
   readonly onPick?: (pointMm: Vec3) => void;
 }
 
@@ -32,13 +33,19 @@ export function OrbitPane({ onPick, children, ...paneProps }: OrbitPaneProps): R
   const turnCamera = (angles: CameraAngles): void =>
     updateView(({ view }) => setCameraAngles(view, paneId, angles));
 
-  const pickSurface = (spec: VolumeViewSpec, { positionPt }: PanePointer): void => {
+  const pickPoint = async (
+    spec: OrbitContent["spec"],
+    { positionPt }: PanePointer,
+  ): Promise<void> => {
     const { renderer } = store.getState();
-    renderer.pickSurface(spec, positionPt).then(
-      (pointMm) => pointMm && onPick?.(pointMm),
-      () => showToast({ message: "That point couldn’t be picked. Tap it again.", tone: "danger" }),
-    );
+    const pointMm =
+      spec.kind === "mesh"
+        ? pickMeshPoint(spec, positionPt)
+        : await renderer.pickSurface(spec, positionPt);
+    if (pointMm) onPick?.(pointMm);
   };
+  const reportPickFailure = (): void =>
+    showToast({ message: "That point couldn’t be picked. Tap it again.", tone: "danger" });
 
   const startOrbit: PointerTool<OrbitContent> = (start, { spec }) => {
     const startAngles = computeCameraAngles(spec.viewport.plane);
@@ -53,7 +60,7 @@ export function OrbitPane({ onPick, children, ...paneProps }: OrbitPaneProps): R
         });
       },
       onEnd: (pointer) => {
-        if (pointer.isTap && onPick && spec.kind === "volume") pickSurface(spec, pointer);
+        if (pointer.isTap && onPick) pickPoint(spec, pointer).catch(reportPickFailure);
       },
     };
   };

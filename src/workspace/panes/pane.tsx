@@ -69,7 +69,7 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
         />
       )}
       <ContentLayer paneStore={paneStore} />
-      {isActive && (
+      {isActive && !maximizeControl?.isMaximized && (
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: color }]} />
       )}
       <GestureDetector gesture={gesture}>

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useStableCallback } from "@/components/use-stable-callback";
+import type { Vec2 } from "@/core/geometry/vector";
 import type { Viewport, ViewSize } from "@/core/geometry/viewport";
 import { applyPinch, getPaneTransform, setPaneTransform } from "@/core/scene/pane-transform";
 import type { Scene, ViewContent } from "@/core/scene/scene";
@@ -9,6 +10,9 @@ import type { PointerTool } from "@/workspace/gestures/pointer-tool";
 import type { PaneTouchEvent } from "@/workspace/gestures/touch-interpreter";
 import { useSession } from "@/workspace/session/session-context";
 import type { PaneStore } from "./pane-store";
+
+/** A second finger cancels the first one's drag even when it lands on a neighboring pane. */
+const mountedControllers = new Set<PointerController>();
 
 export interface PaneTouchOptions<Content extends ViewContent> {
   /** The key of the pane's zoom and pan in the view state. */
@@ -36,7 +40,24 @@ export function usePaneTouches<Content extends ViewContent>(
         onDoubleTap: handleDoubleTap,
       }),
   );
-  useEffect(() => () => controller.cancelTouch(), [controller]);
+  useEffect(() => {
+    mountedControllers.add(controller);
+    return () => {
+      mountedControllers.delete(controller);
+      controller.cancelTouch();
+    };
+  }, [controller]);
+
+  const startTouch = (positionPt: Vec2, content: Content): void => {
+    const touchedController = [...mountedControllers].find((other) => other.hasTouch());
+    if (touchedController) {
+      touchedController.cancelTouch();
+      return;
+    }
+    const { viewport } = content.spec;
+    controller.startTouch(positionPt, viewport, (pointer) => tool?.(pointer, content) ?? null);
+    onActivate?.();
+  };
 
   const startPinch = (size: ViewSize): void => {
     controller.cancelTouch();
@@ -53,12 +74,7 @@ export function usePaneTouches<Content extends ViewContent>(
     const { viewport } = content.spec;
     switch (event.type) {
       case "down":
-        controller.startTouch(
-          event.positionPt,
-          viewport,
-          (pointer) => tool?.(pointer, content) ?? null,
-        );
-        onActivate?.();
+        startTouch(event.positionPt, content);
         break;
       case "move":
         controller.moveTouch(event.positionPt, viewport);

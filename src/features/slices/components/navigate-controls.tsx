@@ -1,16 +1,16 @@
+import Axis3d from "lucide-react-native/icons/axis-3d";
 import Layers2 from "lucide-react-native/icons/layers-2";
 import Scissors from "lucide-react-native/icons/scissors";
-import Axis3d from "lucide-react-native/icons/axis-3d";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { SectionHeading } from "@/components/section-heading";
 import { SegmentedControl } from "@/components/segmented-control";
 import { ToolButton } from "@/components/tool-button";
 import type { OrthogonalPlaneKind } from "@/core/geometry/slice-plane";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
-import { SectionHeading } from "@/components/section-heading";
 import { ViewButtons } from "./view-buttons";
 import { ActivePaneSlider, RotationSlider, SlabSlider, ZoomSlider } from "./view-sliders";
 

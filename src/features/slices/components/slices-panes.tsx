@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { moveCrosshair } from "@/core/scene/crosshair";
+import type { Scene } from "@/core/scene/scene";
+import type { SliceDefinition } from "@/core/scene/slice-content";
 import { buildVolumeContent } from "@/core/scene/volume-content";
 import type { ViewState } from "@/core/study/records/view-state";
 import { useModeTool } from "@/features/slices/hooks/use-mode-tool";
@@ -13,6 +15,12 @@ const PANE_ROWS = [
   ["sagittal", "volume"],
 ] as const;
 
+/** While measuring in a maximized pane, the crosshair links nothing and covers anatomy. */
+function hideUnusedCrosshair(slice: SliceDefinition, { view }: Scene): SliceDefinition {
+  const isUnused = view.mode === "measure" && view.maximizedPaneId !== null;
+  return isUnused ? { ...slice, buildShapes: undefined } : slice;
+}
+
 export function SlicesPanes(): ReactElement {
   const { updateView } = useSession();
   const activePane = useStudyStore(({ view }) => view.activePane);
@@ -23,7 +31,15 @@ export function SlicesPanes(): ReactElement {
       isActive: paneId === activePane,
       onActivate: () => updateView({ activePane: paneId }),
     };
-    if (paneId !== "volume") return <OrthogonalPane kind={paneId} tool={tool} {...activation} />;
+    if (paneId !== "volume")
+      return (
+        <OrthogonalPane
+          kind={paneId}
+          tool={tool}
+          adaptSlice={hideUnusedCrosshair}
+          {...activation}
+        />
+      );
     return (
       <OrbitPane
         paneId={paneId}
