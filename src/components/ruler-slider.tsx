@@ -7,6 +7,7 @@ import { OPACITY, SPACING } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { RULER_HEIGHT_PT, TICK_SPACING_PT } from "./ruler-paths";
 import { RulerScale } from "./ruler-scale";
+import { useTipAnchor } from "./tip-anchor";
 import { useRulerGesture } from "./use-ruler-gesture";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -49,6 +50,7 @@ export function RulerSlider({
   isDisabled = false,
 }: RulerSliderProps): ReactElement {
   const colors = useColors();
+  const tipAnchorRef = useTipAnchor(label);
   const [widthPt, setWidthPt] = useState(0);
   const stepCount = Math.floor(Number(((maximum - minimum) / step).toFixed(VALUE_DECIMAL_COUNT)));
   const stepIndex = clampValue(Math.round((value - minimum) / step), 0, stepCount);
@@ -85,6 +87,7 @@ export function RulerSlider({
 
   return (
     <View
+      ref={tipAnchorRef}
       accessible
       accessibilityRole="adjustable"
       accessibilityActions={ACCESSIBILITY_ACTIONS}

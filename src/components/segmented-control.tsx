@@ -10,6 +10,7 @@ import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Icon, type IconComponent } from "./icon";
+import { useTipAnchor } from "./tip-anchor";
 import { Touchable } from "./touchable";
 
 /** In a narrower segment the icon is dropped, so that the label stays whole. */
@@ -40,11 +41,13 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const tipAnchorRef = useTipAnchor(label);
   const { width: windowWidthPt, fontScale } = useWindowDimensions();
   const [widthPt, setWidthPt] = useState(windowWidthPt);
   const areIconsShown = widthPt / options.length >= MIN_ICON_SEGMENT_WIDTH_PT * fontScale;
   return (
     <View
+      ref={tipAnchorRef}
       role="radiogroup"
       aria-label={label}
       onLayout={(event) => setWidthPt(event.nativeEvent.layout.width)}

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { OPACITY, SIZES } from "@/theme/tokens";
+import { useTipAnchor } from "./tip-anchor";
 
 interface TouchableProps extends Omit<PressableProps, "style" | "disabled"> {
   readonly isDisabled?: boolean;
@@ -19,8 +20,10 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const tipAnchorRef = useTipAnchor(pressableProps["aria-label"]);
   return (
     <Pressable
+      ref={tipAnchorRef}
       role="button"
       disabled={isDisabled}
       {...pressableProps}

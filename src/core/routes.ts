@@ -6,7 +6,6 @@ export type TabName = "Library" | "Help" | "Settings";
 
 /** Parameters of every route, so that a feature can navigate without importing another. */
 export type RootStackParamList = {
-  Onboarding: undefined;
   Tabs: { screen: TabName } | undefined;
   /** With `reselectedStudyId`, the series must match that study, whose source it replaces. */
   Import: { sources: readonly Source[]; reselectedStudyId?: string };
@@ -16,7 +15,6 @@ export type RootStackParamList = {
   Guide: undefined;
   Article: { slug: string };
   Tutorial: undefined;
-  Privacy: undefined;
   Licenses: undefined;
   License: { name: string };
   Feedback: undefined;

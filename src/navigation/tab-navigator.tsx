@@ -1,16 +1,20 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import Library from "lucide-react-native/icons/library";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { TabBar } from "@/components/tab-bar";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { TabName } from "@/core/routes";
+import { useHelpLinks } from "@/features/help/hooks/use-help-links";
+import { HelpScreen } from "@/features/help/screens/help-screen";
 import { useOpenedFiles } from "@/features/import/hooks/use-opened-files";
 import { LibraryScreen } from "@/features/library/screens/library-screen";
 import { SettingsScreen } from "@/features/settings/screens/settings-screen";
 
 const TABS = [
   { name: "Library", icon: Library, component: LibraryScreen },
+  { name: "Help", icon: LifeBuoy, component: HelpScreen },
   { name: "Settings", icon: Settings, component: SettingsScreen },
 ] as const;
 
@@ -27,6 +31,7 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator({ navigation, route }: RootScreenProps<"Tabs">): ReactElement {
+  useHelpLinks();
   // Resetting closes an open study, which first asks about its unsaved edits.
   useOpenedFiles((source) =>
     navigation.reset({

@@ -17,8 +17,8 @@ const settingsSchema = z.object({
   memoryPercent: z.int().min(MIN_MEMORY_PERCENT).max(MAX_MEMORY_PERCENT).catch(30),
   hasAcknowledgedDisclaimer: z.boolean().catch(false),
   hasSeenTutorial: z.boolean().catch(false),
-  /** The study screens whose tips were shown. */
-  seenTipScreens: z.array(z.string()).readonly().catch([]),
+  areTipsEnabled: z.boolean().catch(true),
+  seenTipIds: z.array(z.string()).readonly().catch([]),
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;

@@ -1,0 +1,42 @@
+import { expect, type Page } from "@playwright/test";
+import { pressButton } from "./study-controls";
+
+export async function saveNewState(page: Page, name: string): Promise<void> {
+  await pressButton(page, "Save State");
+  await page.getByLabel("Name of the new state").fill(name);
+  await pressButton(page, "Save new state");
+  await expect(page.getByText(/^Saved \d\d:\d\d$/)).toBeVisible();
+}
+
+export async function openStateFile(page: Page, path: string): Promise<void> {
+  await pressButton(page, "Save State");
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Open a state file"),
+  ]);
+  await fileChooser.setFiles(path);
+}
+
+/** Lists the paths of all files in the preview's storage. */
+function listStoredFiles(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    async function listPaths(
+      directory: FileSystemDirectoryHandle,
+      prefix: string,
+    ): Promise<string[]> {
+      const paths: string[] = [];
+      for await (const entry of directory.values()) {
+        const path = `${prefix}/${entry.name}`;
+        paths.push(...(entry.kind === "file" ? [path] : await listPaths(entry, path)));
+      }
+      return paths;
+    }
+    return listPaths(await navigator.storage.getDirectory(), "");
+  });
+}
+
+export async function waitForRecoveryDraft(page: Page): Promise<void> {
+  await expect
+    .poll(() => listStoredFiles(page))
+    .toContainEqual(expect.stringMatching(/draft\/state\.json$/));
+}

@@ -1,0 +1,29 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { AppText } from "@/components/app-text";
+import { Banner } from "@/components/banner";
+import { Illustration } from "@/components/illustrations/illustration";
+import { Page } from "@/components/page";
+import { StackHeader } from "@/components/page-header";
+import type { RootScreenProps } from "@/components/use-app-navigation";
+import { findArticle } from "../articles/article-list";
+import { ArticleSectionView } from "../components/article-section-view";
+
+export function ArticleScreen({ navigation, route }: RootScreenProps<"Article">): ReactElement {
+  const article = findArticle(route.params.slug);
+  if (!article) throw new Error(`No article has slug "${route.params.slug}"`);
+  return (
+    <Page key={article.slug} header={<StackHeader title="Help" onLeave={navigation.goBack} />}>
+      <Illustration name={article.illustration} />
+      <AppText role="heading" variant="largeTitle">
+        {article.title}
+      </AppText>
+      {article.caution !== undefined && (
+        <Banner tone="warning" icon={TriangleAlert} message={article.caution} />
+      )}
+      {article.sections.map((section) => (
+        <ArticleSectionView key={section.heading} {...section} />
+      ))}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppIdentity } from "@/components/app-identity";
+import { Button } from "@/components/button";
+import { Icon } from "@/components/icon";
+import { ListGroup } from "@/components/list-group";
+import { ListRow } from "@/components/list-row";
+import { Page } from "@/components/page";
+import { useSettingsStore } from "@/components/settings-context";
+import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from "@/core/disclaimer";
+
+export function DisclaimerScreen(): ReactElement {
+  const settingsStore = useSettingsStore();
+  return (
+    <Page
+      footer={
+        <Button
+          label="I understand"
+          onPress={() => settingsStore.setState({ hasAcknowledgedDisclaimer: true })}
+        />
+      }
+    >
+      <View style={styles.content}>
+        <AppIdentity />
+        <ListGroup>
+          <ListRow
+            leading={<Icon icon={TriangleAlert} color="warning" />}
+            title={DISCLAIMER_TITLE}
+            subtitle={DISCLAIMER_TEXT}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            title="Studies stay on this device"
+            subtitle="There is no account and no network connection. Lamina collects no data."
+          />
+        </ListGroup>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.xxl },
+});
