@@ -10,6 +10,7 @@ import { ListRow } from "@/components/list-row";
 import { Page } from "@/components/page";
 import { useSettingsStore } from "@/components/settings-context";
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from "@/core/disclaimer";
+import { SPACING } from "@/theme/tokens";
 
 export function DisclaimerScreen(): ReactElement {
   const settingsStore = useSettingsStore();
