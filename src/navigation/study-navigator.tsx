@@ -1,9 +1,12 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` must load synchronously. */
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { StudyScreenName } from "@/core/routes";
+import { EndoScreen } from "@/features/endo/screens/endo-screen";
+import { ScreenTips } from "@/features/onboarding/components/screen-tips";
+import { SlicesScreen } from "@/features/slices/screens/slices-screen";
+import { SurfaceScreen } from "@/features/surface/screens/surface-screen";
 import { useColors } from "@/theme/color-scheme";
 import { GpuStatusNotice } from "@/workspace/frame/gpu-status-notice";
 import { StudyHeader } from "@/workspace/frame/study-header";
@@ -14,7 +17,6 @@ import { StudyToolbar } from "./study-toolbar";
 
 const Tab = createBottomTabNavigator<Record<StudyScreenName, undefined>>();
 
-/** Each screen's module is evaluated when the screen is first shown. */
 function StudyScreens(): ReactElement {
   const colors = useColors();
   const { hasSidePanel } = useStudyLayout();
@@ -22,24 +24,18 @@ function StudyScreens(): ReactElement {
     <Tab.Navigator
       backBehavior="none"
       tabBar={(props) => <StudyToolbar {...props} />}
+      screenLayout={({ route, children }) => (
+        <ScreenTips screenName={route.name}>{children}</ScreenTips>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarPosition: hasSidePanel ? "left" : "bottom",
         sceneStyle: { backgroundColor: colors.background },
       }}
     >
-      <Tab.Screen
-        name="Slices"
-        getComponent={() => require("@/features/slices/screens/slices-screen").SlicesScreen}
-      />
-      <Tab.Screen
-        name="Endo"
-        getComponent={() => require("@/features/endo/screens/endo-screen").EndoScreen}
-      />
-      <Tab.Screen
-        name="Surface"
-        getComponent={() => require("@/features/surface/screens/surface-screen").SurfaceScreen}
-      />
+      <Tab.Screen name="Slices" component={SlicesScreen} />
+      <Tab.Screen name="Endo" component={EndoScreen} />
+      <Tab.Screen name="Surface" component={SurfaceScreen} />
     </Tab.Navigator>
   );
 }
