@@ -14,7 +14,7 @@ interface Fixtures {
 const ONBOARDED_SETTINGS: Partial<Settings> = {
   hasAcknowledgedDisclaimer: true,
   hasSeenTutorial: true,
-  seenTipScreens: ["Slices", "Arch", "Segments", "Endo", "Surface"],
+  areTipsEnabled: false,
 };
 
 /** `blob:` and `data:` URLs have no host name. */
