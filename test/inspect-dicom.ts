@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
 import { convertErrorToRefusal, type Refusal } from "@/core/dicom/dicom-error";
 import { importSeries } from "@/core/dicom/importing/import-series";
 import { hasUniformRescale } from "@/core/dicom/pixels/requantize";
@@ -87,6 +88,7 @@ export async function inspectDicom(
   services: ImportServices,
   path: string,
 ): Promise<SeriesReport[]> {
+  if (!existsSync(path)) return [{ outcome: "reject", reason: "unreadable-source" }];
   try {
     const sources = [createSource(path)];
     const scan = await scanSources(services, sources);

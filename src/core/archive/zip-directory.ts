@@ -45,7 +45,14 @@ export async function readZipRecord(reader: FileReader, range: ByteRange): Promi
   return new DataView(await reader.read(range.byteOffset, range.byteLength));
 }
 
+function requireBytes(record: DataView, byteLength: number): void {
+  if (record.byteLength < byteLength) {
+    throw new ZipError("damaged", `Record has ${record.byteLength} bytes; expected ${byteLength}`);
+  }
+}
+
 function getUint64(view: DataView, byteOffset: number): number {
+  requireBytes(view, byteOffset + 8);
   return view.getUint32(byteOffset, true) + view.getUint32(byteOffset + 4, true) * 2 ** 32;
 }
 
@@ -82,7 +89,10 @@ async function locateDirectory(reader: FileReader): Promise<ByteRange> {
 function resolveZip64Values(values: readonly number[], extraFields: DataView): readonly number[] {
   if (!values.includes(ZIP64_MARKER)) return values;
   let fieldOffset = 0;
-  while (extraFields.getUint16(fieldOffset, true) !== ZIP64_EXTRA_FIELD_ID) {
+  while (
+    fieldOffset + 4 <= extraFields.byteLength &&
+    extraFields.getUint16(fieldOffset, true) !== ZIP64_EXTRA_FIELD_ID
+  ) {
     fieldOffset += 4 + extraFields.getUint16(fieldOffset + 2, true);
   }
   let valueIndex = 0;
@@ -92,6 +102,7 @@ function resolveZip64Values(values: readonly number[], extraFields: DataView): r
 }
 
 function validateCentralHeader(header: DataView): void {
+  requireBytes(header, CENTRAL_HEADER_BYTE_LENGTH);
   const method = header.getUint16(10, true);
   if (header.getUint32(0, true) !== CENTRAL_HEADER_SIGNATURE) {
     throw new ZipError("damaged", `No central header at directory offset ${header.byteOffset}`);
@@ -110,6 +121,8 @@ function parseCentralHeader(header: DataView): { entry: ZipEntry; headerByteLeng
   const nameLength = header.getUint16(28, true);
   const extraLength = header.getUint16(30, true);
   const commentLength = header.getUint16(32, true);
+  const headerByteLength = CENTRAL_HEADER_BYTE_LENGTH + nameLength + extraLength + commentLength;
+  requireBytes(header, headerByteLength);
   const name = new TextDecoder().decode(new Uint8Array(header.buffer, nameOffset, nameLength));
   if (PARENT_SEGMENT_PATTERN.test(name)) {
     throw new ZipError("unsafe-path", 'An entry name has a ".." segment');
@@ -122,7 +135,7 @@ function parseCentralHeader(header: DataView): { entry: ZipEntry; headerByteLeng
   const crc32 = header.getUint32(16, true);
   return {
     entry: { name, isDeflated, crc32, byteLength, compressedByteLength, localHeaderOffset },
-    headerByteLength: CENTRAL_HEADER_BYTE_LENGTH + nameLength + extraLength + commentLength,
+    headerByteLength,
   };
 }
 
@@ -141,17 +154,12 @@ export async function readZipEntries(
   const { buffer } = await readZipRecord(reader, range);
   const yieldIfDue = createTimeSlicer(signal);
   const entries: ZipEntry[] = [];
-  try {
-    for (let byteOffset = 0; byteOffset < buffer.byteLength;) {
-      const { entry, headerByteLength } = parseCentralHeader(new DataView(buffer, byteOffset));
-      if (!entry.name.endsWith("/")) entries.push(entry);
-      enforceLimit("Entry count", entries.length, limits.maxEntryCount);
-      byteOffset += headerByteLength;
-      await yieldIfDue();
-    }
-  } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-    throw new ZipError("damaged", "A central header extends past the central directory");
+  for (let byteOffset = 0; byteOffset < buffer.byteLength;) {
+    const { entry, headerByteLength } = parseCentralHeader(new DataView(buffer, byteOffset));
+    if (!entry.name.endsWith("/")) entries.push(entry);
+    enforceLimit("Entry count", entries.length, limits.maxEntryCount);
+    byteOffset += headerByteLength;
+    await yieldIfDue();
   }
   const unpackedByteLength = entries.reduce((total, entry) => total + entry.byteLength, 0);
   enforceLimit("Unpacked byteLength", unpackedByteLength, limits.maxUnpackedByteLength);

@@ -1,4 +1,5 @@
 import { ZipError } from "@/core/archive/zip-format";
+import { GpuUnavailableError } from "@/core/gpu/gpu-root";
 import { ServiceError, type ServiceErrorCode } from "@/core/services";
 
 export type RefusalReason =
@@ -22,6 +23,7 @@ export type RefusalReason =
   | "state-file"
   | "unreadable-source"
   | "disk-full"
+  | "gpu-unavailable"
   | "different-study";
 
 /** A special case of a reason that calls for its own advice. */
@@ -68,5 +70,6 @@ export function convertErrorToRefusal(error: unknown): Refusal | null {
   if (error instanceof DicomError) return { reason: error.reason };
   if (error instanceof ZipError) return { reason: ZIP_REASONS[error.reason] };
   if (error instanceof ServiceError) return { reason: SERVICE_REASONS[error.code] };
+  if (error instanceof GpuUnavailableError) return { reason: "gpu-unavailable" };
   return null;
 }

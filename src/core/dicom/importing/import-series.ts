@@ -1,5 +1,6 @@
 import { v4 as createUuid } from "uuid";
 import type { Source } from "@/core/services";
+import { releaseUnusedSources } from "@/core/study/library/source-grants";
 import { createStudyLabel } from "@/core/study/library/study-label";
 import { hasIntactVolume, listStudies, saveStudy } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
@@ -72,6 +73,7 @@ async function refreshStudy(
   if (refreshedStudy.volumePath !== study.volumePath) {
     await files.remove(`${files.dataDirectory}/${study.volumePath}`);
   }
+  await releaseUnusedSources(services, study.sources);
   return refreshedStudy;
 }
 

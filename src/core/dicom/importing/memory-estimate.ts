@@ -4,7 +4,7 @@ import { downsampleGrid } from "../pixels/downsample";
 const BYTES_PER_VOXEL = 2;
 const MEMORY_OVERHEAD = 1.5;
 /** WebGPU's default `maxTextureDimension3D`. */
-const MAX_TEXTURE_DIMENSION = 2048;
+export const MAX_TEXTURE_DIMENSION = 2048;
 const DOWNSAMPLE_FACTORS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 export function estimateMemoryBytes(grid: Pick<VoxelGrid, "dims">): number {

@@ -3,11 +3,7 @@ import { createDataView } from "@/core/files/byte-arrays";
 import { DicomError } from "../dicom-error";
 import { ITEM_TAG } from "../dictionary";
 import { parseElementHeader } from "../parsing/element-header";
-import {
-  getFrameByteLength,
-  type ImageInstance,
-  type PixelFormat,
-} from "../scanning/image-instance";
+import { getFrameByteLength, type ImageInstance } from "../scanning/image-instance";
 import { IMPLICIT_LITTLE_ENDIAN } from "../transfer-syntax";
 
 const ITEM_HEADER_BYTE_LENGTH = 8;

@@ -1,3 +1,5 @@
+import { DicomError } from "../dicom-error";
+import { MAX_TOTAL_FRAME_COUNT } from "../import-limits";
 import type { DataSet } from "../parsing/data-set";
 import type { Frame } from "./frame";
 
@@ -56,8 +58,12 @@ function getFrameIdentity(frame: Frame): string | Frame {
 /** Sorts frames into candidate volumes, and drops second copies of an instance. */
 export class FrameGroups {
   private readonly groupsByKey = new Map<string, FrameGroup[]>();
+  private frameCount = 0;
 
   addFrame(frame: Frame): void {
+    if (++this.frameCount > MAX_TOTAL_FRAME_COUNT) {
+      throw new DicomError("exceeds-limits", `frameCount exceeds ${MAX_TOTAL_FRAME_COUNT}`);
+    }
     const { framesByIdentity } = this.findOrCreateGroup(frame);
     const identity = getFrameIdentity(frame);
     const firstCopy = framesByIdentity.get(identity);

@@ -95,11 +95,14 @@ function validateSeries(frames: readonly Frame[]): Series {
 export function createSeries(frames: readonly Frame[]): Series[] {
   const series = validateSeries(frames);
   if (series.outcome === "accept") return [series];
-  const getFileKey = ({ instance }: Frame): Frame["instance"] | null =>
-    instance.frameCount > 1 ? instance : null;
-  const fileKeys = [...new Set(frames.map(getFileKey))];
-  if (fileKeys.length === 1) return [series];
-  return fileKeys.map((key) => validateSeries(frames.filter((frame) => getFileKey(frame) === key)));
+  const framesByFile = new Map<Frame["instance"] | null, Frame[]>();
+  for (const frame of frames) {
+    const multiFrameInstance = frame.instance.frameCount > 1 ? frame.instance : null;
+    const fileFrames = framesByFile.get(multiFrameInstance) ?? [];
+    fileFrames.push(frame);
+    framesByFile.set(multiFrameInstance, fileFrames);
+  }
+  return framesByFile.size === 1 ? [series] : [...framesByFile.values()].map(validateSeries);
 }
 
 export function isVolume(series: Series): boolean {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ButtonProps } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import type { Refusal } from "@/core/dicom/dicom-error";
-import { describeRefusal, type RefusalText } from "../domain/refusal-text";
+import { describeRefusal, type RefusalText } from "@/core/dicom/refusal-text";
 
 interface ImportRefusalProps {
   /** Null when the failure has no known cause. */

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
-import { estimateMemoryBytes, findDownsampleFactor } from "@/core/dicom/importing/memory-estimate";
+import { findDownsampleFactor } from "@/core/dicom/importing/memory-estimate";
 import { downsampleGrid } from "@/core/dicom/pixels/downsample";
 import type { AcceptedSeries } from "@/core/dicom/scanning/series";
 import { formatVoxelSize } from "@/core/format/grid-size";
-import { formatByteCount } from "@/core/format/quantities";
 import type { SeriesChoice } from "../hooks/use-import-flow";
 import { useMemoryBudget } from "@/components/use-memory-budget";
 
@@ -17,7 +16,7 @@ interface OpenSeriesButtonProps {
 function describePreview({ series: { grid }, downsampleFactor }: SeriesChoice): string {
   const previewGrid = downsampleGrid(grid, downsampleFactor);
   return [
-    `At ${formatByteCount(estimateMemoryBytes(grid))}, this scan is too large to open in full.`,
+    "This scan is too large to open in full on this device.",
     `A preview has ${formatVoxelSize(previewGrid.spacingMm)} voxels instead of ${formatVoxelSize(grid.spacingMm)}.`,
     "It stays true to scale, but fine detail is lost. Your original files are not changed.",
   ].join(" ");

@@ -7,7 +7,7 @@ import { Icon } from "@/components/icon";
 import type { Refusal } from "@/core/dicom/dicom-error";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
-import { describeRefusal } from "../domain/refusal-text";
+import { describeRefusal } from "@/core/dicom/refusal-text";
 
 interface RefusalCardProps {
   readonly subject: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
-import { estimateMemoryBytes } from "@/core/dicom/importing/memory-estimate";
+import { estimateMemoryBytes, MAX_TEXTURE_DIMENSION } from "@/core/dicom/importing/memory-estimate";
 import { formatDimensions, formatVoxelSize } from "@/core/format/grid-size";
-import { formatByteCount } from "@/core/format/quantities";
+import { formatByteCount, formatCount } from "@/core/format/quantities";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
@@ -14,6 +14,10 @@ export function SeriesStatistics({ grid }: { readonly grid: VoxelGrid }): ReactE
   const memoryBudgetBytes = useMemoryBudget();
   const memoryBytes = estimateMemoryBytes(grid);
   const budgetPercent = Math.ceil((memoryBytes / memoryBudgetBytes) * 100);
+  const limitText =
+    Math.max(...grid.dims) > MAX_TEXTURE_DIMENSION
+      ? `Graphics memory holds up to ${formatCount(MAX_TEXTURE_DIMENSION, "voxel")} a side.`
+      : `Needs ${budgetPercent}% of the ${formatByteCount(memoryBudgetBytes)} of memory allowed in Settings.`;
   const statistics = [
     { label: "Voxels", value: formatDimensions(grid.dims) },
     { label: "Spacing", value: formatVoxelSize(grid.spacingMm) },
@@ -32,7 +36,7 @@ export function SeriesStatistics({ grid }: { readonly grid: VoxelGrid }): ReactE
         ))}
       </View>
       <AppText variant="caption" color="textSecondary">
-        {`Needs ${budgetPercent}% of the ${formatByteCount(memoryBudgetBytes)} of memory allowed in Settings.`}
+        {limitText}
       </AppText>
     </View>
   );

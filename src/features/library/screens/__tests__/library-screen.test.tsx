@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { addSchemaVersion } from "@/core/study/records/record-file";
 import type { Study } from "@/core/study/records/study";
 import { getStudyDirectory } from "@/core/study/study-paths";
 import { createSeriesDirectory } from "@test/import-fixtures";
@@ -26,7 +25,7 @@ function addStudyRecord(overrides: object) {
   mkdirSync(directory);
   writeFileSync(
     join(directory, "study.json"),
-    JSON.stringify(addSchemaVersion({ ...study, id, ...overrides })),
+    JSON.stringify({ schemaVersion: 1, ...study, id, ...overrides }),
   );
 }
 

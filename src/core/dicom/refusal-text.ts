@@ -1,9 +1,5 @@
-import type { Refusal, RefusalReason, RefusalVariant } from "@/core/dicom/dicom-error";
-import {
-  MAX_DIMENSION,
-  MAX_FILE_COUNT,
-  MAX_INFLATED_BYTE_LENGTH,
-} from "@/core/dicom/import-limits";
+import type { Refusal, RefusalReason, RefusalVariant } from "./dicom-error";
+import { MAX_DIMENSION, MAX_FILE_COUNT, MAX_INFLATED_BYTE_LENGTH } from "./import-limits";
 import { formatByteCount, formatCount } from "@/core/format/quantities";
 
 export interface RefusalText {
@@ -121,6 +117,10 @@ const TEXTS: Record<RefusalReason | RefusalVariant, (formatName?: string) => Ref
     title: "Not enough storage",
     advice: "Remove studies you no longer need, or free up space on this device, then try again.",
   }),
+  "gpu-unavailable": () => ({
+    title: "This device can’t display scans",
+    advice: "Its graphics chip lacks features that Lamina needs. Update it, or use a newer device.",
+  }),
   "different-study": () => ({
     title: "This is a different study",
     advice: "Choose the same scan that this study was first opened from.",
@@ -129,4 +129,16 @@ const TEXTS: Record<RefusalReason | RefusalVariant, (formatName?: string) => Ref
 
 export function describeRefusal({ reason, variant, formatName }: Refusal): RefusalText {
   return TEXTS[variant ?? reason](formatName);
+}
+
+/** Stands in for `formatName` where no particular file is meant. */
+const GENERIC_FORMAT_NAMES: Readonly<Record<string, string | undefined>> = {
+  "compressed-transfer-syntax": "JPEG, JPEG 2000 or a similar compression",
+  "unsupported-bit-depth": "1-bit, 32-bit or floating-point",
+  "unsupported-archive": "RAR and 7z",
+};
+
+/** Returns the text of every refusal, for the guide. */
+export function listRefusalTexts(): RefusalText[] {
+  return Object.entries(TEXTS).map(([key, getText]) => getText(GENERIC_FORMAT_NAMES[key]));
 }
