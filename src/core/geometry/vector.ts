@@ -63,3 +63,8 @@ export function rotateVector(vector: Vec3, axis: Vec3, angleRad: number): Vec3 {
   );
   return translatePoint(inPlane, axis, computeDot(axis, vector) * (1 - cosine));
 }
+
+/** `points` is not empty. */
+export function computeCentroid(points: readonly Vec3[]): Vec3 {
+  return scaleVector(points.reduce(addVectors), 1 / points.length);
+}

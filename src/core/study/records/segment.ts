@@ -1,6 +1,16 @@
 import { z } from "zod";
 import type { Mask } from "@/core/mask/mask";
-import { colorSchema, idSchema } from "./primitives";
+import { colorSchema, idSchema, vec3Schema } from "./primitives";
+
+/** A straight stretch that joins two parts of a canal where the model found none. */
+const canalBridgeSchema = z.object({
+  side: z.enum(["right", "left"]),
+  startMm: vec3Schema,
+  endMm: vec3Schema,
+});
+
+export type CanalBridge = Readonly<z.infer<typeof canalBridgeSchema>>;
+export type CanalSide = CanalBridge["side"];
 
 /** The stored part of a segment. A state stores it with the accepted mask. */
 export const segmentRecordSchema = z.object({
@@ -21,9 +31,15 @@ export const segmentRecordSchema = z.object({
   isVisible: z.boolean(),
   /** The Endo tooth that a "tooth" or "pulp" segment belongs to. */
   toothId: idSchema.optional(),
+  /** The nerve trace that a "canal" segment was made from. */
+  nerveTraceId: idSchema.optional(),
+  /** The stretches in `bridgedMask`; absent once accepted. */
+  bridges: z.array(canalBridgeSchema).readonly().optional(),
 });
 
-export interface Segment extends Readonly<z.infer<typeof segmentRecordSchema>> {
+export type SegmentRecord = Readonly<z.infer<typeof segmentRecordSchema>>;
+
+export interface Segment extends SegmentRecord {
   readonly status: "proposed" | "edited" | "accepted";
   /** What is shown and edited. */
   readonly mask: Mask;
