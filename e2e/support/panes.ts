@@ -10,9 +10,12 @@ interface Region {
   readonly bottom?: number;
 }
 
-/** Study screens stay mounted behind one another, so only a visible pane matches. */
+/** Study screens stay mounted behind one another, so only the front screen's pane matches. */
 export function getPane(page: Page, paneId: string): Locator {
-  return page.getByTestId(`pane-${paneId}`).filter({ visible: true });
+  return page
+    .getByTestId(`pane-${paneId}`)
+    .and(page.locator(":not([aria-hidden=true] *)"))
+    .filter({ visible: true });
 }
 
 /** Returns the last frame that the GPU drew in `pane` as RGBA, without overlays. */
