@@ -5,6 +5,7 @@ import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { StudyScreenName } from "@/core/routes";
 import { EndoScreen } from "@/features/endo/screens/endo-screen";
 import { ScreenTips } from "@/features/onboarding/components/screen-tips";
+import { SegmentsScreen } from "@/features/segments/screens/segments-screen";
 import { SlicesScreen } from "@/features/slices/screens/slices-screen";
 import { SurfaceScreen } from "@/features/surface/screens/surface-screen";
 import { useColors } from "@/theme/color-scheme";
@@ -34,6 +35,7 @@ function StudyScreens(): ReactElement {
       }}
     >
       <Tab.Screen name="Slices" component={SlicesScreen} />
+      <Tab.Screen name="Segments" component={SegmentsScreen} />
       <Tab.Screen name="Endo" component={EndoScreen} />
       <Tab.Screen name="Surface" component={SurfaceScreen} />
     </Tab.Navigator>

@@ -1,0 +1,70 @@
+import Box from "lucide-react-native/icons/box";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/button";
+import { useShowToast } from "@/components/toast";
+import { isMaskEmpty } from "@/core/mask/mask";
+import type { Segment } from "@/core/study/records/segment";
+import { acceptSegment } from "@/core/study/segments/segment-review";
+import { SPACING } from "@/theme/tokens";
+import { useSession } from "@/workspace/session/session-context";
+import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
+import { discardSegment } from "../domain/segment-edits";
+import { useSegments } from "../hooks/use-segments";
+import { saveSegment } from "../store/segments-store";
+
+/** The next step for the selected segment: discard or accept it, and then export. */
+export function ReviewButtons({ segment }: { readonly segment: Segment }): ReactElement {
+  const session = useSession();
+  const showToast = useShowToast();
+  const { segments } = useSegments();
+  const [isExporting, setIsExporting] = useState(false);
+
+  function discardWork(): void {
+    session.editDocument((document) => discardSegment(document, segment));
+    showToast({
+      message: `${segment.name}: ${segment.status === "proposed" ? "proposal" : "edits"} discarded`,
+      action: { label: "Undo", onPress: session.undo },
+    });
+  }
+
+  if (segment.status === "accepted") {
+    return (
+      <View style={styles.row}>
+        <Button
+          label="Export STL"
+          icon={Box}
+          size="medium"
+          onPress={() => setIsExporting(true)}
+          style={styles.button}
+        />
+        {isExporting && (
+          <SegmentExportSheet segments={segments} onClose={() => setIsExporting(false)} />
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Discard"
+        variant="secondary"
+        size="medium"
+        onPress={discardWork}
+        style={styles.button}
+      />
+      <Button
+        label="Accept"
+        size="medium"
+        isDisabled={isMaskEmpty(segment.mask)}
+        onPress={() => saveSegment(session, acceptSegment(segment))}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: "row", gap: 6, marginLeft: SPACING.xs },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
+});

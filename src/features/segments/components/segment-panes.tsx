@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import type { Vec3 } from "@/core/geometry/vector";
+import { moveCrosshair } from "@/core/scene/crosshair";
+import {
+  buildSegmentSurfaces,
+  getSegmentsSlice,
+  SEGMENT_SURFACES_PANE_ID,
+} from "@/core/scene/segments-content";
+import { buildVolumeContent } from "@/core/scene/volume-content";
+import { PaneGrid } from "@/workspace/frame/pane-grid";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import type { PointerTool } from "@/workspace/gestures/pointer-tool";
+import { MeshPane } from "@/workspace/mesh/mesh-pane";
+import { OrbitPane } from "@/workspace/panes/orbit-pane";
+import { OrthogonalPane } from "@/workspace/panes/orthogonal-pane";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+
+const STACKED_ROWS = [["segments-3d"], ["segments-slice"]] as const;
+const SIDE_BY_SIDE_ROWS = [["segments-3d", "segments-slice"]] as const;
+
+interface SegmentPanesProps {
+  /** Until there is a segment, the 3D pane shows the scan itself. */
+  readonly hasSegments: boolean;
+  readonly tool: PointerTool | undefined;
+}
+
+export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactElement {
+  const { updateView } = useSession();
+  const { hasSidePanel } = useStudyLayout();
+  const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
+  const showPoint = (pointMm: Vec3): void => updateView((scene) => moveCrosshair(scene, pointMm));
+
+  const slicePane = (
+    <OrthogonalPane
+      kind={planeKind}
+      tool={tool}
+      adaptSlice={(_slice, scene) => getSegmentsSlice(scene)}
+    />
+  );
+  const orbitPane = hasSegments ? (
+    <MeshPane
+      paneId={SEGMENT_SURFACES_PANE_ID}
+      buildContent={buildSegmentSurfaces}
+      onPick={showPoint}
+    />
+  ) : (
+    <OrbitPane paneId="volume" buildContent={buildVolumeContent} onPick={showPoint} />
+  );
+  return (
+    <PaneGrid
+      rows={hasSidePanel ? SIDE_BY_SIDE_ROWS : STACKED_ROWS}
+      renderPane={(cellId) => (cellId === "segments-slice" ? slicePane : orbitPane)}
+    />
+  );
+}

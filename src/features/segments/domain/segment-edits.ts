@@ -1,0 +1,78 @@
+import {
+  ANATOMY_LABELS,
+  type AnatomyLabel,
+  type AnatomyProposal,
+} from "@/core/inference/anatomy/anatomy-proposal";
+import { isMaskEmpty } from "@/core/mask/mask";
+import { listAnatomySegments } from "@/core/scene/segments-content";
+import type { SegmentColorPresetName } from "@/core/settings/segment-colors";
+import type { Segment, SegmentRecord } from "@/core/study/records/segment";
+import { removeRecord, upsertRecord, type ReviewDocument } from "@/core/study/review-document";
+import { createProposedSegment, discardEdits } from "@/core/study/segments/segment-review";
+import { createSegmentRecord } from "./create-segment";
+import { ANATOMY_NAMES } from "./segment-text";
+
+export interface ProposalOptions {
+  readonly presetName: SegmentColorPresetName;
+  /** Whether the user agreed to replace edited and accepted masks too. */
+  readonly isReplacingReviewed: boolean;
+}
+
+function listModelSegments(document: ReviewDocument): Segment[] {
+  return listAnatomySegments(document).filter(
+    ({ label, nerveTraceId }) => label !== "custom" && nerveTraceId === undefined,
+  );
+}
+
+export function hasModelSegments(document: ReviewDocument): boolean {
+  return listModelSegments(document).length > 0;
+}
+
+/** Returns the model's segments that the user has edited or accepted. */
+export function listReviewedSegments(document: ReviewDocument): Segment[] {
+  return listModelSegments(document).filter(({ status }) => status !== "proposed");
+}
+
+function createModelSegment(
+  record: SegmentRecord,
+  label: AnatomyLabel,
+  { masks, bridges, bridgedMask }: AnatomyProposal,
+): Segment {
+  return label === "canal" && bridges.length > 0
+    ? createProposedSegment({ ...record, bridges }, masks.canal, bridgedMask)
+    : createProposedSegment({ ...record, bridges: undefined }, masks[label]);
+}
+
+/** A replaced segment keeps its name and look. Custom, traced and Endo segments never change. */
+export function applyProposal(
+  document: ReviewDocument,
+  proposal: AnatomyProposal,
+  { presetName, isReplacingReviewed }: ProposalOptions,
+): ReviewDocument {
+  const foundLabels = ANATOMY_LABELS.filter((label) => !isMaskEmpty(proposal.masks[label]));
+  return foundLabels.reduce((result, label) => {
+    const previous = listModelSegments(document).find((segment) => segment.label === label);
+    if (previous && previous.status !== "proposed" && !isReplacingReviewed) return result;
+    const record = previous ?? createSegmentRecord(label, ANATOMY_NAMES[label], presetName);
+    return upsertRecord(result, "segments", createModelSegment(record, label, proposal));
+  }, document);
+}
+
+/** Reverts an edited segment. A proposal, or a segment with nothing to revert to, is removed. */
+export function discardSegment(document: ReviewDocument, segment: Segment): ReviewDocument {
+  const hasBaseline = segment.acceptedMask !== null || segment.proposedMask !== null;
+  return segment.status === "proposed" || !hasBaseline
+    ? removeRecord(document, "segments", segment.id)
+    : upsertRecord(document, "segments", discardEdits(segment));
+}
+
+/** Applies `update` to every segment of the Segments screen. */
+export function updateAnatomySegments(
+  document: ReviewDocument,
+  update: (segment: Segment) => Segment,
+): ReviewDocument {
+  return listAnatomySegments(document).reduce(
+    (result, segment) => upsertRecord(result, "segments", update(segment)),
+    document,
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { ProgressState } from "@/components/progress-state";
+import { ANATOMY_LABELS } from "@/core/inference/anatomy/anatomy-proposal";
+import { FieldOfViewError } from "@/core/inference/anatomy/anatomy-runner";
+import { SPACING } from "@/theme/tokens";
+import type { BrushMode } from "@/workspace/brush/brush-store";
+import { useBrushTool } from "@/workspace/brush/use-brush-tool";
+import { StudyFrame } from "@/workspace/frame/study-frame";
+import { describeModelFailure, ModelRunNotice } from "@/workspace/segments/model-run-notice";
+import { EditControls } from "../components/edit-controls";
+import { ListActions } from "../components/list-actions";
+import { SegmentList } from "../components/segment-list";
+import { SegmentPanes } from "../components/segment-panes";
+import { StartPanel } from "../components/start-panel";
+import { describeStage } from "../domain/segment-text";
+import { useProposal } from "../hooks/use-proposal";
+import { useSegments } from "../hooks/use-segments";
+
+function describeFailure(error: unknown): string {
+  return error instanceof FieldOfViewError
+    ? "This scan covers far more than a head, which the model cannot read. You can still paint your own segments."
+    : describeModelFailure(error);
+}
+
+export function SegmentsScreen(): ReactElement {
+  const { selectedSegment, missingNames } = useSegments();
+  const { job, requestRun, confirmationDialog } = useProposal();
+  const [mode, setMode] = useState<BrushMode>("navigate");
+  const editableSegment = job.state.status === "running" ? undefined : selectedSegment;
+  const tool = useBrushTool(editableSegment?.id ?? null, mode);
+
+  function renderControls(): ReactElement {
+    if (job.state.status === "running") {
+      const { fraction } = job.state;
+      return (
+        <View style={styles.progress}>
+          <ProgressState
+            stage={describeStage(fraction)}
+            fraction={fraction}
+            onCancel={job.cancel}
+          />
+        </View>
+      );
+    }
+    if (editableSegment)
+      return <EditControls segment={editableSegment} mode={mode} onChangeMode={setMode} />;
+    return (
+      <StartPanel
+        hasFoundNothing={missingNames.length === ANATOMY_LABELS.length}
+        onRun={requestRun}
+      />
+    );
+  }
+
+  const list = editableSegment && (
+    <>
+      <SegmentList />
+      <ListActions onRun={requestRun} />
+    </>
+  );
+  return (
+    <StudyFrame
+      banner={<ModelRunNotice job={job} describeFailure={describeFailure} isFullBleed />}
+      list={list}
+      controls={renderControls()}
+    >
+      <SegmentPanes hasSegments={selectedSegment !== undefined} tool={tool} />
+      {confirmationDialog}
+    </StudyFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+});

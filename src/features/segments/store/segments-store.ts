@@ -1,0 +1,68 @@
+import type { AnatomyRunner } from "@/core/inference/anatomy/anatomy-runner";
+import { filterComponents } from "@/core/mask/connected-components";
+import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
+import { listAnatomySegments } from "@/core/scene/segments-content";
+import type { Segment } from "@/core/study/records/segment";
+import { upsertRecord } from "@/core/study/review-document";
+import { editSegment } from "@/core/study/segments/segment-review";
+import type { JobOptions } from "@/core/tasks/job-options";
+import { defineSessionStore, type StudySession } from "@/workspace/session/study-session";
+import { revealSegment } from "../domain/reveal-segment";
+import {
+  applyProposal,
+  updateAnatomySegments,
+  type ProposalOptions,
+} from "../domain/segment-edits";
+import { listMissingNames } from "../domain/segment-text";
+
+interface SegmentsState {
+  readonly selectedSegmentId: string | null;
+  /** The structures that the last run did not find. */
+  readonly missingNames: readonly string[];
+}
+
+export const getSegmentsStore = defineSessionStore<SegmentsState>(() => ({
+  selectedSegmentId: null,
+  missingNames: [],
+}));
+
+export function selectSegment(session: StudySession, segment: Segment): void {
+  getSegmentsStore(session).setState({ selectedSegmentId: segment.id });
+  session.updateView((scene) => revealSegment(scene, segment));
+}
+
+/** Adds or replaces `segment` as one undo step. */
+export function saveSegment(session: StudySession, segment: Segment): void {
+  session.editDocument((document) => upsertRecord(document, "segments", segment));
+}
+
+/** Changes the document in one undo step, and only when the whole run succeeds. */
+export async function proposeSegments(
+  session: StudySession,
+  runner: AnatomyRunner,
+  options: ProposalOptions,
+  { signal, onProgress }: Required<JobOptions>,
+): Promise<void> {
+  signal.addEventListener("abort", () => runner.cancel());
+  const proposal = await runner.run(session.store.getState().renderer.volume, onProgress);
+  session.editDocument((document) => applyProposal(document, proposal, options));
+  getSegmentsStore(session).setState({ missingNames: listMissingNames(proposal) });
+  const firstSegment = listAnatomySegments(session.store.getState().document).at(0);
+  if (firstSegment) selectSegment(session, firstSegment);
+}
+
+/** Removes all but the largest connected part of a segment, and returns the removed mm³. */
+export async function keepLargestPart(
+  session: StudySession,
+  { id, mask }: Segment,
+  options?: JobOptions,
+): Promise<number> {
+  const largestPart = await filterComponents(mask, { maxComponentCount: 1 }, options);
+  if (largestPart === mask) return 0;
+  session.editDocument((document) =>
+    updateAnatomySegments(document, (segment) =>
+      segment.id === id ? editSegment(segment, largestPart) : segment,
+    ),
+  );
+  return computeMaskVolumeMm3(mask) - computeMaskVolumeMm3(largestPart);
+}
