@@ -23,6 +23,9 @@ target_link_libraries(core PUBLIC ZLIB::ZLIB ${ONNXRUNTIME_LIBRARY})
 file(GLOB TEST_SOURCES CONFIGURE_DEPENDS tests/*.cpp)
 add_executable(core_tests ${TEST_SOURCES})
 target_link_libraries(core_tests core GTest::gtest_main)
+# ONNX Runtime needs the libstdc++ beside it, which can be newer than the compiler's.
+cmake_path(GET ONNXRUNTIME_LIBRARY PARENT_PATH ONNXRUNTIME_LIBRARY_DIR)
+target_link_directories(core_tests PRIVATE ${ONNXRUNTIME_LIBRARY_DIR})
 
 set(REACT_COMMON_DIR ${CMAKE_SOURCE_DIR}/../node_modules/react-native/ReactCommon)
 file(GLOB BINDING_SOURCES CONFIGURE_DEPENDS bindings/*.cpp)
