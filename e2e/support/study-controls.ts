@@ -18,7 +18,7 @@ export async function pressButton(page: Page, name: string): Promise<void> {
 export async function waitForPanes(page: Page): Promise<void> {
   const busyPanes = page
     .getByTestId(/^pane-/)
-    .locator("[aria-busy=true]")
+    .locator("[aria-busy=true]:not([aria-hidden=true] *)")
     .filter({ visible: true });
   await expect(busyPanes).toHaveCount(0, { timeout: FULL_QUALITY_TIMEOUT_MS });
 }

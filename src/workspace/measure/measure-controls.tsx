@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import List from "lucide-react-native/icons/list";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { ToolButton } from "@/components/tool-button";
 import { ANNOTATION_KIND_NAMES } from "@/core/measurement/annotation-text";
@@ -11,7 +11,7 @@ import { ANNOTATION_ICONS } from "./annotation-icons";
 import { AnnotationListSheet } from "./annotation-list-sheet";
 import { AnnotationTextDialog } from "./annotation-text-dialog";
 import { DraftBar } from "./draft-bar";
-import { getMeasureStore, setDraft } from "./measure-store";
+import { getMeasureStore, selectAnnotation, setDraft } from "./measure-store";
 import { SelectionBar } from "./selection-bar";
 
 function MeasureBar({ onOpenList }: { readonly onOpenList: () => void }): ReactElement {
@@ -47,6 +47,7 @@ export function MeasureControls(): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   // An unfinished annotation is dropped when the mode or the screen changes.
   useFocusEffect(useCallback(() => () => setDraft(session, null), [session]));
+  useEffect(() => () => selectAnnotation(session, null), [session]);
   return (
     <>
       <MeasureBar onOpenList={() => setIsListOpen(true)} />
