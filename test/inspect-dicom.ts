@@ -10,6 +10,7 @@ import { scanSources } from "@/core/dicom/scanning/scan-sources";
 import type { Series } from "@/core/dicom/scanning/series";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { FileService, Source } from "@/core/services";
+import { readVolumeSlice } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
 import { createSource } from "./services/node-sources";
 
@@ -34,12 +35,7 @@ export async function readStoredSlice(
   study: Study,
   sliceIndex: number,
 ): Promise<Int32Array> {
-  const byteLength = (study.dims[0] * study.dims[1] * study.bitsAllocated) / 8;
-  const reader = await files.openReader(`${files.dataDirectory}/${study.volumePath}`);
-  const buffer = await reader
-    .read(sliceIndex * byteLength, byteLength)
-    .finally(() => reader.close());
-  return decodeStoredValues(new Uint8Array(buffer), study);
+  return decodeStoredValues(await readVolumeSlice(files, study, sliceIndex), study);
 }
 
 /** Hashes the volume file, or the decoded frames where the import requantized their values. */

@@ -2,7 +2,6 @@ import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { writeDicomSeries } from "@test/builders/dicom-series";
 import { test } from "../support/fixtures";
-import { getPane, waitForPaneImage } from "../support/panes";
 import { captureScreen } from "../support/screenshots";
 import { openSource, pickSource, waitForStudy } from "../support/studies";
 
@@ -20,9 +19,11 @@ test("import and library", async ({ page }) => {
   await captureScreen(page, "import-series");
   await pressButton(page, "Open series");
   await waitForStudy(page);
-  await waitForPaneImage(getPane(page, "volume"));
   await pressButton(page, "Back");
-  await page.getByRole("button", { name: "Options for Study 1" }).waitFor();
+  await page
+    .getByRole("button", { name: /^Study 1/ })
+    .locator("img")
+    .waitFor({ state: "attached" });
   await captureScreen(page, "library");
   await pressButton(page, "Options for Study 1");
   await captureScreen(page, "library-menu");

@@ -51,6 +51,21 @@ export async function hasIntactVolume(files: FileService, study: Study): Promise
   return info?.byteLength === (countVoxels(study) * study.bitsAllocated) / 8;
 }
 
+/** Returns the little-endian pixels of one slice of the volume file. */
+export async function readVolumeSlice(
+  files: FileService,
+  study: Study,
+  sliceIndex: number,
+): Promise<Uint8Array> {
+  const byteLength = (study.dims[0] * study.dims[1] * study.bitsAllocated) / 8;
+  const reader = await files.openReader(`${files.dataDirectory}/${study.volumePath}`);
+  try {
+    return new Uint8Array(await reader.read(sliceIndex * byteLength, byteLength));
+  } finally {
+    await reader.close();
+  }
+}
+
 async function listStudyIds(files: FileService): Promise<string[]> {
   const directory = `${files.dataDirectory}/${STUDIES_DIRECTORY_NAME}`;
   if (!(await files.getInfo(directory))) return [];

@@ -1,16 +1,15 @@
 import { useCallback } from "react";
 import { useServices } from "@/components/services-context";
 import { useAsyncValue } from "@/components/use-async-value";
-import { renderSeriesThumbnail, THUMBNAIL_SIZE_PX } from "@/core/dicom/importing/series-thumbnail";
+import { renderSeriesThumbnail } from "@/core/dicom/importing/series-thumbnail";
 import { needsUnpacking } from "@/core/dicom/pixels/instance-reader";
 import { getFrameByteLength } from "@/core/dicom/scanning/image-instance";
 import type { AcceptedSeries } from "@/core/dicom/scanning/series";
-import { createSkiaImage } from "@/core/rendering/skia-image";
+import { encodeThumbnailUri } from "@/core/rendering/slice-thumbnail";
 import type { Services } from "@/core/services";
 
 /** A larger compressed multi-frame file is not worth unpacking for one picture. */
 const MAX_UNPACKED_BYTE_LENGTH = 64_000_000;
-const THUMBNAIL_SIZE = { widthPx: THUMBNAIL_SIZE_PX, heightPx: THUMBNAIL_SIZE_PX };
 
 async function createThumbnailUri(
   services: Services,
@@ -21,10 +20,7 @@ async function createThumbnailUri(
   const byteLength = getFrameByteLength(instance.format) * instance.frameCount;
   if (needsUnpacking(instance) && byteLength > MAX_UNPACKED_BYTE_LENGTH) return null;
   const pixels = await renderSeriesThumbnail(services, series, signal);
-  const image = createSkiaImage(await services.loadSkia(), pixels, THUMBNAIL_SIZE);
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  return uri;
+  return encodeThumbnailUri(await services.loadSkia(), pixels);
 }
 
 /** Returns a data URI, so that a series that is not imported leaves no file. */

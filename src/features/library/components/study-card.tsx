@@ -14,7 +14,8 @@ import { SPACING } from "@/theme/tokens";
 import { SavedStateRows } from "@/workspace/states/saved-state-rows";
 import type { StudyAction } from "../domain/study-action";
 import { formatScanDate } from "../domain/study-text";
-import { useNeedsSource, useStudyThumbnail } from "../hooks/use-study-status";
+import { useNeedsSource } from "../hooks/use-needs-source";
+import { useStudyThumbnail } from "../hooks/use-study-thumbnail";
 import { SwipeToRemove } from "./swipe-to-remove";
 
 export interface StudyHandlers {

@@ -8,7 +8,7 @@ import { ListRow } from "@/components/list-row";
 import { Sheet } from "@/components/sheet";
 import type { Study } from "@/core/study/records/study";
 import { OpenStateFileRow } from "@/workspace/states/open-state-file-row";
-import { useNeedsSource } from "../hooks/use-study-status";
+import { useNeedsSource } from "../hooks/use-needs-source";
 import type { StudyHandlers } from "./study-card";
 
 interface StudyMenuSheetProps extends StudyHandlers {

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useServices } from "@/components/services-context";
 import { useAsyncValue } from "@/components/use-async-value";
 import { hasSourceAccess } from "@/core/study/library/source-grants";
-import { getThumbnailPath, hasIntactVolume } from "@/core/study/library/study-repository";
+import { hasIntactVolume } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
 
 /** True when the source grant is revoked, or the app's copy is missing or damaged. */
@@ -14,13 +14,4 @@ export function useNeedsSource(study: Study): boolean {
     return !study.isSynthetic && !(await hasSourceAccess(sources, study));
   }, [files, sources, study]);
   return useAsyncValue(checkSource) ?? false;
-}
-
-export function useStudyThumbnail(study: Study): string | null {
-  const { files } = useServices();
-  const findThumbnail = useCallback(async () => {
-    const path = getThumbnailPath(files, study.id);
-    return (await files.getInfo(path)) && files.getImageUri(path);
-  }, [files, study]);
-  return useAsyncValue(findThumbnail);
 }
