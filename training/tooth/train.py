@@ -1,0 +1,60 @@
+"""Trains the tooth network, resuming from any checkpoint, and exports it to ONNX."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from common.onnx_export import MODEL_DIRECTORY, export_onnx
+from common.trainer import Trainer
+from tooth.cases import load_cases
+from tooth.network import CenteredToothNetwork, ToothNetwork
+from tooth.sampler import PatchSampler
+
+OUTPUT_DIRECTORY = Path(__file__).parents[1] / "output" / "tooth"
+STEP_COUNT = 4000
+CROSS_ENTROPY_WEIGHT = 4.0
+TOOTH_SMOOTHING_VOXELS = 1000.0
+PULP_SMOOTHING_VOXELS = 100.0
+PULP_WEIGHT = 0.6
+
+
+def compute_mask_losses(logits: Tensor, expected: Tensor, smoothing_voxels: float) -> Tensor:
+    """Returns binary cross-entropy plus soft Dice loss for each patch of the batch."""
+    logits, expected = logits.flatten(1).contiguous(), expected.flatten(1)
+    cross_entropy = functional.binary_cross_entropy_with_logits(logits, expected, reduction="none")
+    probabilities = logits.sigmoid()
+    overlap = 2 * (probabilities * expected).sum(1) + smoothing_voxels
+    dice = overlap / (probabilities.sum(1) + expected.sum(1) + smoothing_voxels)
+    return CROSS_ENTROPY_WEIGHT * cross_entropy.mean(1) + 1 - dice
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--scans", type=Path, required=True, help="zipped scans and labels/")
+    parser.add_argument("--shapes", type=Path, required=True, help="dundee-<FDI>.nii.gz files")
+    arguments = parser.parse_args()
+    sampler = PatchSampler(
+        load_cases(arguments.scans, arguments.shapes, OUTPUT_DIRECTORY / "cases")
+    )
+
+    def compute_loss(network: nn.Module, rng: np.random.Generator) -> Tensor:
+        batch = sampler.sample_batch(rng)
+        tooth_logits, pulp_logits = network(batch.image, batch.target_zyx).unbind(1)
+        tooth_losses = compute_mask_losses(tooth_logits, batch.tooth, TOOTH_SMOOTHING_VOXELS)
+        pulp_losses = compute_mask_losses(pulp_logits, batch.pulp, PULP_SMOOTHING_VOXELS)
+        return (tooth_losses + PULP_WEIGHT * batch.has_pulp_label * pulp_losses).mean()
+
+    network = Trainer(ToothNetwork, OUTPUT_DIRECTORY / "tooth.pt").train_network(
+        compute_loss, STEP_COUNT
+    )
+    export_onnx(
+        CenteredToothNetwork(network), torch.zeros(1, 1, 48, 32, 32), MODEL_DIRECTORY / "tooth.onnx"
+    )
+
+
+if __name__ == "__main__":
+    main()
