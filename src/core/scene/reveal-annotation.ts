@@ -1,3 +1,4 @@
+import { revealOnSection } from "@/core/arch/arch-view";
 import { revealOnTooth } from "@/core/endo/tooth-view";
 import {
   createOrthogonalPlane,
@@ -49,7 +50,7 @@ export function revealAnnotation(currentScene: Scene, annotation: Annotation): V
   const scene = { ...currentScene, view: showMeasurements(currentScene.view) };
   switch (annotation.plane) {
     case "cross":
-      return { ...scene.view, screen: "Arch" };
+      return revealOnSection(scene, annotation);
     case "tooth":
       return revealOnTooth(scene, annotation);
     default:

@@ -1,14 +1,38 @@
 import { z } from "zod";
-import { idSchema, jawSchema, vec3Schema } from "./primitives";
+import { idSchema, jawSchema, slicePlaneSchema, vec3Schema } from "./primitives";
 
-/** An arch that the user accepted or drew. */
+export const ARCH_POINT_COUNTS = { min: 2, max: 40 } as const;
+export const PANORAMA_THICKNESS_RANGE_MM = { minimum: 0.5, maximum: 30, step: 0.5 } as const;
+export const DEFAULT_PANORAMA_THICKNESS_MM = 15;
+
 export const archSchema = z.object({
   id: idSchema,
   jaw: jawSchema,
   source: z.enum(["auto", "manual"]),
   /** Control points, from the patient's right to the patient's left. */
-  pointsMm: z.array(vec3Schema).min(2).readonly(),
-  thicknessMm: z.number().min(0.5).max(30),
+  pointsMm: z.array(vec3Schema).min(ARCH_POINT_COUNTS.min).max(ARCH_POINT_COUNTS.max).readonly(),
+  /** The axes of the plane of `pointsMm`. Without them it is the patient's axial plane. */
+  axes: slicePlaneSchema.omit({ originMm: true }).optional(),
+  /** Of the panorama. */
+  thicknessMm: z
+    .number()
+    .min(PANORAMA_THICKNESS_RANGE_MM.minimum)
+    .max(PANORAMA_THICKNESS_RANGE_MM.maximum),
+  /** True until the user accepts an automatic arch. */
+  isProposed: z.boolean().optional(),
+});
+
+export const sectionLocationSchema = z.object({
+  jaw: jawSchema,
+  /** The arc length from `arcOrigin`, negative toward the patient's right. */
+  arcPosMm: z.number(),
+  /**
+   * The midline by default. An arch of one side is measured from its mesial end, and one whose side
+   * cannot be told from its first point.
+   */
+  arcOrigin: z.enum(["midline", "mesialEnd", "firstPoint"]).optional(),
 });
 
 export type Arch = Readonly<z.infer<typeof archSchema>>;
+export type SectionLocation = Readonly<z.infer<typeof sectionLocationSchema>>;
+export type ArcOrigin = NonNullable<SectionLocation["arcOrigin"]>;

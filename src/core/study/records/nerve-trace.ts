@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { idSchema, vec3Schema } from "./primitives";
 
+export const DEFAULT_NERVE_DIAMETER_MM = 3;
+
 /** A manual trace of one mandibular canal. */
 export const nerveTraceSchema = z.object({
   id: idSchema,
@@ -11,3 +13,5 @@ export const nerveTraceSchema = z.object({
 });
 
 export type NerveTrace = Readonly<z.infer<typeof nerveTraceSchema>>;
+export type NervePoint = NerveTrace["points"][number];
+export type Side = NerveTrace["side"];

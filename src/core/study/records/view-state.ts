@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { archViewSchema } from "./arch-view";
 import { endoViewSchema } from "./endo-view";
 import { slabSchema, slicePlaneSchema, vec3Schema } from "./primitives";
 import { surfaceViewSchema } from "./surface-view";
@@ -46,6 +47,7 @@ export const viewStateSchema = z.object({
   segmentsPlane: z.enum(["axial", "coronal", "sagittal"]).default("coronal"),
   surface: surfaceViewSchema.prefault({}),
   isCutAway: z.boolean().default(false),
+  arch: archViewSchema.prefault({}),
   endo: endoViewSchema.prefault({}),
   areOverlaysHidden: z.boolean().default(false),
   overlays: z

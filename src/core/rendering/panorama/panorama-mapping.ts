@@ -1,0 +1,102 @@
+import { d, std, tgpu, type TgpuRoot } from "typegpu";
+import { ARCH_SAMPLE_COUNT, type ArchCurve } from "@/core/arch/arch-curve";
+import { computeSignedDistanceMm, getPlaneNormal } from "@/core/geometry/slice-plane";
+import { computeVoxelStepMm } from "@/core/geometry/slice-stack";
+import { computeGridExtentMm, getGridCenterMm, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { ImageRay, type ImageMapping } from "../image/image-mapping";
+import type { PanoramaViewSpec } from "../view-spec";
+
+/** Maps panoramas. They share their uniform buffers, so submit each before mapping the next. */
+interface PanoramaMapper {
+  mapPanorama(spec: PanoramaViewSpec): ImageMapping;
+  destroy(): void;
+}
+
+const LAST_SEGMENT_INDEX = ARCH_SAMPLE_COUNT - 2;
+const SHARPENING = 2;
+
+const Surface = d.struct({
+  originMm: d.vec3f,
+  startMm: d.f32,
+  rightAxis: d.vec3f,
+  stepMm: d.f32,
+  downAxis: d.vec3f,
+  buccalOffsetMm: d.f32,
+});
+
+/** Each is a point of the curve in xy and its tangent in zw. */
+const CurveSamples = d.arrayOf(d.vec4f, ARCH_SAMPLE_COUNT);
+
+const layout = tgpu.bindGroupLayout({
+  surface: { uniform: Surface },
+  samples: { uniform: CurveSamples },
+});
+
+const computePanoramaRay = tgpu.fn(
+  [d.vec2f],
+  ImageRay,
+)((imagePointMm) => {
+  "use gpu";
+  const surface = layout.$.surface;
+  const position = (imagePointMm.x - surface.startMm) / surface.stepMm;
+  const index = std.clamp(d.i32(position), 0, LAST_SEGMENT_INDEX);
+  const curveSample = std.mix(
+    layout.$.samples[index],
+    layout.$.samples[index + 1],
+    position - d.f32(index),
+  );
+  const buccal = std.normalize(
+    surface.rightAxis.mul(curveSample.w).sub(surface.downAxis.mul(curveSample.z)),
+  );
+  const inferior = std.cross(surface.downAxis, surface.rightAxis);
+  const archPointMm = surface.originMm
+    .add(surface.rightAxis.mul(curveSample.x))
+    .add(surface.downAxis.mul(curveSample.y));
+  return ImageRay({
+    originMm: archPointMm.add(buccal.mul(surface.buccalOffsetMm)).add(inferior.mul(imagePointMm.y)),
+    direction: buccal,
+  });
+});
+
+function encodeSamples({ pointsMm, tangents }: ArchCurve): ArrayBuffer {
+  const values = new Float32Array(4 * ARCH_SAMPLE_COUNT);
+  pointsMm.forEach((pointMm, index) => {
+    values.set(pointMm, 4 * index);
+    values.set(tangents[index], 4 * index + 2);
+  });
+  return values.buffer;
+}
+
+export function createPanoramaMapper(root: TgpuRoot, grid: VoxelGrid): PanoramaMapper {
+  const surface = root.createUniform(Surface);
+  const samples = root.createUniform(CurveSamples);
+  const bindGroup = root.createBindGroup(layout, { surface, samples });
+  const gridCenterMm = getGridCenterMm(grid);
+  return {
+    mapPanorama({ curve, buccalOffsetMm }) {
+      const { plane, startMm, endMm, stepMm } = curve;
+      surface.write({ ...plane, startMm, stepMm, buccalOffsetMm });
+      samples.buffer.write(encodeSamples(curve));
+      const superior = getPlaneNormal(plane);
+      const centerDepthMm = -computeSignedDistanceMm(plane, gridCenterMm);
+      const halfHeightMm = computeGridExtentMm(grid, superior) / 2;
+      const axialPitchMm = Math.min(
+        computeVoxelStepMm(grid, plane.rightAxis),
+        computeVoxelStepMm(grid, plane.downAxis),
+      );
+      return {
+        computeRay: computePanoramaRay,
+        bindGroup,
+        minMm: [startMm, centerDepthMm - halfHeightMm],
+        maxMm: [endMm, centerDepthMm + halfHeightMm],
+        pitchMm: [axialPitchMm, computeVoxelStepMm(grid, superior), axialPitchMm],
+        isVoxelAligned: false,
+        sharpening: SHARPENING,
+      };
+    },
+    destroy() {
+      surface.buffer.destroy();
+      samples.buffer.destroy();
+    },
+  };
+}
