@@ -8,6 +8,7 @@ const JOB_TIMEOUT_MS = 120_000;
 
 test("general surface", async ({ page, touch }) => {
   await openScreenshotStudy(page);
+  await waitForPanes(page);
   await page.getByRole("tab", { name: "Surface" }).click();
   await expect(getPane(page, "surface")).toBeVisible();
   await waitForPanes(page);

@@ -20,7 +20,7 @@ interface StlExport {
   readonly study: Pick<Study, "id" | "label">;
   readonly surfaces: readonly NamedPlan[];
   /** Names the ZIP file that holds several surfaces. */
-  readonly archiveName: string;
+  readonly archiveName?: string;
 }
 
 export function computeExportByteLength(surfaces: readonly NamedPlan[]): number {
@@ -43,7 +43,7 @@ function createEntryNames(surfaces: readonly NamedPlan[]): string[] {
 /** Writes one surface as an STL file, or several as a ZIP of them, and returns the ready job. */
 export function exportStl(
   { files, codecs }: Pick<Services, "files" | "codecs">,
-  { root, study, surfaces, archiveName }: StlExport,
+  { root, study, surfaces, archiveName = "Surfaces" }: StlExport,
   options: JobOptions = {},
 ): Promise<ExportJob> {
   const isArchive = surfaces.length > 1;

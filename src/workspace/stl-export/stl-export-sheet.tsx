@@ -28,7 +28,7 @@ interface StlExportSheetProps {
 }
 
 export function StlExportSheet({
-  archiveName = "Surfaces",
+  archiveName,
   onClose,
   ...props
 }: StlExportSheetProps): ReactElement {

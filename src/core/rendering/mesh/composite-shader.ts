@@ -9,7 +9,9 @@ export const OPAQUE_LAYER_INDEX = TRANSLUCENT_LAYER_COUNT;
 
 const OCCLUSION_PAIR_COUNT = 8;
 const OCCLUSION_RADIUS_MM = 2;
-const OCCLUSION_STRENGTH = 0.7;
+const OCCLUSION_STRENGTH = 0.8;
+/** Ignores the faint ripples that remain of voxel steps. */
+const OCCLUSION_BIAS = 0.15;
 const GOLDEN_ANGLE_RAD = 2.39996;
 
 export const compositeLayout = tgpu.bindGroupLayout({
@@ -46,7 +48,7 @@ const computeOcclusion = tgpu.fn(
       depthMm - loadDepthMm(uv.sub(offset)),
     );
     const sines = heightsMm.div(std.sqrt(heightsMm.mul(heightsMm).add(distanceMm * distanceMm)));
-    occlusion += std.saturate(sines.x + sines.y);
+    occlusion += std.saturate(sines.x + sines.y - OCCLUSION_BIAS);
   }
   return occlusion / OCCLUSION_PAIR_COUNT;
 });

@@ -13,8 +13,12 @@ export interface MaskSurface {
   readonly drawables: readonly Drawable[];
 }
 
-/** A larger surface is shown at reduced detail, so that a phone orbits several of them smoothly. */
-const MAX_TRIANGLE_COUNT = 500_000;
+export interface MeshingOptions {
+  /** A larger surface is meshed with a stride. */
+  readonly maxTriangleCount: number;
+  readonly signal?: AbortSignal;
+}
+
 /** When more of a mask's blocks change, it is meshed afresh, and its stride is chosen again. */
 const MAX_CHANGED_BLOCK_FRACTION = 0.5;
 
@@ -46,11 +50,11 @@ async function buildPlan(
   root: TgpuRoot,
   plan: SurfacePlan,
   keptBatches: ReadonlyMap<number, MeshBatch>,
-  signal: AbortSignal,
+  options: MeshingOptions,
 ): Promise<MaskSurface> {
   const batches: MeshBatch[] = [];
   try {
-    await buildSurface(root, plan, (batch) => void batches.push(batch), { signal });
+    await buildSurface(root, plan, (batch) => void batches.push(batch), options);
   } catch (error) {
     for (const batch of batches) batch.destroy();
     throw error;
@@ -65,13 +69,13 @@ async function buildPlan(
 export async function createMaskSurface(
   root: TgpuRoot,
   mask: Mask,
-  signal: AbortSignal,
+  options: MeshingOptions,
 ): Promise<MaskSurface> {
-  const fullPlan = await planSurface(root, { mask, style: "smooth", stride: 1 }, { signal });
-  const stride = Math.ceil(Math.sqrt(fullPlan.triangleCount / MAX_TRIANGLE_COUNT));
+  const fullPlan = await planSurface(root, { mask, style: "smooth", stride: 1 }, options);
+  const stride = Math.ceil(Math.sqrt(fullPlan.triangleCount / options.maxTriangleCount));
   const plan =
-    stride > 1 ? await planSurface(root, { ...fullPlan.request, stride }, { signal }) : fullPlan;
-  return buildPlan(root, plan, new Map(), signal);
+    stride > 1 ? await planSurface(root, { ...fullPlan.request, stride }, options) : fullPlan;
+  return buildPlan(root, plan, new Map(), options);
 }
 
 /** Meshes only the chunks that changed. The result shares the other batches with `previous`. */
@@ -79,18 +83,18 @@ export async function updateMaskSurface(
   root: TgpuRoot,
   previous: MaskSurface,
   mask: Mask,
-  signal: AbortSignal,
+  options: MeshingOptions,
 ): Promise<MaskSurface> {
   const changedBlockKeys = listChangedBlockKeys(previous.mask, mask);
   if (changedBlockKeys.length > mask.blocks.size * MAX_CHANGED_BLOCK_FRACTION) {
-    return createMaskSurface(root, mask, signal);
+    return createMaskSurface(root, mask, options);
   }
   const { stride } = previous;
   const chunkKeys = await listDependentChunks(mask.grid, changedBlockKeys, stride);
   const keptBatches = new Map(previous.batchByChunkKey);
   for (const chunkKey of chunkKeys) keptBatches.delete(chunkKey);
-  const plan = await planChunks(root, { mask, style: "smooth", stride }, chunkKeys, { signal });
-  return buildPlan(root, plan, keptBatches, signal);
+  const plan = await planChunks(root, { mask, style: "smooth", stride }, chunkKeys, options);
+  return buildPlan(root, plan, keptBatches, options);
 }
 
 /** Frees the batches of `surface` that `successor` does not share. */

@@ -5,6 +5,7 @@ import {
   releaseMaskSurface,
   updateMaskSurface,
   type MaskSurface,
+  type MeshingOptions,
 } from "./mask-surface";
 
 interface SurfaceCache {
@@ -15,6 +16,8 @@ interface SurfaceCache {
   destroy(): void;
 }
 
+/** Shared equally by the layers of a view, so that a phone orbits it smoothly. */
+const VIEW_TRIANGLE_BUDGET = 1_500_000;
 /** Meshes that no view shows stay on the GPU up to this number, so that showing them is instant. */
 const MAX_HIDDEN_SURFACE_COUNT = 8;
 
@@ -24,11 +27,10 @@ export function createSurfaceCache(root: TgpuRoot): SurfaceCache {
   const controller = new AbortController();
   let lastUpdate: Promise<unknown> = Promise.resolve();
 
-  async function updateLayer({ id, mask }: MaskLayer): Promise<void> {
+  async function updateLayer({ id, mask }: MaskLayer, options: MeshingOptions): Promise<void> {
     const previous = surfaces.get(id);
-    let surface = previous ?? (await createMaskSurface(root, mask, controller.signal));
-    if (surface.mask !== mask)
-      surface = await updateMaskSurface(root, surface, mask, controller.signal);
+    let surface = previous ?? (await createMaskSurface(root, mask, options));
+    if (surface.mask !== mask) surface = await updateMaskSurface(root, surface, mask, options);
     if (previous) releaseMaskSurface(previous, surface);
     surfaces.delete(id);
     surfaces.set(id, surface);
@@ -44,9 +46,13 @@ export function createSurfaceCache(root: TgpuRoot): SurfaceCache {
   return {
     getSurface: (layerId) => surfaces.get(layerId),
     updateLayers(layers) {
+      const options = {
+        maxTriangleCount: VIEW_TRIANGLE_BUDGET / layers.length,
+        signal: controller.signal,
+      };
       // An update reads the result of the one before it, so updates run in sequence.
       const update = Promise.allSettled([lastUpdate]).then(async () => {
-        for (const layer of layers) await updateLayer(layer);
+        for (const layer of layers) await updateLayer(layer, options);
         evictSurfaces(layers.length + MAX_HIDDEN_SURFACE_COUNT);
       });
       lastUpdate = update;

@@ -135,14 +135,14 @@ describe("after a stroke", () => {
   });
 
   test("keeps the meshes of distant chunks", async () => {
-    const { signal } = new AbortController();
-    const surface = await createMaskSurface(renderer.volume.root, mask, signal);
+    const options = { maxTriangleCount: 100_000 };
+    const surface = await createMaskSurface(renderer.volume.root, mask, options);
 
     const updatedSurface = await updateMaskSurface(
       renderer.volume.root,
       surface,
       editedMask,
-      signal,
+      options,
     );
 
     expect(updatedSurface.drawables.map(({ vertices }) => vertices)).toContain(

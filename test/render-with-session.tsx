@@ -1,0 +1,38 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { configure } from "@testing-library/react-native";
+import type { ReactElement } from "react";
+import { OverlayHost } from "@/components/overlay-host";
+import { ToastProvider } from "@/components/toast";
+import type { Renderer } from "@/core/rendering/renderer";
+import type { Services } from "@/core/services";
+import { SessionContext } from "@/workspace/session/session-context";
+import { createStudySession, type StudySession } from "@/workspace/session/study-session";
+import { renderWithServices } from "./render-with-services";
+
+// A study's first jobs compile shaders on a software GPU driver.
+configure({ asyncUtilTimeout: 45_000 });
+
+const Stack = createNativeStackNavigator();
+
+/** Renders `element` as the only screen of a new session of `renderer`'s study. */
+export async function renderWithSession(
+  element: ReactElement,
+  renderer: Renderer,
+  services?: Services,
+): Promise<StudySession> {
+  const session = createStudySession(renderer, 1, new AbortController().signal);
+  await renderWithServices(
+    <ToastProvider>
+      <NavigationContainer>
+        <SessionContext value={session}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Study">{() => <OverlayHost>{element}</OverlayHost>}</Stack.Screen>
+          </Stack.Navigator>
+        </SessionContext>
+      </NavigationContainer>
+    </ToastProvider>,
+    services,
+  );
+  return session;
+}
