@@ -1,5 +1,6 @@
 import { computePrincipalAxis } from "@/core/geometry/principal-axis";
 import {
+  computeCentroid,
   computeCross,
   computeDistance,
   computeDot,
@@ -9,7 +10,6 @@ import {
   type Vec3,
 } from "@/core/geometry/vector";
 import { getGridCenterMm } from "@/core/geometry/voxel-grid";
-import { computeCentroid } from "@/core/inference/anatomy/mask-points";
 import type { EndoTooth } from "@/core/study/records/endo";
 import type { Crop, CropSize } from "./tooth-crop";
 

@@ -1,5 +1,6 @@
 import { computePrincipalAxis } from "@/core/geometry/principal-axis";
 import {
+  computeCentroid,
   computeDot,
   scaleVector,
   subtractVectors,
@@ -7,7 +8,6 @@ import {
   type Vec3,
 } from "@/core/geometry/vector";
 import { convertVoxelToPatient } from "@/core/geometry/voxel-grid";
-import { computeCentroid } from "@/core/inference/anatomy/mask-points";
 import type { Mask } from "@/core/mask/mask";
 import { createRunReader } from "@/core/mask/mask-runs";
 import type { ToothFrame } from "@/core/study/records/endo";

@@ -3,13 +3,13 @@ import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { allocateChecked } from "@/core/gpu/allocation";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
-import { convertBoundsToVoxelBox, type Bounds } from "@/core/inference/anatomy/model-grid";
+import { convertBoundsToVoxelBox, type Bounds } from "@/core/inference/model-grid";
 import {
   createProbabilityMap,
   runWithMapBinding,
   sampleProbabilities,
   type ProbabilityMap,
-} from "@/core/inference/anatomy/probability-map";
+} from "@/core/inference/probability-map";
 import { computeMask, createMaskPipeline } from "@/core/mask/compute-mask";
 import type { Mask } from "@/core/mask/mask";
 

@@ -1,7 +1,12 @@
 /** The tooth pipeline: find the tooth at the target, center the crop on it, then outline it. */
-import { computeCross, computeDistance, normalizeVector, type Vec3 } from "@/core/geometry/vector";
-import { computeCentroid } from "@/core/inference/anatomy/mask-points";
-import { encloseGrid, encloseMasks, type Bounds } from "@/core/inference/anatomy/model-grid";
+import {
+  computeCentroid,
+  computeCross,
+  computeDistance,
+  normalizeVector,
+  type Vec3,
+} from "@/core/geometry/vector";
+import { encloseGrid, encloseMasks, type Bounds } from "@/core/inference/model-grid";
 import { createModelRunner, type ModelRunner } from "@/core/inference/model-runner";
 import { runWithSession, type InferenceServices } from "@/core/inference/model-session";
 import { filterComponents } from "@/core/mask/connected-components";

@@ -11,10 +11,10 @@ import type { EndoTooth } from "@/core/study/records/endo";
 import { SPACING } from "@/theme/tokens";
 import { STATUS_BADGES } from "@/workspace/segments/status-badges";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
 import { acceptToothMasks, discardToothMasks } from "../domain/mask-review";
 import { useMaskStatus } from "../hooks/use-tooth-records";
-import { useUndoableEdit } from "../hooks/use-undoable-edit";
 
 function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const segments = useStudyStore(useShallow(({ document }) => listToothSegments(document, tooth)));

@@ -52,6 +52,8 @@ export function TargetPanes(): ReactElement {
       <OrthogonalPane
         kind={paneId}
         adaptSlice={markTarget}
+        // Any tool hides the rotation handles, which look like the target; this one only navigates.
+        tool={() => null}
         isActive={paneId === activePlane}
         onActivate={() => updateEndoView(session, { activePlane: paneId })}
       />

@@ -11,10 +11,10 @@ import { Sheet } from "@/components/sheet";
 import { TextField } from "@/components/text-field";
 import type { EndoTooth } from "@/core/study/records/endo";
 import { useSession } from "@/workspace/session/session-context";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { removeToothMasks } from "../domain/mask-review";
 import { removeTooth, saveTooth } from "../domain/tooth-edits";
 import { useMaskStatus } from "../hooks/use-tooth-records";
-import { useUndoableEdit } from "../hooks/use-undoable-edit";
 import { NoteField } from "./note-field";
 
 const MAX_TOOTH_NUMBER_LENGTH = 4;

@@ -12,7 +12,7 @@ import type { CanalTrace } from "@/core/study/records/endo";
 import { removeRecord } from "@/core/study/review-document";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
-import { useUndoableEdit } from "../hooks/use-undoable-edit";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { saveTrace } from "../store/endo-store";
 import { NoteField } from "./note-field";
 
