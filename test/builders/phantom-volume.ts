@@ -90,3 +90,29 @@ export async function writePhantomStudy(
   await writeBytes(files, `${files.dataDirectory}/${study.volumePath}`, bytes);
   return study;
 }
+
+/** Stacks axial slices of `columnCount` columns into a volume with cubic voxels. */
+export function createSliceStackVolume(
+  root: TgpuRoot,
+  slices: readonly ArrayLike<number>[],
+  columnCount: number,
+  spacingMm: number,
+): Promise<GpuVolume> {
+  const phantom: Phantom = (pointMm) => {
+    const [column, row, slice] = pointMm.map((mm) => Math.round(mm / spacingMm));
+    return slices[slice][row * columnCount + column];
+  };
+  return createPhantomVolume(root, phantom, {
+    dims: [columnCount, slices[0].length / columnCount, slices.length],
+    spacingMm: [spacingMm, spacingMm, spacingMm],
+    originMm: [0, 0, 0],
+  });
+}
+
+/** Names and study overrides of grids that each hold a ball of 15 mm about the patient origin. */
+export const GRID_VARIANTS: [string, Partial<Study>][] = [
+  ["plain", {}],
+  ["flipped", { orientation: [-1, 0, 0, 0, 1, 0] }],
+  ["sagittal", { orientation: [0, 1, 0, 0, 0, -1], dims: [64, 32, 40], spacingMm: [0.5, 1, 0.8] }],
+  ["tilted", { orientation: [6 / 7, 2 / 7, 3 / 7, -3 / 7, 6 / 7, 2 / 7] }],
+];

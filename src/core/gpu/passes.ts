@@ -1,14 +1,22 @@
-import type {
-  TgpuBindGroup,
-  TgpuCommandEncoder,
-  TgpuComputePipeline,
-  TgpuRenderPipeline,
+import {
+  d,
+  tgpu,
+  type TgpuBindGroup,
+  type TgpuCommandEncoder,
+  type TgpuComputePipeline,
+  type TgpuRenderPipeline,
 } from "typegpu";
 
 type ColorAttachments = Parameters<TgpuCommandEncoder["beginRenderPass"]>[0]["colorAttachments"];
 
 /** The workgroup size of every kernel that `dispatchGrid` runs. */
 export const GRID_WORKGROUP_SIZE = [8, 8];
+
+/** Defines a kernel for `dispatchGrid`. `id` is its cell, which can be outside the grid. */
+export const defineGridKernel = tgpu.computeFn({
+  workgroupSize: GRID_WORKGROUP_SIZE,
+  in: { id: d.builtin.globalInvocationId },
+});
 
 /** Records a pass that runs at least one thread for each cell of a 2D or 3D grid. */
 export function dispatchGrid(

@@ -1,14 +1,12 @@
-import type { AlphaType, ColorType, SkImage } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 import { readPixels } from "@/core/gpu/read-back";
 import type { SkiaApi } from "@/core/services";
 import type { Renderer } from "./renderer";
+import { createSkiaImage } from "./skia-image";
 import type { PixelSize } from "./view-renderer";
 import type { ViewSpec } from "./view-spec";
 
 const CAPTURE_FORMAT = "rgba8unorm";
-// Importing Skia's enums as values would load its native module into `core`.
-const SKIA_ALPHA_TYPE_OPAQUE = 1 as AlphaType.Opaque;
-const SKIA_COLOR_TYPE_RGBA_8888 = 4 as ColorType.RGBA_8888;
 
 /** Draws the complete view offscreen and returns its tightly packed RGBA rows. */
 export async function renderToPixels(
@@ -44,19 +42,7 @@ export async function renderToImage(
   size: PixelSize,
   skia: SkiaApi,
 ): Promise<SkImage> {
-  const pixels = await renderToPixels(renderer, spec, size);
-  const image = skia.Image.MakeImage(
-    {
-      width: size.widthPx,
-      height: size.heightPx,
-      alphaType: SKIA_ALPHA_TYPE_OPAQUE,
-      colorType: SKIA_COLOR_TYPE_RGBA_8888,
-    },
-    skia.Data.fromBytes(pixels),
-    pixels.length / size.heightPx,
-  );
-  if (!image) throw new Error(`Skia could not allocate ${size.widthPx} × ${size.heightPx} pixels`);
-  return image;
+  return createSkiaImage(skia, await renderToPixels(renderer, spec, size), size);
 }
 
 export async function renderToPng(

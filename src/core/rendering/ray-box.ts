@@ -13,6 +13,15 @@ export const invertDirection = tgpu.fn(
   return d.vec3f(1).div(std.select(direction, minComponents, isParallel));
 });
 
+/** Returns corner 0 to 7 of the unit cube. */
+export const getCubeCorner = tgpu.fn(
+  [d.u32],
+  d.vec3f,
+)((corner) => {
+  "use gpu";
+  return d.vec3f(d.vec3u(corner & 1, (corner >>> 1) & 1, corner >>> 2));
+});
+
 /** Returns where a ray enters and leaves a box, in multiples of `direction`; x > y for a miss. */
 export const intersectBox = tgpu.fn(
   [d.vec3f, d.vec3f, d.vec3f, d.vec3f],

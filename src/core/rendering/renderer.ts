@@ -1,8 +1,10 @@
+import { createMetalReducer, type MetalReducer } from "@/core/enhancement/metal/metal-reducer";
 import type { Vec2, Vec3 } from "@/core/geometry/vector";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { createImageRenderer } from "./image/image-renderer";
 import { createSliceRenderer } from "./image/slice-renderer";
 import { createMeshRenderer } from "./mesh/mesh-renderer";
+import { createPanoramaRenderer } from "./panorama/panorama-renderer";
 import type { RenderTarget, ViewRenderer } from "./view-renderer";
 import type { ViewSpec, VolumeViewSpec } from "./view-spec";
 import { createVolumeRenderer } from "./volume/volume-renderer";
@@ -10,6 +12,8 @@ import { createVolumeRenderer } from "./volume/volume-renderer";
 /** Draws every view of one study: panes, the loupe, thumbnails and exports. */
 export interface Renderer {
   readonly volume: GpuVolume;
+  /** 2D views show its correction as far as it is computed; `prepareView` completes it. */
+  readonly metalReducer: MetalReducer;
   /** Submits one frame. Returns false when the frame lacks something that `prepareView` builds. */
   renderView(spec: ViewSpec, target: RenderTarget): boolean;
   prepareView(spec: ViewSpec): Promise<void>;
@@ -22,22 +26,26 @@ export interface Renderer {
 type ViewRenderers = { [Spec in ViewSpec as Spec["kind"]]: ViewRenderer<Spec> };
 
 export function createRenderer(volume: GpuVolume): Renderer {
-  const imageRenderer = createImageRenderer(volume);
+  const metalReducer = createMetalReducer(volume);
+  const imageRenderer = createImageRenderer(volume, metalReducer);
   const volumeRenderer = createVolumeRenderer(volume);
   const renderers: ViewRenderers = {
     slice: createSliceRenderer(volume, imageRenderer),
+    panorama: createPanoramaRenderer(volume, imageRenderer),
     volume: volumeRenderer,
     mesh: createMeshRenderer(volume.root),
   };
   const getRenderer = (spec: ViewSpec): ViewRenderer<ViewSpec> => renderers[spec.kind];
   return {
     volume,
+    metalReducer,
     renderView: (spec, target) => getRenderer(spec).render(spec, target),
     prepareView: (spec) => getRenderer(spec).prepare(spec),
     pickSurface: (spec, positionPt) => volumeRenderer.pickSurface(spec, positionPt),
     destroy() {
       for (const renderer of Object.values(renderers)) renderer.destroy();
       imageRenderer.destroy();
+      metalReducer.destroy();
     },
   };
 }

@@ -4,6 +4,7 @@
  * An "intensity" is a voxel's stored value (masked to BitsStored and sign-extended), negated when
  * the study stores denser tissue as lower values. Denser is therefore always higher.
  */
+import type { PanoramaProjection } from "@/core/arch/panorama-projection";
 import type { SlicePlane } from "@/core/geometry/slice-plane";
 import type { Vec3 } from "@/core/geometry/vector";
 import type { Viewport } from "@/core/geometry/viewport";
@@ -64,12 +65,20 @@ export interface ImageAppearance {
   readonly slab: Slab;
   readonly masks?: readonly MaskLayer[];
   readonly enhancement?: Enhancement;
+  /** Changes as the metal correction grows, so that the view is drawn again. */
+  readonly correctionRevision?: number;
 }
 
 export interface SliceViewSpec extends ImageAppearance {
   readonly kind: "slice";
   readonly viewport: Viewport;
   readonly tint?: { readonly region: ThresholdRegion; readonly color: string };
+}
+
+/** The renderer chooses its window. */
+export interface PanoramaViewSpec extends Omit<ImageAppearance, "window">, PanoramaProjection {
+  readonly kind: "panorama";
+  readonly isInverted: boolean;
 }
 
 export interface VolumeViewSpec {
@@ -90,4 +99,4 @@ export interface MeshViewSpec {
   readonly tubes?: readonly Tube[];
 }
 
-export type ViewSpec = SliceViewSpec | VolumeViewSpec | MeshViewSpec;
+export type ViewSpec = SliceViewSpec | PanoramaViewSpec | VolumeViewSpec | MeshViewSpec;

@@ -2,6 +2,7 @@ import type { d, TgpuBindGroup, TgpuRoot } from "typegpu";
 import type { FileReader, FileService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { detectClippingIntensity } from "./clipping";
 import { createHistogram, type Histogram } from "./histogram";
 import { countIntensities, getCountingPipeline } from "./intensity-counts";
 import { detectPaddingIntensity } from "./padding";
@@ -12,6 +13,8 @@ import { VolumeFormat, volumeLayout } from "./volume-sampling";
 interface VolumeStatistics {
   readonly histogram: Histogram;
   readonly paddingIntensity: number | null;
+  /** The intensity at which the scanner cut off denser material, if it did. */
+  readonly clippingIntensity: number | null;
   readonly levels: TissueLevels;
 }
 
@@ -59,7 +62,12 @@ async function computeStatistics(
   );
   const tissueCounts = counts.filter(({ intensity }) => intensity !== paddingIntensity);
   const levels = estimateTissueLevels(tissueCounts, paddingIntensity);
-  return { histogram: createHistogram(tissueCounts, levels), paddingIntensity, levels };
+  return {
+    histogram: createHistogram(tissueCounts, levels),
+    paddingIntensity,
+    clippingIntensity: detectClippingIntensity(tissueCounts),
+    levels,
+  };
 }
 
 /** Padding in the range of soft tissue stays as it is, because real voxels share its intensity. */

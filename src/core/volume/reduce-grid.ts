@@ -13,6 +13,10 @@ export function resizeGrid(grid: VoxelGrid, dims: Vec3): VoxelGrid {
   };
 }
 
+export function getVoxelVolumeMm3({ spacingMm }: VoxelGrid): number {
+  return spacingMm[0] * spacingMm[1] * spacingMm[2];
+}
+
 /** Coarsens each axis whose spacing is under `minSpacingMm`. */
 export function reduceGrid(grid: VoxelGrid, minSpacingMm: number): VoxelGrid {
   const [x, y, z] = grid.dims.map((length, axis) =>

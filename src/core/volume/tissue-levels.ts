@@ -1,4 +1,5 @@
 import type { IntensityCount } from "./intensity-counts";
+import { findShortestInterval } from "./shortest-interval";
 
 /** Typical intensities in one scan, in ascending order. CBCT gray values have no fixed scale. */
 export interface TissueLevels {
@@ -14,13 +15,14 @@ const QUANTILE_COUNT = 1000;
 const AIR_QUANTILE = 0.005;
 /** Metal lies above this quantile and would pull every mean toward itself. */
 const METAL_QUANTILE = 0.99;
-/** The share of the intensity range, from its low end, that air and its noise occupy. */
+/** The shares of the intensity range, from its low end, within which air and soft tissue lie. */
 const AIR_RANGE_SHARE = 0.12;
+const SOFT_TISSUE_RANGE_SHARE = 0.6;
 const MODE_SAMPLE_SHARE = 0.4;
 const THRESHOLD_ITERATION_COUNT = 12;
 const ENAMEL_QUANTILE_OF_HARD_TISSUE = 0.97;
 /** Enamel's contrast to soft tissue over bone's. Anything denser is a restoration. */
-const MAX_ENAMEL_CONTRAST_RATIO = 2.1;
+const MAX_ENAMEL_CONTRAST_RATIO = 1.8;
 /** With fewer intensities a volume has no noise and no blur, so its padding is its only air. */
 const MIN_ACQUIRED_INTENSITY_COUNT = 32;
 
@@ -41,26 +43,37 @@ function getQuantile(sortedValues: readonly number[], fraction: number): number 
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
 }
 
-/** Returns the middle of the shortest interval that holds `MODE_SAMPLE_SHARE` of the values. */
+function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Returns the mean of the shortest interval that holds `MODE_SAMPLE_SHARE` of the values. */
 function findMode(sortedValues: readonly number[]): number {
-  const span = Math.floor(sortedValues.length * MODE_SAMPLE_SHARE);
-  const widths = sortedValues.slice(span).map((value, index) => value - sortedValues[index]);
-  const start = widths.indexOf(Math.min(...widths));
-  return (sortedValues[start] + sortedValues[start + span]) / 2;
+  const [low, high] = findShortestInterval(sortedValues, MODE_SAMPLE_SHARE);
+  return computeMean(sortedValues.filter((value) => value >= low && value <= high));
 }
 
 /** Splits the values into two clusters (Ridler and Calvard's method) and returns the upper one. */
 function selectUpperCluster(sortedValues: readonly number[], maxValue: number): number[] {
-  const computeMean = (values: readonly number[]): number =>
-    values.reduce((sum, value) => sum + Math.min(value, maxValue), 0) / values.length;
+  const values = sortedValues.map((value) => Math.min(value, maxValue));
   let threshold = (sortedValues[0] + maxValue) / 2;
   for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
-    const split = sortedValues.findIndex((value) => value >= threshold);
+    const split = values.findIndex((value) => value >= threshold);
     if (split <= 0) break;
-    const lowerMean = computeMean(sortedValues.slice(0, split));
-    threshold = (lowerMean + computeMean(sortedValues.slice(split))) / 2;
+    const lowerMean = computeMean(values.slice(0, split));
+    threshold = (lowerMean + computeMean(values.slice(split))) / 2;
   }
   return sortedValues.filter((value) => value >= threshold);
+}
+
+/** Soft tissue is the mode above air. Where that mode is bone, the scan has no air. */
+function findSoftTissue(quantiles: readonly number[], air: number, highIntensity: number): number {
+  const range = highIntensity - air;
+  const mode = findMode(
+    quantiles.filter((intensity) => intensity >= air + AIR_RANGE_SHARE * range),
+  );
+  if (mode <= air + SOFT_TISSUE_RANGE_SHARE * range) return mode;
+  return findMode([air, ...quantiles.filter((intensity) => intensity < (air + mode) / 2)]);
 }
 
 /** `counts` is ascending, not empty, and excludes padding. */
@@ -74,11 +87,8 @@ export function estimateTissueLevels(
   const isAcquired = counts.length >= MIN_ACQUIRED_INTENSITY_COUNT;
   const air = isAcquired ? lowIntensity : Math.min(lowIntensity, paddingIntensity ?? Infinity);
 
-  const maxAirIntensity = air + AIR_RANGE_SHARE * (highIntensity - air);
-  const mode = findMode(quantiles.filter((intensity) => intensity >= maxAirIntensity));
-  // Where nothing is denser than the mode, the volume has one material, and that is its bone.
-  const softTissue = mode < highIntensity ? mode : air;
-  const denseQuantiles = quantiles.filter((intensity) => intensity >= mode);
+  const softTissue = findSoftTissue(quantiles, air, highIntensity);
+  const denseQuantiles = quantiles.filter((intensity) => intensity >= softTissue);
   const hardTissue = selectUpperCluster(denseQuantiles, highIntensity);
   const bone = Math.max(getQuantile(hardTissue, 0.5), softTissue + 1);
   const enamel = Math.min(
@@ -93,12 +103,16 @@ export function convertContrastToIntensity(levels: TissueLevels, contrast: numbe
   return levels.softTissue + contrast * (levels.bone - levels.softTissue);
 }
 
+export function convertIntensityToContrast(levels: TissueLevels, intensity: number): number {
+  return (intensity - levels.softTissue) / (levels.bone - levels.softTissue);
+}
+
 export function getPresetThreshold(levels: TissueLevels, preset: ThresholdPreset): number {
   switch (preset) {
     case "softTissue":
       return (levels.air + levels.softTissue) / 2;
     case "bone":
-      return convertContrastToIntensity(levels, 0.42);
+      return convertContrastToIntensity(levels, 0.52);
     case "teeth":
       return levels.bone + 0.3 * (levels.enamel - levels.bone);
   }

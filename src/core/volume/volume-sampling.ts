@@ -1,6 +1,9 @@
 /** Shader functions that read a `GpuVolume`. Bind it with `pipeline.with(volume.bindGroup)`. */
 import { d, std, tgpu } from "typegpu";
 
+/** A sample this near a voxel center, in voxels, differs from it only by rounding. */
+const CENTER_TOLERANCE = 0.001;
+
 export const VolumeFormat = d.struct({
   dims: d.vec3i,
   storedBitMask: d.u32,
@@ -73,6 +76,10 @@ export const sampleIntensity = tgpu.fn(
   d.f32,
 )((voxelIndex) => {
   "use gpu";
+  const nearestCenter = std.round(voxelIndex);
+  if (std.isCloseTo(voxelIndex, nearestCenter, CENTER_TOLERANCE)) {
+    return loadTissueIntensity(d.vec3i(nearestCenter));
+  }
   const start = d.vec3i(std.floor(voxelIndex));
   const fraction = voxelIndex.sub(d.vec3f(start));
   return std.mix(

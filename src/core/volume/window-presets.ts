@@ -11,12 +11,12 @@ function getWindowRange(levels: TissueLevels, preset: WindowPreset): [number, nu
     case "auto":
       return [
         Math.max(air, convertContrastToIntensity(levels, -0.6)),
-        enamel + 0.15 * enamelContrast,
+        enamel + 0.25 * enamelContrast,
       ];
     case "bone":
-      return [convertContrastToIntensity(levels, -0.2), enamel - 0.1 * enamelContrast];
+      return [convertContrastToIntensity(levels, -0.2), enamel - 0.05 * enamelContrast];
     case "teeth":
-      return [convertContrastToIntensity(levels, 0.2), enamel + 0.45 * enamelContrast];
+      return [convertContrastToIntensity(levels, 0.2), enamel + 0.55 * enamelContrast];
     case "softTissue":
       return [
         Math.max(air, convertContrastToIntensity(levels, -0.45)),

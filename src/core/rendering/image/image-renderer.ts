@@ -1,3 +1,4 @@
+import type { MetalReducer } from "@/core/enhancement/metal/metal-reducer";
 import { clampValue } from "@/core/geometry/scalar";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { PixelSize, ViewRenderer } from "../view-renderer";
@@ -34,8 +35,11 @@ function planLattice({ mapping, frame }: ImageView, { widthPx }: PixelSize): Sam
  * Draws every 2D view. The volume is sampled once for each voxel in view and then magnified, so the
  * cost of a slab does not grow with the screen's resolution.
  */
-export function createImageRenderer(volume: GpuVolume): ViewRenderer<ImageView> {
-  const reslicer = createReslicer(volume);
+export function createImageRenderer(
+  volume: GpuVolume,
+  metalReducer: MetalReducer,
+): ViewRenderer<ImageView> {
+  const reslicer = createReslicer(volume, metalReducer);
   const display = createImageDisplay(volume);
   const maskOverlay = createMaskOverlay(volume.root);
   return {

@@ -20,23 +20,21 @@ export const intensityInputLayout = tgpu.bindGroupLayout({
   intensities: { texture: d.texture2d(d.f32), sampleType: "unfilterable-float" },
 });
 
-export const intensityOutputLayout = tgpu.bindGroupLayout({
-  intensities: { storageTexture: d.textureStorage2d("r32float", "write-only") },
-});
+/** The layout entry through which a kernel writes an `IntensityTexture`. */
+export const INTENSITY_OUTPUT = { storageTexture: d.textureStorage2d("r32float", "write-only") };
 
-export interface IntensityTexture {
+interface IntensityTexture {
+  readonly view: GPUTextureView;
   readonly inputBindGroup: TgpuBindGroup;
-  readonly outputBindGroup: TgpuBindGroup;
-  destroy(): void;
+  readonly destroy: () => void;
 }
 
 export function createIntensityTexture(root: TgpuRoot, size: [number, number]): IntensityTexture {
-  const intensities = root.createTexture({ size, format: "r32float" }).$usage("sampled", "storage");
-  return {
-    inputBindGroup: root.createBindGroup(intensityInputLayout, { intensities }),
-    outputBindGroup: root.createBindGroup(intensityOutputLayout, { intensities }),
-    destroy: () => intensities.destroy(),
-  };
+  const usage = GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.STORAGE_BINDING;
+  const texture = root.device.createTexture({ size, format: "r32float", usage });
+  const view = texture.createView();
+  const inputBindGroup = root.createBindGroup(intensityInputLayout, { intensities: view });
+  return { view, inputBindGroup, destroy: () => texture.destroy() };
 }
 
 export const loadImageIntensity = tgpu.fn(

@@ -1,5 +1,6 @@
 import { d, std, tgpu } from "typegpu";
 import { transformPoint, transformVector } from "@/core/volume/voxel-transform";
+import { getCubeCorner } from "../ray-box";
 import { loadMaskVoxel, maskLayout } from "./gpu-mask";
 import { imageRaySlot, ImageRect } from "./image-mapping";
 
@@ -31,7 +32,7 @@ const sampleMask = tgpu.fn(
   const start = std.floor(voxelIndex);
   let coverage = d.f32(0);
   for (let corner = d.u32(0); corner < 8; corner++) {
-    const index = start.add(d.vec3f(d.vec3u(corner & 1, (corner >>> 1) & 1, corner >>> 2)));
+    const index = start.add(getCubeCorner(corner));
     const weights = d.vec3f(1).sub(std.abs(index.sub(voxelIndex)));
     coverage += weights.x * weights.y * weights.z * loadMaskVoxel(d.vec3i(index));
   }

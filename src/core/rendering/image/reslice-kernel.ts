@@ -1,11 +1,12 @@
 import { d, std, tgpu } from "typegpu";
-import { GRID_WORKGROUP_SIZE } from "@/core/gpu/passes";
+import { applyMetalCorrection } from "@/core/enhancement/metal/metal-correction";
+import { defineGridKernel } from "@/core/gpu/passes";
 import { loadTissueIntensity, sampleIntensity, volumeLayout } from "@/core/volume/volume-sampling";
 import { transformPoint, transformVector } from "@/core/volume/voxel-transform";
 import { intersectBox } from "../ray-box";
 import { sampleIntensityCubic } from "./cubic-filter";
 import { imageRaySlot } from "./image-mapping";
-import { intensityOutputLayout } from "./intensity-image";
+import { INTENSITY_OUTPUT } from "./intensity-image";
 
 /**
  * "dithered" reads one voxel a sample, at an offset that varies along the ray. Over a thick slab it
@@ -24,9 +25,13 @@ export const Reslicing = d.struct({
   /** Half the slab's thickness, in steps. */
   halfStepCount: d.f32,
   isMaximum: d.u32,
+  metalReductionStrength: d.f32,
 });
 
-export const resliceLayout = tgpu.bindGroupLayout({ reslicing: { uniform: Reslicing } });
+export const resliceLayout = tgpu.bindGroupLayout({
+  reslicing: { uniform: Reslicing },
+  output: INTENSITY_OUTPUT,
+});
 
 /** Multiples of this vector, modulo 1, fill the unit cube evenly (Roberts' R3 sequence). */
 const DITHER_INCREMENT = d.vec3f(0.8191725, 0.6710436, 0.5497005);
@@ -55,6 +60,7 @@ const projectSlab = tgpu.fn(
 )((center, step) => {
   "use gpu";
   const halfStepCount = resliceLayout.$.reslicing.halfStepCount;
+  const strength = resliceLayout.$.reslicing.metalReductionStrength;
   const maxCorner = d.vec3f(volumeLayout.$.format.dims).sub(1 - EDGE_TOLERANCE);
   const inside = intersectBox(center, step, d.vec3f(-EDGE_TOLERANCE), maxCorner);
   const reach = std.ceil(halfStepCount - 0.5 - EDGE_TOLERANCE);
@@ -63,7 +69,8 @@ const projectSlab = tgpu.fn(
   let weightSum = d.f32(0);
   let maximum = d.f32(-65536);
   for (let index = std.max(-reach, std.ceil(inside.x)); index <= lastIndex; index += 1) {
-    const intensity = sampleRay(center.add(step.mul(index)), index);
+    const voxelIndex = center.add(step.mul(index));
+    const intensity = applyMetalCorrection(sampleRay(voxelIndex, index), voxelIndex, strength);
     const weight = std.min(halfStepCount + 0.5 - std.abs(index), 1);
     sum += intensity * weight;
     weightSum += weight;
@@ -72,10 +79,7 @@ const projectSlab = tgpu.fn(
   return std.select(sum / weightSum, maximum, resliceLayout.$.reslicing.isMaximum === 1);
 });
 
-export const resliceVolume = tgpu.computeFn({
-  workgroupSize: GRID_WORKGROUP_SIZE,
-  in: { id: d.builtin.globalInvocationId },
-})(({ id }) => {
+export const resliceVolume = defineGridKernel(({ id }) => {
   "use gpu";
   const reslicing = resliceLayout.$.reslicing;
   if (std.any(std.ge(id.xy, reslicing.size))) {
@@ -85,5 +89,5 @@ export const resliceVolume = tgpu.computeFn({
   const voxelIndex = transformPoint(reslicing.patientToVoxel, ray.originMm);
   const center = std.clamp(voxelIndex, d.vec3f(), d.vec3f(volumeLayout.$.format.dims).sub(1));
   const step = transformVector(reslicing.patientToVoxel, ray.direction.mul(reslicing.stepMm));
-  std.textureStore(intensityOutputLayout.$.intensities, id.xy, d.vec4f(projectSlab(center, step)));
+  std.textureStore(resliceLayout.$.output, id.xy, d.vec4f(projectSlab(center, step)));
 });

@@ -1,10 +1,12 @@
 import type { TgpuCommandEncoder, TgpuComputePipeline } from "typegpu";
+import type { MetalReducer } from "@/core/enhancement/metal/metal-reducer";
+import { createSuperResolver } from "@/core/enhancement/super-resolution/super-resolver";
 import { dispatchGrid } from "@/core/gpu/passes";
 import { cachePerKey, cachePerRoot } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { createVoxelTransform, PATIENT_GRID } from "@/core/volume/voxel-transform";
-import type { Slab } from "../view-spec";
+import type { Enhancement, Slab } from "../view-spec";
 import { imageRaySlot, type ImageMapping, type ImageView, type RayFunction } from "./image-mapping";
 import { createIntensityTexture, type IntensityImage, type SampleLattice } from "./intensity-image";
 import {
@@ -15,9 +17,9 @@ import {
   type VoxelFilter,
 } from "./reslice-kernel";
 
-type ResliceRequest = Pick<ImageView, "mapping" | "slab" | "enhancement">;
+export type ResliceRequest = Pick<ImageView, "mapping" | "slab" | "enhancement">;
 
-/** Samples the volume along a mapping's rays. Each result is valid until the next one. */
+/** Samples the volume along a mapping's rays and enhances it. Each result is valid until the next one. */
 export interface Reslicer {
   prepare(request: ResliceRequest): Promise<void>;
   reslice(
@@ -29,6 +31,7 @@ export interface Reslicer {
 }
 
 const MIN_DITHERED_STEP_COUNT = 24;
+const NO_ENHANCEMENT: Enhancement = { superResolutionStrength: 0, metalReductionStrength: 0 };
 
 const getPipelines = cachePerKey((computeRay: RayFunction) =>
   cachePerRoot((root) => {
@@ -57,19 +60,33 @@ function selectFilter({ mapping, slab }: ResliceRequest): VoxelFilter {
   return canDither && stepCount >= MIN_DITHERED_STEP_COUNT ? "dithered" : "linear";
 }
 
-export function createReslicer(volume: GpuVolume): Reslicer {
+export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): Reslicer {
   const { root } = volume;
   const patientToVoxel = createVoxelTransform(PATIENT_GRID, volume.study);
   const reslicing = root.createUniform(Reslicing);
-  const bindGroup = root.createBindGroup(resliceLayout, { reslicing });
-  const scratch = createScratchResources((size) => createIntensityTexture(root, size));
+  const scratch = createScratchResources((size) => {
+    const texture = createIntensityTexture(root, size);
+    return {
+      ...texture,
+      bindGroup: root.createBindGroup(resliceLayout, { reslicing, output: texture.view }),
+    };
+  });
+  const superResolver = createSuperResolver(volume);
   const getPipeline = (request: ResliceRequest): TgpuComputePipeline =>
     getPipelines(request.mapping.computeRay)(root)[selectFilter(request)];
 
   return {
-    prepare: (request) => getPipeline(request).initAsync(),
+    async prepare(request) {
+      const { superResolutionStrength, metalReductionStrength } =
+        request.enhancement ?? NO_ENHANCEMENT;
+      await getPipeline(request).initAsync();
+      if (superResolutionStrength > 0) await superResolver.prepare();
+      if (metalReductionStrength > 0) await metalReducer.correctSlices();
+    },
     reslice(encoder, request, lattice) {
       const { mapping, slab } = request;
+      const { superResolutionStrength, metalReductionStrength } =
+        request.enhancement ?? NO_ENHANCEMENT;
       const output = scratch.reserve(...lattice.size);
       reslicing.write({
         ...lattice,
@@ -77,12 +94,22 @@ export function createReslicer(volume: GpuVolume): Reslicer {
         stepMm: mapping.pitchMm[2],
         halfStepCount: countSlabSteps(mapping, slab) / 2,
         isMaximum: Number(slab.mode === "maximum"),
+        metalReductionStrength,
       });
-      const bindGroups = [volume.bindGroup, mapping.bindGroup, bindGroup, output.outputBindGroup];
+      const bindGroups = [
+        volume.bindGroup,
+        mapping.bindGroup,
+        metalReducer.getBindGroup(),
+        output.bindGroup,
+      ];
       dispatchGrid(encoder, getPipeline(request), bindGroups, lattice.size);
-      return { lattice, bindGroup: output.inputBindGroup };
+      const image = { lattice, bindGroup: output.inputBindGroup };
+      return superResolutionStrength > 0
+        ? superResolver.upscale(encoder, image, superResolutionStrength)
+        : image;
     },
     destroy() {
+      superResolver.destroy();
       scratch.destroy();
       reslicing.buffer.destroy();
     },

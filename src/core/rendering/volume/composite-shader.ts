@@ -2,7 +2,7 @@ import { d, std, tgpu } from "typegpu";
 import { sceneLayout } from "./volume-scene";
 
 /** Bone scatters red light farthest, so creases are warm and not gray. */
-const OCCLUSION_EXPONENTS = d.vec3f(2.1, 2.4, 2.8);
+const OCCLUSION_EXPONENTS = d.vec3f(2.3, 2.6, 3);
 const MAX_EDGE_BLUR_PX = 1.5;
 
 export const compositeLayout = tgpu.bindGroupLayout({

@@ -1,38 +1,45 @@
-import { d, tgpu, type TgpuBindGroup } from "typegpu";
-import { scaleVector, type Vec3 } from "@/core/geometry/vector";
+import { d, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
+import type { SlicePlane } from "@/core/geometry/slice-plane";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { allocateChecked } from "@/core/gpu/allocation";
 import { dispatchGrid } from "@/core/gpu/passes";
 import { alignRowByteLength } from "@/core/gpu/read-back";
 import { getLinearSampler } from "@/core/gpu/samplers";
 import { submitInBatches } from "@/core/gpu/submissions";
+import { throwIfAborted } from "@/core/tasks/cancellation";
 import { planBoxFilter } from "@/core/volume/box-filter";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { getMaxIntensity } from "@/core/volume/histogram";
-import { reduceGrid } from "@/core/volume/reduce-grid";
+import { getVoxelVolumeMm3, reduceGrid } from "@/core/volume/reduce-grid";
+import { convertContrastToIntensity } from "@/core/volume/tissue-levels";
+import { computeBlockMaxima } from "./block-maxima";
 import {
-  blockMaximaLayout,
   DENSITIES_PER_WORD,
-  getBlockMaximaPipeline,
   getReductionPipeline,
   Reduction,
   reductionLayout,
-  SKIP_BLOCK_SIZE,
 } from "./density-kernels";
+import { estimateOcclusalPlane } from "./occlusal-plane";
 
 /** The reduced, 8-bit, filterable copy of a volume that 3D views march through. */
 export interface DensityField {
   readonly grid: VoxelGrid;
+  /** Null where the scan shows no crowns. */
+  readonly occlusalPlane: SlicePlane | null;
   /** Fills `fieldLayout`. */
   readonly bindGroup: TgpuBindGroup;
   destroy(): void;
 }
 
-const MAX_VOXEL_COUNT = 2 ** 24;
+/** A study up to this size is copied voxel for voxel, which is cheaper than reducing it a little. */
+const MAX_COPIED_VOXEL_COUNT = 2 ** 24;
+const REDUCED_VOXEL_COUNT = 10_000_000;
+/** Only enamel and restorations reach this contrast. */
+const MIN_CROWN_CONTRAST = 1.6;
 
 export const fieldLayout = tgpu.bindGroupLayout({
   densities: { texture: d.texture3d(d.f32) },
-  blockMaxima: { texture: d.texture3d(d.f32), sampleType: "unfilterable-float" },
+  blockMaxima: { texture: d.texture3d(d.f32) },
   linearSampler: { sampler: "filtering" },
 });
 
@@ -91,49 +98,56 @@ async function fillDensities(
   }
 }
 
+function planFieldGrid(study: VoxelGrid): VoxelGrid {
+  if (countVoxels(study) <= MAX_COPIED_VOXEL_COUNT) return study;
+  const volumeMm3 = countVoxels(study) * getVoxelVolumeMm3(study);
+  return reduceGrid(study, Math.cbrt(volumeMm3 / REDUCED_VOXEL_COUNT));
+}
+
+function createDensityTexture({ device }: TgpuRoot, { dims }: VoxelGrid): GPUTexture {
+  return device.createTexture({
+    dimension: "3d",
+    size: [...dims],
+    format: "r8unorm",
+    usage: GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.COPY_DST,
+  });
+}
+
 export async function createDensityField(
   volume: GpuVolume,
   signal: AbortSignal,
 ): Promise<DensityField> {
-  const { root, study } = volume;
-  const volumeMm3 = countVoxels(study) * study.spacingMm.reduce((product, mm) => product * mm);
-  const grid = reduceGrid(study, Math.cbrt(volumeMm3 / MAX_VOXEL_COUNT));
+  const { root, study, levels } = volume;
+  const grid = planFieldGrid(study);
   await getReductionPipeline(root).initAsync();
-  await getBlockMaximaPipeline(root).initAsync();
-
-  const createTexture = (size: Vec3, format: GPUTextureFormat, usage: number): GPUTexture =>
-    root.device.createTexture({
-      dimension: "3d",
-      size: size.map(Math.ceil),
-      format,
-      usage: usage | GPUTextureUsage.TEXTURE_BINDING,
-    });
-  const densities = await allocateChecked(root, () =>
-    createTexture(grid.dims, "r8unorm", GPUTextureUsage.COPY_DST),
-  );
+  const densities = await allocateChecked(root, () => createDensityTexture(root, grid));
   try {
     await fillDensities(volume, grid, densities, signal);
+    const blocks = await computeBlockMaxima(root, grid, densities.createView());
+    throwIfAborted(signal);
+
+    const blockMaxima = createDensityTexture(root, blocks.grid);
+    const [bytesPerRow, rowsPerImage] = blocks.grid.dims;
+    const dataLayout = { bytesPerRow, rowsPerImage };
+    root.device.queue.writeTexture({ texture: blockMaxima }, blocks.values, dataLayout, [
+      ...blocks.grid.dims,
+    ]);
+    const crownIntensity = convertContrastToIntensity(levels, MIN_CROWN_CONTRAST);
+    return {
+      grid,
+      occlusalPlane: estimateOcclusalPlane(blocks, convertToDensity(volume, crownIntensity)),
+      bindGroup: root.createBindGroup(fieldLayout, {
+        densities: densities.createView(),
+        blockMaxima: blockMaxima.createView(),
+        linearSampler: getLinearSampler(root),
+      }),
+      destroy() {
+        densities.destroy();
+        blockMaxima.destroy();
+      },
+    };
   } catch (error) {
     densities.destroy();
     throw error;
   }
-
-  const blockCounts = scaleVector(grid.dims, 1 / SKIP_BLOCK_SIZE);
-  const blockMaxima = createTexture(blockCounts, "r32float", GPUTextureUsage.STORAGE_BINDING);
-  const views = { densities: densities.createView(), blockMaxima: blockMaxima.createView() };
-  const encoder = root.createCommandEncoder();
-  const bindGroup = root.createBindGroup(blockMaximaLayout, views);
-  dispatchGrid(encoder, getBlockMaximaPipeline(root), [bindGroup], blockCounts.map(Math.ceil));
-  encoder.submit();
-  return {
-    grid,
-    bindGroup: root.createBindGroup(fieldLayout, {
-      ...views,
-      linearSampler: getLinearSampler(root),
-    }),
-    destroy() {
-      densities.destroy();
-      blockMaxima.destroy();
-    },
-  };
 }

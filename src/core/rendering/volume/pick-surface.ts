@@ -29,7 +29,7 @@ export async function pickSurface(
   const { root } = volume;
   const { plane, size } = spec.viewport;
   await getPipeline(root).initAsync();
-  const sceneValue = encodeScene(volume, field.grid, spec, { widthPx: 1, heightPx: 1 });
+  const sceneValue = encodeScene(volume, field, spec, { widthPx: 1, heightPx: 1 });
   const scene = root.createUniform(VolumeScene, sceneValue);
   const uv: Vec2 = [positionPt[0] / size.widthPt, positionPt[1] / size.heightPt];
   const pick = root.createMutable(Pick, { uv, depthMm: 0 });

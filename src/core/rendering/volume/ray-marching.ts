@@ -1,8 +1,8 @@
 import { d, std, tgpu } from "typegpu";
 import { transformPoint, transformVector } from "@/core/volume/voxel-transform";
 import { intersectBox, invertDirection } from "../ray-box";
+import { SKIP_BLOCK_SIZE } from "./block-maxima";
 import { fieldLayout } from "./density-field";
-import { SKIP_BLOCK_SIZE } from "./density-kernels";
 import { sceneLayout } from "./volume-scene";
 
 /** The depth of a ray that hits nothing: beyond any scan, and exact as a half float. */
@@ -52,12 +52,29 @@ export const sampleDensity = tgpu.fn(
   return std.textureSampleLevel(fieldLayout.$.densities, fieldLayout.$.linearSampler, uvw, 0).x;
 });
 
-export const sampleAlongRay = tgpu.fn(
+/**
+ * Returns the density above the surface's. A surface lies about halfway to the densest tissue nearby,
+ * so thin bone has no holes and the glow around enamel and metal does not fuse the teeth.
+ */
+const sampleExcessDensity = tgpu.fn(
   [FieldRay, d.f32],
   d.f32,
 )((ray, depthMm) => {
   "use gpu";
-  return sampleDensity(ray.origin.add(ray.direction.mul(depthMm)));
+  const scene = sceneLayout.$.scene;
+  const fieldIndex = ray.origin.add(ray.direction.mul(depthMm));
+  const uvw = fieldIndex.div(
+    d.vec3f(std.textureDimensions(fieldLayout.$.blockMaxima)).mul(SKIP_BLOCK_SIZE),
+  );
+  const peak = std.textureSampleLevel(
+    fieldLayout.$.blockMaxima,
+    fieldLayout.$.linearSampler,
+    uvw,
+    0,
+  ).x;
+  const halfPeak = (scene.softTissueDensity + peak) / 2;
+  const range = scene.surfaceDensityRange;
+  return sampleDensity(fieldIndex) - std.clamp(halfPeak, range.x, range.y);
 });
 
 /**
@@ -94,16 +111,15 @@ const refineSurfaceDepth = tgpu.fn(
   d.f32,
 )((ray, bracketMm) => {
   "use gpu";
-  const surfaceDensity = sceneLayout.$.scene.surfaceDensity;
-  let outside = d.vec2f(bracketMm.x, sampleAlongRay(ray, bracketMm.x));
-  let inside = d.vec2f(bracketMm.y, sampleAlongRay(ray, bracketMm.y));
+  let outside = d.vec2f(bracketMm.x, sampleExcessDensity(ray, bracketMm.x));
+  let inside = d.vec2f(bracketMm.y, sampleExcessDensity(ray, bracketMm.y));
   let depthMm = bracketMm.y;
   for (let refinement = 0; refinement < REFINEMENT_COUNT; refinement++) {
-    const fraction = (surfaceDensity - outside.y) / std.max(inside.y - outside.y, 1e-6);
+    const fraction = -outside.y / std.max(inside.y - outside.y, 1e-6);
     depthMm = std.mix(outside.x, inside.x, std.saturate(fraction));
-    const estimate = d.vec2f(depthMm, sampleAlongRay(ray, depthMm));
-    outside = std.select(estimate, outside, estimate.y >= surfaceDensity);
-    inside = std.select(inside, estimate, estimate.y >= surfaceDensity);
+    const estimate = d.vec2f(depthMm, sampleExcessDensity(ray, depthMm));
+    outside = std.select(estimate, outside, estimate.y >= 0);
+    inside = std.select(inside, estimate, estimate.y >= 0);
   }
   return depthMm;
 });
@@ -114,14 +130,15 @@ export const findSurfaceDepth = tgpu.fn(
   d.f32,
 )((ray) => {
   "use gpu";
-  const surfaceDensity = sceneLayout.$.scene.surfaceDensity;
+  const minDensity = sceneLayout.$.scene.surfaceDensityRange.x;
   const stepMm = sceneLayout.$.scene.pitchMm * SURFACE_STEP_IN_VOXELS;
   let depthMm = ray.entryDepthMm;
   let isHit = false;
   while (!isHit && depthMm < ray.exitDepthMm) {
-    const span = findOccupiedSpan(ray, depthMm, surfaceDensity);
+    const span = findOccupiedSpan(ray, depthMm, minDensity);
     for (depthMm = span.x; depthMm < span.y; depthMm += stepMm) {
-      if (sampleAlongRay(ray, depthMm) >= surfaceDensity) {
+      const density = sampleDensity(ray.origin.add(ray.direction.mul(depthMm)));
+      if (density >= minDensity && sampleExcessDensity(ray, depthMm) >= 0) {
         isHit = true;
         break;
       }

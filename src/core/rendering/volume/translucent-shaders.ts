@@ -7,6 +7,9 @@ import { convertToContrast, sceneLayout } from "./volume-scene";
 /** Tissue under this contrast (0 is soft tissue, 1 is bone) is transparent. */
 const MIN_VISIBLE_CONTRAST = 0.25;
 const MIN_TRANSMITTANCE = 0.02;
+const STEP_IN_VOXELS = 0.8;
+/** Its dot product with a pixel's position, modulo 1, is an even dither (Roberts' R2 sequence). */
+const DITHER_GRADIENT = d.vec2f(0.7548777, 0.5698403);
 const XRAY_COLOR = d.vec3f(0.9, 1.05, 1.15);
 
 /** Returns the linear color of a point, and in `w` its extinction per mm. */
@@ -33,11 +36,11 @@ export const classifyTeeth = tgpu.fn(
     0.7,
     contrast - sampleContrast(fieldIndex.add(towardLight)),
   );
-  const albedo = std.mix(BONE_ALBEDO.mul(0.5), ENAMEL_ALBEDO, std.smoothstep(0.6, 1.5, contrast));
+  const albedo = std.mix(BONE_ALBEDO.mul(0.75), ENAMEL_ALBEDO, std.smoothstep(0.85, 1.6, contrast));
   const extinction =
     0.015 * std.smoothstep(MIN_VISIBLE_CONTRAST, 0.6, contrast) +
     0.13 * std.smoothstep(0.75, 1.25, contrast) +
-    0.8 * std.smoothstep(1.4, 2, contrast);
+    0.6 * std.smoothstep(1.3, 2.3, contrast);
   return d.vec4f(albedo.mul(0.15 + 1.15 * exposure), extinction);
 });
 
@@ -57,14 +60,15 @@ export const shadeTranslucent = tgpu.fragmentFn({ in: { uv: d.vec2f }, out: RAY_
   "use gpu";
   const scene = sceneLayout.$.scene;
   const minDensity = std.mix(scene.softTissueDensity, scene.boneDensity, MIN_VISIBLE_CONTRAST);
-  const stepMm = scene.pitchMm * 0.8;
+  const stepMm = scene.pitchMm * STEP_IN_VOXELS;
   const ray = createFieldRay(uv);
   let color = d.vec3f();
   let transmittance = d.f32(1);
-  let depthMm = ray.entryDepthMm;
+  const dither = std.fract(std.dot(uv.mul(scene.sizePx), DITHER_GRADIENT));
+  let depthMm = ray.entryDepthMm + dither * stepMm;
   while (transmittance > MIN_TRANSMITTANCE && depthMm < ray.exitDepthMm) {
     const span = findOccupiedSpan(ray, depthMm, minDensity);
-    // Whole steps keep neighboring rays in phase, which hides the blocks.
+    // Skipping whole steps keeps the blocks from showing in the image.
     depthMm += std.ceil((span.x - depthMm) / stepMm) * stepMm;
     while (depthMm < span.y) {
       const fieldIndex = ray.origin.add(ray.direction.mul(depthMm));

@@ -6,7 +6,7 @@ import { cachePerRoot } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import type { VolumeViewSpec } from "../view-spec";
 import { geometryLayout } from "./occlusion-shader";
-import { createViewGrid, sceneLayout } from "./volume-scene";
+import { createPlaneGrid, sceneLayout } from "./volume-scene";
 
 export interface TubeLayer {
   /** `bindGroups` fill `sceneLayout` and `geometryLayout`. */
@@ -68,7 +68,7 @@ const getPipeline = cachePerRoot((root) =>
 );
 
 function listCapsules({ tubes = [], viewport }: VolumeViewSpec): d.InferInput<typeof Capsule>[] {
-  const viewGrid = createViewGrid(viewport.plane);
+  const viewGrid = createPlaneGrid(viewport.plane);
   return tubes.flatMap((tube) => {
     const pointsMm = tube.pointsMm.map((pointMm) => convertPatientToVoxel(viewGrid, pointMm));
     const style = { radiusMm: tube.diameterMm / 2, color: parseColor(tube.color) };

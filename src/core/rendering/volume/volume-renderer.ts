@@ -80,16 +80,17 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
 
   function encodeFrame(
     encoder: TgpuCommandEncoder,
-    { grid, bindGroup }: DensityField,
+    densityField: DensityField,
     spec: VolumeViewSpec,
     target: RenderTarget,
   ): void {
     const size: Vec2 = [target.widthPx, target.heightPx];
     const { views, geometryBindGroup, compositeBindGroup } = scratch.reserve(...size);
-    scene.write(encodeScene(volume, grid, spec, target));
+    scene.write(encodeScene(volume, densityField, spec, target));
 
     const rayTargets = [{ view: views.color }, { view: views.geometry }];
-    drawFullScreen(encoder, getRayPipeline(spec), [sceneBindGroup, bindGroup], rayTargets, size);
+    const rayGroups = [sceneBindGroup, densityField.bindGroup];
+    drawFullScreen(encoder, getRayPipeline(spec), rayGroups, rayTargets, size);
 
     const geometryGroups = [sceneBindGroup, geometryBindGroup];
     const occlusionTarget = { view: views.occlusion };

@@ -4,6 +4,7 @@ import Ruler from "lucide-react-native/icons/ruler";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import { SegmentedControl } from "@/components/segmented-control";
+import { EnhanceControls } from "@/workspace/enhance/enhance-controls";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { MeasureControls } from "@/workspace/measure/measure-controls";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
@@ -39,6 +40,7 @@ export function SlicesControls(): ReactElement {
       {mode === "window" && <WindowControls />}
       {mode === "measure" && <MeasureControls />}
       {mode === "measure" && hasSidePanel && <RecentAnnotations />}
+      {mode === "enhance" && <EnhanceControls />}
       {!hasSidePanel && modeControl}
     </>
   );

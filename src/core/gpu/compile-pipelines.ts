@@ -1,0 +1,6 @@
+/** Generating a shader blocks JavaScript for milliseconds, so each pipeline gets its own task. */
+export async function compilePipelines(
+  pipelines: readonly { initAsync(): Promise<void> }[],
+): Promise<void> {
+  for (const pipeline of pipelines) await pipeline.initAsync();
+}
