@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { StudyScreenName } from "@/core/routes";
+import { ArchScreen } from "@/features/arch/screens/arch-screen";
 import { EndoScreen } from "@/features/endo/screens/endo-screen";
 import { ScreenTips } from "@/features/onboarding/components/screen-tips";
 import { SegmentsScreen } from "@/features/segments/screens/segments-screen";
 import { SlicesScreen } from "@/features/slices/screens/slices-screen";
 import { SurfaceScreen } from "@/features/surface/screens/surface-screen";
 import { useColors } from "@/theme/color-scheme";
+import { MetalReductionHost } from "@/workspace/enhance/metal-reduction-host";
 import { GpuStatusNotice } from "@/workspace/frame/gpu-status-notice";
 import { StudyHeader } from "@/workspace/frame/study-header";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
@@ -35,6 +37,7 @@ function StudyScreens(): ReactElement {
       }}
     >
       <Tab.Screen name="Slices" component={SlicesScreen} />
+      <Tab.Screen name="Arch" component={ArchScreen} />
       <Tab.Screen name="Segments" component={SegmentsScreen} />
       <Tab.Screen name="Endo" component={EndoScreen} />
       <Tab.Screen name="Surface" component={SurfaceScreen} />
@@ -51,6 +54,7 @@ export function StudyNavigator({ route }: RootScreenProps<"Study">): ReactElemen
         <StudyScreens />
         <GpuStatusNotice />
       </View>
+      <MetalReductionHost />
       <StatesHost stateId={stateId} />
     </SessionGate>
   );

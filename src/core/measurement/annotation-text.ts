@@ -1,3 +1,4 @@
+import { formatSectionLocation } from "@/core/arch/section-text";
 import { formatLengthMm } from "@/core/format/quantities";
 import { createOrthogonalPlane, getPlaneNormal } from "@/core/geometry/slice-plane";
 import { createSliceStack, findNearestSliceIndex } from "@/core/geometry/slice-stack";
@@ -72,13 +73,7 @@ function formatLocation(
   { plane, slicePlane, section }: Annotation,
 ): string {
   if (plane === "tooth") return "Tooth view";
-  if (plane === "cross") {
-    if (!section) return "Section";
-    const jaw = section.jaw === "upper" ? "Upper" : "Lower";
-    if (section.arcPosMm === 0) return `${jaw} midline`;
-    const distance = formatLengthMm(Math.abs(section.arcPosMm), 1);
-    return `${jaw} ${section.arcPosMm < 0 ? "right" : "left"} · ${distance} from midline`;
-  }
+  if (plane === "cross") return section ? formatSectionLocation(section) : "Section";
   if (!arePlanesParallel(slicePlane, createOrthogonalPlane(plane, slicePlane.originMm))) {
     return `Oblique ${plane}`;
   }

@@ -13,13 +13,14 @@ function getAcceptedMaskLayers({ segments }: ReviewDocument): MaskLayer[] {
 
 /** Returns the window, enhancement and masks of a 2D view. */
 export function getImageAppearance(
-  { view, document, isShowingOriginal }: Scene,
+  { view, document, isShowingOriginal, correctionRevision }: Scene,
   masks: readonly MaskLayer[] = getAcceptedMaskLayers(document),
 ): Omit<ImageAppearance, "slab"> {
   const isEnhanced = Object.values(view.enhancement).some((strength) => strength > 0);
   return {
     window: view.window,
     enhancement: isEnhanced && !isShowingOriginal ? view.enhancement : undefined,
+    correctionRevision,
     masks: isOverlayVisible(view, "segments") ? masks : [],
   };
 }

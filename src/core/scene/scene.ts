@@ -16,6 +16,8 @@ export interface Scene {
   readonly decimalCount: number;
   /** Suspends `view.enhancement`. */
   readonly isShowingOriginal: boolean;
+  /** Counts the updates of the metal correction, so that panes draw each. */
+  readonly correctionRevision: number;
   readonly roiStatistics: RoiStatisticsMap;
   readonly selectedAnnotationId: string | null;
   /** The annotation being placed, which enters the document with its last point. */
@@ -37,6 +39,7 @@ export function createScene(study: Study, window: DisplayWindow, decimalCount: n
     view: viewStateSchema.parse({ crosshairMm: getGridCenterMm(study), window }),
     decimalCount,
     isShowingOriginal: false,
+    correctionRevision: 0,
     roiStatistics: new Map(),
     selectedAnnotationId: null,
     draftAnnotation: null,

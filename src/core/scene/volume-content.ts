@@ -1,3 +1,4 @@
+import { buildUnconfirmedNotice } from "@/core/arch/panorama-nerves";
 import { getPlaneNormal, type SlicePlane } from "@/core/geometry/slice-plane";
 import { computeDot, scaleVector } from "@/core/geometry/vector";
 import type { ViewSize } from "@/core/geometry/viewport";
@@ -12,6 +13,9 @@ import { createCameraViewport, type CameraFraming } from "./camera";
 import { getCrosshairPlane, PLANE_KINDS } from "./plane-axes";
 import { isOverlayVisible, type Scene, type ViewContent } from "./scene";
 
+/** Leaves room for the rami, which reach past the study's width in a three-quarter view. */
+const WIDTH_MARGIN_FACTOR = 1.12;
+
 /** Frames the whole of `grid`. */
 export function getStudyFraming(grid: VoxelGrid, paneId: string): CameraFraming {
   const widthMm = Math.max(
@@ -19,15 +23,21 @@ export function getStudyFraming(grid: VoxelGrid, paneId: string): CameraFraming 
     computeGridExtentMm(grid, [0, 1, 0]),
   );
   const heightMm = Math.max(widthMm, computeGridExtentMm(grid, [0, 0, 1]));
-  return { paneId, centerMm: getGridCenterMm(grid), fieldMm: [widthMm, heightMm] };
+  return {
+    paneId,
+    centerMm: getGridCenterMm(grid),
+    fieldMm: [widthMm * WIDTH_MARGIN_FACTOR, heightMm],
+  };
 }
 
-export function getNerveTubes({ view, document }: Scene): Tube[] {
+function getNerveTubes({ view, document }: Scene): Tube[] {
   if (!isOverlayVisible(view, "traces")) return [];
   return document.nerveTraces.map(({ points, diameterMm }) => ({
     pointsMm: points.map(({ positionMm }) => positionMm),
     diameterMm,
-    color: OVERLAY_COLORS.nerve,
+    color: points.every(({ isConfirmed }) => isConfirmed)
+      ? OVERLAY_COLORS.nerve
+      : OVERLAY_COLORS.invalidMeasurement,
   }));
 }
 
@@ -67,5 +77,9 @@ export function buildVolumeContent(scene: Scene, size: ViewSize): ViewContent<Vo
     cutPlane: view.isCutAway ? getCutPlane(view, viewport.plane) : undefined,
     tubes: getNerveTubes(scene),
   };
-  return createOrbitContent(scene, spec, buildCrosshairMarker(view, viewport));
+  const traces = isOverlayVisible(view, "traces") ? scene.document.nerveTraces : [];
+  return createOrbitContent(scene, spec, [
+    ...buildCrosshairMarker(view, viewport),
+    ...buildUnconfirmedNotice(traces, size),
+  ]);
 }

@@ -1,15 +1,14 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Chip } from "@/components/chip";
 import type { OrthogonalPlaneKind } from "@/core/geometry/slice-plane";
 import { buildCrosshairLines, buildRotationHandles } from "@/core/overlay/crosshair-shapes";
 import { setObliqueAxes } from "@/core/scene/crosshair";
 import { getOrthogonalSlice } from "@/core/scene/orthogonal-slice";
 import type { Scene } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
-import { SPACING } from "@/theme/tokens";
 import { startNavigateDrag } from "@/workspace/gestures/navigate-drag";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { PaneButton } from "./pane-button";
 import { SlicePane, type SlicePaneProps } from "./slice-pane";
 
 interface OrthogonalPaneProps extends Omit<SlicePaneProps, "paneId" | "getSlice" | "onScroll"> {
@@ -47,20 +46,15 @@ export function OrthogonalPane({
         startNavigateDrag(session, { kind, hasRotationHandles }, pointer)
       }
     >
-      {isOblique && paneProps.isActive !== false && (
-        <View style={styles.resetChip}>
-          <Chip
-            role="button"
-            label="Reset rotation"
-            onPress={() => session.updateView((scene) => setObliqueAxes(scene, null))}
-          />
-        </View>
+      {isOblique && (
+        <PaneButton
+          corner="bottomLeft"
+          icon={RotateCcw}
+          label="Reset rotation"
+          onPress={() => session.updateView((scene) => setObliqueAxes(scene, null))}
+        />
       )}
       {children}
     </SlicePane>
   );
 }
-
-const styles = StyleSheet.create({
-  resetChip: { position: "absolute", left: SPACING.xs, bottom: SPACING.xxl },
-});

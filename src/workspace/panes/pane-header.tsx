@@ -29,13 +29,15 @@ export function PaneHeader({
             {title}
           </AppText>
         </View>
-        {badges.map((badge) => (
-          <View key={badge} style={styles.pill}>
-            <AppText variant="smallLabel" color="warning" isCompact style={styles.badgeText}>
-              {badge}
-            </AppText>
-          </View>
-        ))}
+        <View style={styles.badges}>
+          {badges.map((badge) => (
+            <View key={badge} style={styles.pill}>
+              <AppText variant="smallLabel" color="warning" isCompact style={styles.badgeText}>
+                {badge}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
       {maximizeControl && (
         <PaneButton
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field - 3,
     backgroundColor: OVERLAY_COLORS.labelBackground,
   },
+  badges: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: 2 },
   badgeText: { fontSize: 10, lineHeight: 12 },
 });

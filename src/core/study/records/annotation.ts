@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { idSchema, jawSchema, slabSchema, slicePlaneSchema, vec3Schema } from "./primitives";
+import { sectionLocationSchema } from "./arch";
+import { idSchema, slabSchema, slicePlaneSchema, vec3Schema } from "./primitives";
 
 export const ANNOTATION_KINDS = ["distance", "angle", "ellipse", "polygon", "note"] as const;
 
@@ -21,8 +22,8 @@ export const annotationSchema = z
     plane: z.enum(["axial", "coronal", "sagittal", "cross", "tooth"]),
     slicePlane: slicePlaneSchema,
     slab: slabSchema,
-    /** Set when `plane` is "cross". `arcPosMm` is from the midline, negative on the patient's right. */
-    section: z.object({ jaw: jawSchema, arcPosMm: z.number() }).optional(),
+    /** Set when `plane` is "cross". */
+    section: sectionLocationSchema.optional(),
     /** Set when `plane` is "tooth". */
     toothId: idSchema.optional(),
     pointsMm: z.array(vec3Schema).readonly(),

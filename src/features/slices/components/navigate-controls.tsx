@@ -90,7 +90,7 @@ function CompactSliceControls({ kind }: { readonly kind: OrthogonalPlaneKind }):
   );
 }
 
-/** Everything at once, for the side panel of a tablet. */
+/** Everything at once, for the side panel. */
 function FullControls({ kind }: { readonly kind: OrthogonalPlaneKind | null }): ReactElement {
   return (
     <>
@@ -114,9 +114,9 @@ function FullControls({ kind }: { readonly kind: OrthogonalPlaneKind | null }): 
 }
 
 export function NavigateControls(): ReactElement {
-  const { hasSidePanel, isTablet } = useStudyLayout();
+  const { hasSidePanel } = useStudyLayout();
   const kind = useStudyStore(({ view }) => (view.activePane === "volume" ? null : view.activePane));
-  if (hasSidePanel && isTablet) return <FullControls kind={kind} />;
+  if (hasSidePanel) return <FullControls kind={kind} />;
   if (kind) return <CompactSliceControls kind={kind} />;
   return (
     <>

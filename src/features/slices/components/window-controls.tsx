@@ -73,11 +73,11 @@ function WindowSlider({ label, property }: WindowSliderProps): ReactElement {
 
 export function WindowControls(): ReactElement {
   const changeWindow = useChangeWindow();
-  const { isTablet } = useStudyLayout();
+  const { hasSidePanel } = useStudyLayout();
   const levels = useStudyStore(({ renderer }) => renderer.volume.levels);
   const currentPreset = useStudyStore(findCurrentPreset);
   const isInverted = useStudyStore(({ view }) => view.window.isInverted);
-  const [areSlidersShown, setAreSlidersShown] = useState(isTablet);
+  const [areSlidersShown, setAreSlidersShown] = useState(hasSidePanel);
   return (
     <>
       {areSlidersShown && <WindowSlider label="Level" property="center" />}
