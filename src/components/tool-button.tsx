@@ -6,10 +6,15 @@ import { AppText } from "./app-text";
 import { Icon, type IconComponent } from "./icon";
 import { Touchable } from "./touchable";
 
+const LONG_PRESS_DELAY_MS = 250;
+
 interface ToolButtonProps {
   readonly icon: IconComponent;
   readonly label: string;
   readonly onPress: () => void;
+  /** With `onPressOut`, makes a press-and-hold action. */
+  readonly onLongPress?: () => void;
+  readonly onPressOut?: () => void;
   /** When defined, the button is a switch. */
   readonly isSelected?: boolean;
   readonly isDisabled?: boolean;
@@ -20,6 +25,8 @@ export function ToolButton({
   icon,
   label,
   onPress,
+  onLongPress,
+  onPressOut,
   isSelected,
   isDisabled,
 }: ToolButtonProps): ReactElement {
@@ -32,6 +39,9 @@ export function ToolButton({
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
+      onPressOut={onPressOut}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       style={[styles.button, isSelected && { backgroundColor: colors.accentSurface }]}
     >
       <Icon icon={icon} size={19} color={color} />
