@@ -7,7 +7,7 @@ import type { LatestJob } from "@/components/use-latest-job";
 import { isMaskEmpty } from "@/core/mask/mask";
 import type { SurfaceSource } from "@/core/mesh/surface-source";
 import { UNCROPPED_RANGES } from "@/core/study/records/surface-view";
-import { SMALL_PART_VOLUME_MM3 } from "@/features/surface/domain/surface-source";
+import { SMALL_PART_VOLUME_MM3 } from "@/core/mesh/threshold-surface";
 import { updateSurface } from "@/features/surface/store/surface-store";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";

@@ -4,7 +4,7 @@ import { useLatestJob, type LatestJob } from "@/components/use-latest-job";
 import type { SurfaceSource } from "@/core/mesh/surface-source";
 import { getCropBox } from "@/core/scene/surface-content";
 import type { JobOptions } from "@/core/tasks/job-options";
-import { computeSurfaceSource } from "@/features/surface/domain/surface-source";
+import { computeSurfaceSource } from "@/core/mesh/threshold-surface";
 import { getSurfaceStore, getThresholdIntensity } from "@/features/surface/store/surface-store";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 

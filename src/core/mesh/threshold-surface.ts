@@ -1,6 +1,6 @@
 import { filterComponents } from "@/core/mask/connected-components";
 import { computeThresholdMask } from "@/core/mask/threshold-mask";
-import type { SurfaceSource } from "@/core/mesh/surface-source";
+import type { SurfaceSource } from "./surface-source";
 import type { ThresholdRegion } from "@/core/rendering/view-spec";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
