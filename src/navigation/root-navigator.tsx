@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useContext, type ReactElement } from "react";
 import { useSetting } from "@/components/settings-context";
 import type { RootStackParamList } from "@/core/routes";
+import { ExportScreen } from "@/features/export/screens/export-screen";
 import { AboutScreen } from "@/features/help/screens/about-screen";
 import { ArticleScreen } from "@/features/help/screens/article-screen";
 import { FeedbackScreen } from "@/features/help/screens/feedback-screen";
@@ -45,6 +46,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Study"
           component={StudyNavigator}
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Export"
+          component={ExportScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />

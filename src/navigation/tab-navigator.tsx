@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { TabBar } from "@/components/tab-bar";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { TabName } from "@/core/routes";
+import { useExportCleanup } from "@/features/export/hooks/use-export-cleanup";
 import { useHelpLinks } from "@/features/help/hooks/use-help-links";
 import { HelpScreen } from "@/features/help/screens/help-screen";
 import { useOpenedFiles } from "@/features/import/hooks/use-opened-files";
@@ -31,6 +32,7 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator({ navigation, route }: RootScreenProps<"Tabs">): ReactElement {
+  useExportCleanup();
   useHelpLinks();
   // Resetting closes an open study, which first asks about its unsaved edits.
   useOpenedFiles((source) =>

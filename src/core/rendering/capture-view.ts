@@ -36,7 +36,7 @@ export async function renderToPixels(
 }
 
 /** The caller disposes of the image. */
-export async function renderToImage(
+async function renderToImage(
   renderer: Renderer,
   spec: ViewSpec,
   size: PixelSize,

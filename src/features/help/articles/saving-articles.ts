@@ -42,8 +42,12 @@ export const EXPORT_ARTICLE: Article = {
       ],
     },
     {
+      heading: "Choose a type",
+      text: "Image is one view or a sheet of several. Video sweeps through slices or sections, or spins a 3D view. PDF is a report with your comments, the chosen views and every measurement, segment and tooth. DICOM is a capture of the views or an enhanced copy of the scan. STL is a 3D model.",
+    },
+    {
       heading: "Print at true size",
-      text: "The sections in a PDF report are at 1:1. Print at 100%, and check the calibration bar with a ruler.",
+      text: "The sections in a PDF report are at 1:1, centered on the one shown in Arch. Print at 100%, and check the calibration bar with a ruler.",
     },
     {
       heading: "Patient identity",

@@ -1,0 +1,99 @@
+import { useEffect, type ReactElement } from "react";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Page } from "@/components/page";
+import { StackHeader } from "@/components/page-header";
+import type { RootStackParamList } from "@/core/routes";
+import { useColors } from "@/theme/color-scheme";
+import { SPACING } from "@/theme/tokens";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { useDelivery } from "../hooks/use-delivery";
+import { useExportForm } from "../hooks/use-export-form";
+import { usePreview } from "../hooks/use-preview";
+import { DeliveryActions } from "./delivery-actions";
+import { LockableView } from "./lockable-view";
+import { OptionFields } from "./option-fields";
+import { PreviewPanel } from "./preview-panel";
+import { TypeControl } from "./type-control";
+
+/** Of the window's height, in portrait. */
+const PREVIEW_HEIGHT_FRACTION = 0.41;
+const SIDE_PANEL_WIDTH_PT = 350;
+
+interface ExportPageProps {
+  readonly params: RootStackParamList["Export"];
+  readonly onClose: () => void;
+}
+
+/** Choose, preview, then share or save. In landscape the choices are beside the preview. */
+export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
+  const colors = useColors();
+  const { height: windowHeightPt } = useWindowDimensions();
+  const { hasSidePanel } = useStudyLayout();
+  const form = useExportForm(params);
+  const { request } = form;
+  const preview = usePreview(request);
+  const delivery = useDelivery(request);
+  const isLocked = delivery.job.state.status === "running";
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  const header = <StackHeader title="Export" leaveAction="close" onLeave={onClose} />;
+  const typeControl = (
+    <LockableView isLocked={isLocked}>
+      <TypeControl {...form} />
+    </LockableView>
+  );
+  const optionFields = (
+    <LockableView isLocked={isLocked}>
+      <OptionFields {...form} />
+    </LockableView>
+  );
+  const actions = <DeliveryActions request={request} delivery={delivery} />;
+
+  if (!hasSidePanel) {
+    return (
+      <Page header={header} footer={actions}>
+        {typeControl}
+        <PreviewPanel
+          request={request}
+          preview={preview}
+          style={{ minHeight: windowHeightPt * PREVIEW_HEIGHT_FRACTION }}
+        />
+        {optionFields}
+      </Page>
+    );
+  }
+  return (
+    <Page header={header} isScrollable={false}>
+      <View style={styles.columns}>
+        <PreviewPanel request={request} preview={preview} style={styles.fill} />
+        <View style={styles.sidePanel}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.options}
+          >
+            {typeControl}
+            {optionFields}
+          </ScrollView>
+          <View style={[styles.actions, { borderColor: colors.border }]}>{actions}</View>
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.lg,
+  },
+  sidePanel: { width: SIDE_PANEL_WIDTH_PT },
+  options: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+  actions: { gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
+});
