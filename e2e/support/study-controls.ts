@@ -18,7 +18,8 @@ export async function pressButton(page: Page, name: string): Promise<void> {
 export async function waitForPanes(page: Page): Promise<void> {
   const busyPanes = page
     .getByTestId(/^pane-/)
-    .locator("[aria-busy=true]:not([aria-hidden=true] *)")
+    .and(page.locator(":not([aria-hidden=true] *)"))
+    .locator("[aria-busy=true]")
     .filter({ visible: true });
   await expect(busyPanes).toHaveCount(0, { timeout: FULL_QUALITY_TIMEOUT_MS });
 }
