@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 import type { JobOptions } from "@/core/tasks/job-options";
 
-export type LatestJobState<Value> =
+type LatestJobState<Value> =
   | { readonly status: "idle" }
   | { readonly status: "running"; readonly fraction: number }
   | { readonly status: "ready"; readonly value: Value }

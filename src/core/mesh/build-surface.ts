@@ -1,5 +1,6 @@
 import { d, type TgpuComputePipeline, type TgpuRoot } from "typegpu";
 import { allocateChecked } from "@/core/gpu/allocation";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
 import type { JobOptions } from "@/core/tasks/job-options";
@@ -110,7 +111,7 @@ export async function buildSurface(
   const pipelines = getPipelines(root);
   const rowPipelines = isExact ? [pipelines.edges] : [pipelines.edges, pipelines.triangles];
   const vertexPipeline = selectVertexPipeline(root, request);
-  for (const pipeline of [...rowPipelines, vertexPipeline]) await pipeline.initAsync();
+  await compilePipelines([...rowPipelines, vertexPipeline]);
 
   const layouts = groupChunks(chunks);
   const maxEdgeCount = Math.max(1, ...layouts.map(({ edgeCount }) => edgeCount));

@@ -5,6 +5,7 @@ import {
   type TgpuComputePipeline,
   type TgpuRoot,
 } from "typegpu";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { dispatchGrid } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
@@ -31,7 +32,7 @@ export interface ChunkPlacement {
 }
 
 /** The stage that counting and building share. It holds the results of one batch at a time. */
-export interface ChunkClassifier {
+interface ChunkClassifier {
   /** The mask and the results, for the kernels that follow. */
   readonly bindGroups: readonly TgpuBindGroup[];
   classifyChunks(encoder: TgpuCommandEncoder, chunks: readonly ChunkPlacement[]): void;
@@ -67,7 +68,7 @@ export async function createChunkClassifier(
 ): Promise<ChunkClassifier> {
   const caseTable = getCaseTable(root);
   const pipelines = getPipelines(root);
-  for (const pipeline of Object.values(pipelines)) await pipeline.initAsync();
+  await compilePipelines(Object.values(pipelines));
   const maskBuffer = await uploadMask(root, mask);
   const batch = root.createBuffer(ChunkBatch).$usage("uniform");
   const rows = root.createBuffer(BatchRows).$usage("storage");

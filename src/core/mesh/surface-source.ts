@@ -2,7 +2,7 @@ import type { Mask } from "@/core/mask/mask";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 
 /** "exact" is the voxel faces themselves; "smooth" is a manifold surface without their steps. */
-export type SurfaceStyle = "smooth" | "exact";
+type SurfaceStyle = "smooth" | "exact";
 
 /** What to mesh. The mask alone decides the surface's topology. */
 export interface SurfaceSource {

@@ -1,6 +1,6 @@
 /** The 3D view of General Surface. */
 import type { Vec3 } from "@/core/geometry/vector";
-import type { ViewSize } from "@/core/geometry/viewport";
+import type { Viewport, ViewSize } from "@/core/geometry/viewport";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { ThresholdRegion, VolumeViewSpec, VoxelBox } from "@/core/rendering/view-spec";
 import type { SurfaceView } from "@/core/study/records/surface-view";
@@ -34,6 +34,10 @@ export function getSurfaceRegion({ study, view }: Scene, levels: TissueLevels): 
   };
 }
 
+export function createSurfaceViewport({ study, view }: Scene, size: ViewSize): Viewport {
+  return createCameraViewport(view, getStudyFraming(study, SURFACE_PANE_ID), size);
+}
+
 /** Ray-marches the threshold, which follows the slider with no meshing. */
 export function buildSurfaceContent(
   scene: Scene,
@@ -42,7 +46,7 @@ export function buildSurfaceContent(
 ): ViewContent<VolumeViewSpec> {
   return createOrbitContent(scene, {
     kind: "volume",
-    viewport: createCameraViewport(scene.view, getStudyFraming(scene.study, SURFACE_PANE_ID), size),
+    viewport: createSurfaceViewport(scene, size),
     preset: "bone",
     region: getSurfaceRegion(scene, levels),
   });

@@ -9,7 +9,7 @@ export interface IntensityRange {
   readonly maxIntensity: number;
 }
 
-export interface BrushSettings {
+interface BrushSettings {
   readonly radiusMm: number;
   readonly shape: "disc" | "sphere";
   /** When set, a stroke changes only the voxels of `mask`, which are those in `range`. */

@@ -1,6 +1,7 @@
 import { d, type TgpuBindGroup, type TgpuRoot } from "typegpu";
 import { scaleVector } from "@/core/geometry/vector";
 import { parseColor } from "@/core/gpu/color";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { drawFullScreen } from "@/core/gpu/passes";
 import type { RenderTarget, ViewRenderer } from "../view-renderer";
 import type { MeshViewSpec } from "../view-spec";
@@ -83,7 +84,7 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
       return spec.masks.every(({ id, mask }) => surfaceCache.getSurface(id)?.mask === mask);
     },
     async prepare({ masks }) {
-      for (const pipeline of Object.values(getMeshPipelines(root))) await pipeline.initAsync();
+      await compilePipelines(Object.values(getMeshPipelines(root)));
       await surfaceCache.updateLayers(masks);
     },
     destroy() {

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useStore } from "zustand";
+import { useLatestJob } from "@/components/use-latest-job";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { Mask } from "@/core/mask/mask";
 import type { MeshViewSpec, VolumeViewSpec } from "@/core/rendering/view-spec";
@@ -7,10 +8,12 @@ import type { Scene, ViewContent } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
 import {
   buildSurfaceContent,
+  createSurfaceViewport,
   getSurfaceRegion,
   SURFACE_PANE_ID,
 } from "@/core/scene/surface-content";
 import { buildCropOutline, buildCropWireframe } from "@/features/surface/domain/crop-shapes";
+import { isCropped } from "@/features/surface/domain/crop-faces";
 import { startCropDrag } from "@/features/surface/domain/crop-drag";
 import { getSurfaceStore } from "@/features/surface/store/surface-store";
 import { useColors } from "@/theme/color-scheme";
@@ -22,28 +25,46 @@ import { useSession, useStudyStore } from "@/workspace/session/session-context";
 
 const SLICE_CELL_ID = "surface-slice";
 const LAYER_ID = "general-surface";
-const MESH_COLOR = "#EBDDBF";
+const MESH_COLOR = "#F0DCBC";
+/** A mesh does not depend on the size of its view. */
+const UNIT_SIZE: ViewSize = { widthPt: 1, heightPt: 1 };
+/** Leaves room around the scan for the crop box's handles. */
+const CROP_FIELD_SCALE = 1.15;
 
 interface SurfacePaneProps {
   /** The result without its small parts, which the panes then show in place of the threshold. */
   readonly cleanedMask: Mask | null;
 }
 
+function createMeshSpec(scene: Scene, mask: Mask, size: ViewSize): MeshViewSpec {
+  const masks = [{ id: LAYER_ID, mask, color: MESH_COLOR, opacity: 1 }];
+  return { kind: "mesh", viewport: createSurfaceViewport(scene, size), masks };
+}
+
+/** Returns `mask` once it is meshed, so that the preview never shows an earlier mesh or none. */
+function useMeshedMask(mask: Mask | null): Mask | null {
+  const { store } = useSession();
+  const prepareMesh = useMemo(() => {
+    const state = store.getState();
+    return mask && (() => state.renderer.prepareView(createMeshSpec(state, mask, UNIT_SIZE)));
+  }, [store, mask]);
+  return useLatestJob(prepareMesh).state.status === "running" ? null : mask;
+}
+
 function PreviewPane({ cleanedMask }: SurfacePaneProps): ReactElement {
   const isCropping = useStore(getSurfaceStore(useSession()), (state) => state.isCropping);
   const levels = useStudyStore(({ renderer }) => renderer.volume.levels);
+  const meshedMask = useMeshedMask(cleanedMask);
 
   function buildContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec | MeshViewSpec> {
     const content = buildSurfaceContent(scene, levels, size);
-    const { viewport } = content.spec;
     const { cropBox } = getSurfaceRegion(scene, levels);
-    const cropShapes = isCropping ? buildCropWireframe(scene.study, cropBox, viewport) : [];
-    const masks = cleanedMask && [
-      { id: LAYER_ID, mask: cleanedMask, color: MESH_COLOR, opacity: 1 },
-    ];
+    const cropShapes = isCropping
+      ? buildCropWireframe(scene.study, cropBox, content.spec.viewport)
+      : [];
     return {
       ...content,
-      spec: masks ? { kind: "mesh", viewport, masks } : content.spec,
+      spec: meshedMask ? createMeshSpec(scene, meshedMask, size) : content.spec,
       shapes: [...cropShapes, ...content.shapes],
     };
   }
@@ -60,13 +81,16 @@ function TintedSlicePane({ cleanedMask }: SurfacePaneProps): ReactElement {
 
   function adaptSlice(slice: SliceDefinition, scene: Scene): SliceDefinition {
     const region = getSurfaceRegion(scene, levels);
+    const hasOutline = isCropping || isCropped(scene.view.surface.cropRanges);
+    const fieldScale = isCropping ? CROP_FIELD_SCALE : 1;
     return {
       ...slice,
+      fieldMm: [slice.fieldMm[0] * fieldScale, slice.fieldMm[1] * fieldScale],
       slab: { ...slice.slab, thicknessMm: 0 },
       tint: cleanedMask ? undefined : { region, color },
       masks: cleanedMask ? [{ id: LAYER_ID, mask: cleanedMask, color, opacity: 1 }] : [],
       buildShapes: (viewport) =>
-        isCropping ? buildCropOutline(scene.study, region.cropBox, viewport) : [],
+        hasOutline ? buildCropOutline(scene.study, region.cropBox, viewport, isCropping) : [],
     };
   }
 

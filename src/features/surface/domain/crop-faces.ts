@@ -5,7 +5,7 @@ import type { VoxelBox } from "@/core/rendering/view-spec";
 import { getCropBox } from "@/core/scene/surface-content";
 import type { SurfaceView } from "@/core/study/records/surface-view";
 
-export type CropRanges = SurfaceView["cropRanges"];
+type CropRanges = SurfaceView["cropRanges"];
 
 /** One of the crop box's six faces. */
 export interface CropFace {

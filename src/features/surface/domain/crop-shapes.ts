@@ -12,7 +12,7 @@ import type { VoxelBox } from "@/core/rendering/view-spec";
 import { computeInsideDistance, CROP_FACES, type CropFace } from "./crop-faces";
 
 const HANDLE_RADIUS_PT = 6;
-const WIREFRAME_COLOR = `${OVERLAY_COLORS.text}80`;
+const FAINT_LINE_STYLE = { strokeColor: `${OVERLAY_COLORS.text}80`, strokeWidthPt: 1 };
 /** A square on a slice's plane that is larger than any scan. */
 const PLANE_CORNERS_MM: readonly Vec2[] = [
   [-1000, -1000],
@@ -40,11 +40,12 @@ function clipPolygon(polygon: readonly Vec3[], box: VoxelBox, face: CropFace): V
   });
 }
 
-/** Returns the outline of the box where a slice cuts it, with a handle on each corner. */
+/** Returns the outline of the box where a slice cuts it: with handles if editable, else dashed. */
 export function buildCropOutline(
   grid: VoxelGrid,
   box: VoxelBox,
   viewport: Viewport,
+  isEditable: boolean,
 ): OverlayShape[] {
   const square = PLANE_CORNERS_MM.map((cornerMm) =>
     convertPatientToVoxel(grid, convertPlaneToPatient(viewport.plane, cornerMm)),
@@ -52,6 +53,9 @@ export function buildCropOutline(
   const polygon = CROP_FACES.reduce((points, face) => clipPolygon(points, box, face), square);
   if (polygon.length === 0) return [];
   const pointsPt = polygon.map((voxelIndex) => projectVoxel(grid, viewport, voxelIndex));
+  if (!isEditable) {
+    return [{ kind: "path", pointsPt, isClosed: true, isDashed: true, ...FAINT_LINE_STYLE }];
+  }
   const handleStyle = {
     fillColor: OVERLAY_COLORS.text,
     strokeColor: OVERLAY_COLORS.outline,
@@ -98,8 +102,7 @@ export function buildCropWireframe(
       .map((bit) => ({
         kind: "path",
         pointsPt: [cornerPt, cornersPt[corner | bit]],
-        strokeColor: WIREFRAME_COLOR,
-        strokeWidthPt: 1,
+        ...FAINT_LINE_STYLE,
       })),
   );
 }

@@ -33,7 +33,7 @@ test.each([
 });
 
 test("puts a handle on each corner of the box's section", () => {
-  const shapes = buildCropOutline(GRID, BOX, createAxialViewport(20));
+  const shapes = buildCropOutline(GRID, BOX, createAxialViewport(20), true);
 
   const handles = shapes.flatMap((shape) =>
     shape.kind === "circle" ? shape.centerPt.map(Math.round).join() : [],
@@ -42,5 +42,5 @@ test("puts a handle on each corner of the box's section", () => {
 });
 
 test("draws no outline on a slice that misses the box", () => {
-  expect(buildCropOutline(GRID, BOX, createAxialViewport(3))).toEqual([]);
+  expect(buildCropOutline(GRID, BOX, createAxialViewport(3), true)).toEqual([]);
 });
