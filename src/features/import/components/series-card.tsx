@@ -65,14 +65,13 @@ export function SeriesCard({
                 </AppText>
               ))}
             </View>
-            {fitsInMemory ? (
-              isRecommended && <Badge label="Recommended" />
-            ) : (
-              <Badge label="Exceeds available memory" tone="warning" icon={TriangleAlert} />
-            )}
+            {isRecommended && <Badge label="Recommended" />}
           </View>
           <RadioIndicator isSelected={isSelected} />
         </View>
+        {!fitsInMemory && (
+          <Banner message="Exceeds available memory" tone="warning" icon={TriangleAlert} />
+        )}
         {isSelected && <SeriesStatistics grid={series.grid} />}
         {isSelected && !isVolume(series) && (
           <Banner message="This is a single slice. To see the full scan, choose the whole folder." />
