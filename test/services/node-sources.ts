@@ -2,8 +2,12 @@ import { existsSync, statSync } from "node:fs";
 import fs from "node:fs/promises";
 import { basename, join } from "node:path";
 import { ServiceError, type Source, type SourceFile, type SourceService } from "@/core/services";
+import { processInOrder } from "@/core/tasks/process-in-order";
 import { openNodeReader } from "./node-files";
 import { throwServiceError } from "./service-errors";
+
+/** Starting every call at once would block the event loop, which a phone's listing does not. */
+const CONCURRENT_STAT_COUNT = 32;
 
 /** A source's `uri` is its path. */
 export interface NodeSourceService extends SourceService {
@@ -22,14 +26,18 @@ export function createSource(path: string): Source {
 
 async function listFiles({ uri, isDirectory }: Source): Promise<SourceFile[]> {
   const relativePaths = isDirectory ? await fs.readdir(uri, { recursive: true }) : [basename(uri)];
-  const entries = await Promise.all(
-    relativePaths.map(async (relativePath) => {
-      const path = isDirectory ? join(uri, relativePath) : uri;
-      const stats = await fs.stat(path);
-      return stats.isFile() ? [{ uri: path, relativePath, byteLength: stats.size }] : [];
-    }),
-  );
-  return entries.flat();
+  const files: SourceFile[] = [];
+  const getPath = (relativePath: string): string => (isDirectory ? join(uri, relativePath) : uri);
+  await processInOrder(relativePaths, {
+    concurrency: CONCURRENT_STAT_COUNT,
+    load: (relativePath) => fs.stat(getPath(relativePath)),
+    async consume(stats, index) {
+      const relativePath = relativePaths[index];
+      if (!stats.isFile()) return;
+      files.push({ uri: getPath(relativePath), relativePath, byteLength: stats.size });
+    },
+  });
+  return files;
 }
 
 export function createNodeSources(): NodeSourceService {
