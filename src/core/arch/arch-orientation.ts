@@ -7,7 +7,7 @@ import type { ArcOrigin } from "@/core/study/records/arch";
 /** A straight run within about 9° of the sagittal plane could belong to either side. */
 const MIN_CERTAIN_WINDING = 0.15;
 /** Both ends of an arch that crosses the midline lie at least this far behind its front. */
-const MIN_FRONT_DEPTH_MM = 1.5;
+const MIN_FRONT_DEPTH_MM = 0.2;
 /** From the incisors to about the first premolars. */
 const MAX_FRONT_DEPTH_MM = 12;
 /** The ends of an arch of one side differ in depth by at least this fraction of their distance. */

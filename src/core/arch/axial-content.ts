@@ -16,6 +16,7 @@ import type { SliceDefinition } from "@/core/scene/slice-content";
 import type { Arch } from "@/core/study/records/arch";
 import type { ArchView } from "@/core/study/records/arch-view";
 import { getArchCurve, getArchPlane, getBuccalDirection } from "./arch-curve";
+import { getTroughOffsetMm } from "./focal-trough";
 import { getPanoramaThicknessMm } from "./panorama-content";
 import { getCurrentSection, getSectionPivotMm } from "./section";
 
@@ -67,17 +68,22 @@ export function buildCurveShapes(
   arch: Arch,
   viewport: Viewport,
 ): OverlayShape[] {
-  const { plane, pointsMm, tangents } = getArchCurve(arch);
+  const { plane, pointsMm, tangents, startMm, stepMm } = getArchCurve(arch);
   const { mmPerPt } = viewport;
   const originPt = convertPatientToScreen(viewport, plane.originMm);
   const pointsPt = pointsMm.map((pointMm) => translatePoint2(originPt, pointMm, 1 / mmPerPt));
-  const slabPointsPt = pointsPt.map((pointPt, index) =>
-    translatePoint2(
+  const slabPointsPt = pointsPt.map((pointPt, index) => {
+    const troughMm = getTroughOffsetMm(
+      arch.trough,
+      startMm + index * stepMm,
+      archView.axialOffsetMm,
+    );
+    return translatePoint2(
       pointPt,
       getBuccalDirection(tangents[index]),
-      archView.buccalOffsetMm / mmPerPt,
-    ),
-  );
+      (troughMm + archView.buccalOffsetMm) / mmPerPt,
+    );
+  });
   return [
     {
       kind: "path",

@@ -34,7 +34,7 @@ export function getPanoramaThicknessMm({ mode, nerveThicknessMm }: ArchView, arc
   return mode === "nerve" && arch.jaw === "lower" ? nerveThicknessMm : arch.thicknessMm;
 }
 
-function getPanoramaFraming(study: VoxelGrid, arch: Arch): Framing {
+export function getPanoramaFraming(study: VoxelGrid, arch: Arch): Framing {
   const { plane, startMm, endMm } = getArchCurve(arch);
   const studyRangeMm = clipLineToGrid(study, computeCentroid(arch.pointsMm), getPlaneNormal(plane));
   const bottomMm = Math.max(studyRangeMm[0], HEIGHT_RANGES_MM[arch.jaw][0]);
@@ -80,6 +80,7 @@ export function buildPanoramaContent(scene: Scene, arch: Arch, size: ViewSize): 
     kind: "panorama",
     viewport: createViewport(view, getPanoramaFraming(study, arch), size),
     curve,
+    trough: arch.trough,
     buccalOffsetMm: view.arch.buccalOffsetMm,
     slab: { thicknessMm: getPanoramaThicknessMm(view.arch, arch), mode: view.arch.panoramaMode },
     isInverted: window.isInverted,

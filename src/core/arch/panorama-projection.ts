@@ -7,13 +7,16 @@ import {
   convertScreenToPatient,
   type Viewport,
 } from "@/core/geometry/viewport";
+import type { FocalTrough } from "@/core/study/records/arch";
 import { convertPatientToArch, type ArchCurve, type ArchPosition } from "./arch-curve";
+import { getTroughOffsetMm } from "./focal-trough";
 import { getSectionPivotMm } from "./section";
 
 export interface PanoramaProjection {
   readonly curve: ArchCurve;
   readonly viewport: Viewport;
-  /** From the arch to the middle of the panorama's slab. */
+  readonly trough?: FocalTrough;
+  /** From the trough to the middle of the panorama's slab. */
   readonly buccalOffsetMm: number;
 }
 
@@ -24,11 +27,12 @@ export function projectOnPanorama({ curve, viewport }: PanoramaProjection, point
 
 /** Returns the position in the middle of the slab that appears at `positionPt`. */
 export function convertPanoramaToArch(
-  { viewport, buccalOffsetMm }: PanoramaProjection,
+  { viewport, trough, buccalOffsetMm }: PanoramaProjection,
   positionPt: Vec2,
 ): ArchPosition {
   const [arcPosMm, depthMm] = convertScreenToPatient(viewport, positionPt);
-  return { arcPosMm, buccalMm: buccalOffsetMm, heightMm: -depthMm };
+  const buccalMm = buccalOffsetMm + getTroughOffsetMm(trough, arcPosMm, -depthMm);
+  return { arcPosMm, buccalMm, heightMm: -depthMm };
 }
 
 /** Returns the points of a section's line at each of the view's `rowsPt`. */

@@ -4,6 +4,13 @@ import { idSchema, jawSchema, slicePlaneSchema, vec3Schema } from "./primitives"
 export const ARCH_POINT_COUNTS = { min: 2, max: 40 } as const;
 export const PANORAMA_THICKNESS_RANGE_MM = { minimum: 0.5, maximum: 30, step: 0.5 } as const;
 export const DEFAULT_PANORAMA_THICKNESS_MM = 15;
+export const TROUGH_STATION_COUNT = 25;
+
+/** Buccal offsets in mm: at four heights for each station along the arch. See `focal-trough.ts`. */
+const focalTroughSchema = z
+  .array(z.tuple([z.number(), z.number(), z.number(), z.number()]).readonly())
+  .length(TROUGH_STATION_COUNT)
+  .readonly();
 
 export const archSchema = z.object({
   id: idSchema,
@@ -18,6 +25,8 @@ export const archSchema = z.object({
     .number()
     .min(PANORAMA_THICKNESS_RANGE_MM.minimum)
     .max(PANORAMA_THICKNESS_RANGE_MM.maximum),
+  /** Without it the panorama's slab is vertical. */
+  trough: focalTroughSchema.optional(),
   /** True until the user accepts an automatic arch. */
   isProposed: z.boolean().optional(),
 });
@@ -34,5 +43,6 @@ export const sectionLocationSchema = z.object({
 });
 
 export type Arch = Readonly<z.infer<typeof archSchema>>;
+export type FocalTrough = z.infer<typeof focalTroughSchema>;
 export type SectionLocation = Readonly<z.infer<typeof sectionLocationSchema>>;
 export type ArcOrigin = NonNullable<SectionLocation["arcOrigin"]>;

@@ -1,0 +1,128 @@
+import { clampValue } from "@/core/geometry/scalar";
+import type { SlicePlane } from "@/core/geometry/slice-plane";
+import type { Vec2 } from "@/core/geometry/vector";
+import { computeDot2, subtractVectors2 } from "@/core/geometry/vector2";
+import { MAX_HEIGHT_MM, sampleWall, type GuideCurve } from "./guide-curve";
+import { createFittedPlane, getTiltPrior, listSlopePairs, type PlaneFit } from "./plane-voting";
+import { blurProfile, computeMedian, findPeakIndex, listMultiples } from "./profiles";
+import type { SearchContext } from "./search-context";
+import { computeWallTexture } from "./wall-texture";
+
+/** Over the density of the jaws' cortical bone. */
+const ENAMEL_RATIOS = { min: 1.1, max: 1.5 };
+const MAX_TEXTURE = 0.15;
+const CROWN_HEIGHT_MM = 7;
+/** Anything this dense is hard tissue, and bounds a gap as well as a tooth does. */
+const WALL_DENSITY = 0.6;
+const GAP_WEIGHT = 0.12;
+const NOTCH_WEIGHT = 3;
+const SLOPE_PAIRS = listSlopePairs(listMultiples(0.04, 0.16), listMultiples(0.05, 0.35));
+
+/** The vertical profiles at one point of a guide. */
+interface WallColumn {
+  readonly means: Float32Array;
+  readonly maxima: Float32Array;
+  readonly textures: Float32Array;
+}
+
+/** Returns how much thinner the wall is at each height than one crown above it and below it. */
+function measureNotches(means: Float32Array): Float32Array {
+  const densities = blurProfile(means, 2);
+  return densities.map((density, index) => {
+    const below = densities[Math.max(index - CROWN_HEIGHT_MM, 0)];
+    const above = densities[Math.min(index + CROWN_HEIGHT_MM, densities.length - 1)];
+    return Math.max(Math.min(below, above) - density, 0);
+  });
+}
+
+/** Returns how empty each height is between hard tissue above it and below it. */
+function measureGaps(maxima: Float32Array): Float32Array {
+  const getRunningMaxima = (densities: Float32Array): Float32Array => {
+    let maximum = 0;
+    return densities.map((density) => (maximum = Math.max(maximum, density)));
+  };
+  const below = getRunningMaxima(maxima);
+  const above = getRunningMaxima(maxima.slice().reverse()).reverse();
+  return maxima.map((density, index) =>
+    Math.max(Math.min(above[index], below[index], WALL_DENSITY) - density, 0),
+  );
+}
+
+/** The bite is amid the crowns, which are both dense and separate, or in the gap that missing ones leave. */
+function scoreBiteHeights(
+  { means, maxima, textures }: WallColumn,
+  cortexDensity: number,
+): Float32Array {
+  const [enamels, separations, gaps] = [
+    maxima.map(
+      (density) =>
+        clampValue(density / cortexDensity, ENAMEL_RATIOS.min, ENAMEL_RATIOS.max) -
+        ENAMEL_RATIOS.min,
+    ),
+    textures.map((texture) => Math.min(texture, MAX_TEXTURE)),
+    measureGaps(maxima),
+  ].map((profile) => blurProfile(profile, CROWN_HEIGHT_MM));
+  const scores = gaps.map(
+    (gap, index) => Math.sqrt(Math.max(enamels[index] * separations[index], 0)) + GAP_WEIGHT * gap,
+  );
+  const notches = measureNotches(means);
+  return blurProfile(scores, CROWN_HEIGHT_MM).map(
+    (score, index) => score * (1 + NOTCH_WEIGHT * notches[index]),
+  );
+}
+
+/** Sums the profiles, each shifted down by its rise. */
+function sumProfiles(profiles: readonly Float32Array[], risesMm: readonly number[]): Float32Array {
+  const sums = new Float32Array(profiles[0].length);
+  profiles.forEach((profile, row) => {
+    const shift = Math.round(risesMm[row]);
+    const endIndex = sums.length - Math.max(shift, 0);
+    for (let index = Math.max(-shift, 0); index < endIndex; index++)
+      sums[index] += profile[index + shift];
+  });
+  return sums;
+}
+
+function selectEvenItems<Item>(items: readonly Item[]): Item[] {
+  return items.filter((_, index) => index % 2 === 0);
+}
+
+/** Returns the plane between the jaws, given a guide that runs along them at any height. */
+export async function findBitePlane(
+  context: SearchContext,
+  guide: GuideCurve,
+): Promise<SlicePlane> {
+  const { means, maxima } = await sampleWall(context, guide);
+  const wallDensities = selectEvenItems(maxima).flatMap((profile) => [
+    ...profile.filter((density) => density >= WALL_DENSITY),
+  ]);
+  const cortexDensity = computeMedian([WALL_DENSITY, ...wallDensities]);
+  const columns = computeWallTexture(means).map((textures, row) => ({
+    textures,
+    means: means[row],
+    maxima: maxima[row],
+  }));
+  await context.yieldIfDue();
+  const profiles = selectEvenItems(columns).map((column) =>
+    scoreBiteHeights(column, cortexDensity),
+  );
+  const { plane } = guide;
+  const pointsMm = selectEvenItems(guide.pointsMm);
+  const centerMm: Vec2 = pointsMm[Math.floor(pointsMm.length / 2)];
+  const fits: (PlaneFit & { score: number })[] = [];
+  for (const slopes of SLOPE_PAIRS) {
+    const sums = sumProfiles(
+      profiles,
+      pointsMm.map((pointMm) => computeDot2(subtractVectors2(pointMm, centerMm), slopes)),
+    );
+    const index = findPeakIndex(sums);
+    fits.push({
+      centerMm,
+      heightMm: index - MAX_HEIGHT_MM,
+      slopes,
+      score: sums[index] * getTiltPrior(plane, slopes),
+    });
+    await context.yieldIfDue();
+  }
+  return createFittedPlane(plane, fits[findPeakIndex(fits.map(({ score }) => score))]);
+}

@@ -1,0 +1,44 @@
+import type { Arch } from "@/core/study/records/arch";
+import type { JobOptions } from "@/core/tasks/job-options";
+import { createTimeSlicer } from "@/core/tasks/time-slicer";
+import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { createTemplateGuide, DENTAL_REACH_MM, fitTemplate, transferFit } from "./arch-template";
+import { findBitePlane } from "./bite-plane";
+import { createProposedArch } from "./create-arch";
+import { findDensePlanes } from "./dense-planes";
+import { createDensitySampler } from "./density-sampler";
+import { fitFocalTrough } from "./fit-trough";
+import { traceJaw } from "./trace-jaw";
+import { verifyJaw } from "./verify-jaw";
+
+/** How far each jaw is traced from the midline. The lower one runs through the rami. */
+const REACHES_MM = { upper: DENTAL_REACH_MM, lower: 120 } as const;
+
+/** Returns an arch for each jaw that the study shows enough of: two, one or none. */
+export async function proposeArches(
+  volume: GpuVolume,
+  { signal, onProgress }: JobOptions = {},
+): Promise<Arch[]> {
+  const context = {
+    study: volume.study,
+    sampleDensity: await createDensitySampler(volume, signal),
+    yieldIfDue: createTimeSlicer(signal),
+  };
+  const densePlanes = await findDensePlanes(context);
+  if (densePlanes.length === 0) return [];
+  onProgress?.(0.3);
+  const coarseFit = await fitTemplate(context, densePlanes);
+  onProgress?.(0.55);
+  const bitePlane = await findBitePlane(context, createTemplateGuide(coarseFit, DENTAL_REACH_MM));
+  const fit = transferFit(coarseFit, bitePlane);
+  onProgress?.(0.7);
+
+  const arches: Arch[] = [];
+  for (const jaw of ["upper", "lower"] as const) {
+    const trace = await traceJaw(context, createTemplateGuide(fit, REACHES_MM[jaw]), jaw);
+    if (!trace || !(await verifyJaw(context, trace, jaw))) continue;
+    const arch = createProposedArch(trace, jaw);
+    arches.push({ ...arch, trough: await fitFocalTrough(context, arch) });
+  }
+  return arches;
+}

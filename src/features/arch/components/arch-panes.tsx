@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { changeArchView, findArch } from "@/core/arch/arch-view";
+import { ARCH_AXIAL_PANE_ID } from "@/core/arch/axial-content";
+import {
+  buildPanoramaContent,
+  PANORAMA_PANE_ID,
+  type PanoramaContent,
+} from "@/core/arch/panorama-content";
+import { getCurrentSection } from "@/core/arch/section";
+import { buildSectionContent, SECTION_PANE_ID } from "@/core/arch/section-content";
+import type { ViewSize } from "@/core/geometry/viewport";
+import type { Scene } from "@/core/scene/scene";
+import type { SliceContent } from "@/core/scene/slice-content";
+import type { Arch } from "@/core/study/records/arch";
+import { useColors } from "@/theme/color-scheme";
+import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
+import { Pane } from "@/workspace/panes/pane";
+import { SlicePane } from "@/workspace/panes/slice-pane";
+import { useSession } from "@/workspace/session/session-context";
+import { getEditableAxialSlice } from "../domain/axial-slice";
+import { buildNerveHandles } from "../domain/handle-shapes";
+import { listSectionPoints } from "../domain/nerve-edits";
+import { useArchView, useIsSeriesShown } from "../hooks/use-arch";
+import { usePanoramaTool, useSectionTool } from "../hooks/use-arch-tools";
+import { getArchStore } from "../store/arch-store";
+import { startAxialDrag } from "../store/axial-tool";
+import { OptionsButton } from "./options-button";
+
+export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
+  const isSeriesShown = useIsSeriesShown();
+  const tool = usePanoramaTool(arch);
+  // During a drag the scene's arch is newer than `arch`.
+  const buildContent = (scene: Scene, size: ViewSize): PanoramaContent =>
+    buildPanoramaContent(
+      { ...scene, view: changeArchView(scene.view, { isSeriesShown }) },
+      findArch(scene) ?? arch,
+      size,
+    );
+  return (
+    <Pane paneId={PANORAMA_PANE_ID} buildContent={buildContent} tool={tool}>
+      <OptionsButton panel="panorama" />
+    </Pane>
+  );
+}
+
+export function AxialPane(): ReactElement {
+  const session = useSession();
+  const isMeasuring = useArchView("mode") === "measure";
+  const measureTool = useMeasureTool();
+  return (
+    <SlicePane
+      paneId={ARCH_AXIAL_PANE_ID}
+      getSlice={(scene) => getEditableAxialSlice(scene, getArchStore(session).getState())}
+      tool={isMeasuring ? measureTool : (pointer) => startAxialDrag(session, pointer)}
+    >
+      <OptionsButton panel="axial" />
+    </SlicePane>
+  );
+}
+
+export function SectionPane({ seriesOffset }: { readonly seriesOffset: number }): ReactElement {
+  const colors = useColors();
+  const isSeriesShown = useIsSeriesShown();
+  const tool = useSectionTool();
+  const isCurrent = seriesOffset === 0;
+
+  const buildContent = (scene: Scene, size: ViewSize): SliceContent => {
+    const { document, view } = scene;
+    const arch = findArch(scene);
+    const section = arch
+      ? getCurrentSection(view.arch, arch, seriesOffset)
+      : view.arch.pinnedSection;
+    if (!section) throw new Error("SectionPane needs an arch or view.arch.pinnedSection");
+    const content = buildSectionContent(scene, section, size);
+    const points = view.arch.mode === "nerve" ? listSectionPoints(document, section.plane) : [];
+    return {
+      ...content,
+      shapes: [...content.shapes, ...buildNerveHandles(points, content.spec.viewport)],
+      color: isCurrent ? content.color : colors.textSecondary,
+    };
+  };
+
+  return (
+    <Pane
+      paneId={SECTION_PANE_ID}
+      buildContent={buildContent}
+      tool={tool}
+      isActive={isCurrent && isSeriesShown}
+    >
+      {isCurrent && <OptionsButton panel="section" />}
+    </Pane>
+  );
+}

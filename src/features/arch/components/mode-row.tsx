@@ -1,0 +1,75 @@
+import Flag from "lucide-react-native/icons/flag";
+import PenTool from "lucide-react-native/icons/pen-tool";
+import Route from "lucide-react-native/icons/route";
+import Ruler from "lucide-react-native/icons/ruler";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SegmentedControl } from "@/components/segmented-control";
+import { ToolButton } from "@/components/tool-button";
+import { findArch } from "@/core/arch/arch-view";
+import { JAW_NAMES } from "@/core/arch/section-text";
+import { isOverlayVisible } from "@/core/scene/scene";
+import { ToolRow } from "@/workspace/frame/tool-row";
+import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { useArch, useArchView } from "../hooks/use-arch";
+import { selectJaw, selectMode, setOverlayVisible } from "../store/arch-actions";
+
+const JAWS = [
+  { value: "upper", label: JAW_NAMES.upper },
+  { value: "lower", label: JAW_NAMES.lower },
+] as const;
+
+export function JawControl(): ReactElement {
+  const session = useSession();
+  const jaw = useArchView("jaw");
+  return (
+    <SegmentedControl
+      label="Jaw"
+      options={JAWS}
+      value={jaw}
+      onChange={(nextJaw) => selectJaw(session, nextJaw)}
+      style={styles.jaws}
+    />
+  );
+}
+
+/** Pressing the selected mode returns to navigating. */
+export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }): ReactElement {
+  const session = useSession();
+  const mode = useArchView("mode");
+  const hasArch = useArch() !== undefined;
+  const hasLowerArch = useStudyStore((scene) => findArch(scene, "lower") !== undefined);
+  const areGuidesVisible = useStudyStore(({ view }) => isOverlayVisible(view, "guides"));
+  const toggleMode = (nextMode: "measure" | "nerve"): void =>
+    selectMode(session, mode === nextMode ? "navigate" : nextMode);
+  return (
+    <ToolRow>
+      {hasJawControl && <JawControl />}
+      <ToolButton icon={PenTool} label="Draw" onPress={() => selectMode(session, "draw")} />
+      <ToolButton
+        icon={Ruler}
+        label="Measure"
+        isSelected={mode === "measure"}
+        onPress={() => toggleMode("measure")}
+      />
+      <ToolButton
+        icon={Route}
+        label="Nerve"
+        isSelected={mode === "nerve"}
+        isDisabled={!hasLowerArch}
+        onPress={() => toggleMode("nerve")}
+      />
+      <ToolButton
+        icon={Flag}
+        label="Guides"
+        isSelected={areGuidesVisible}
+        isDisabled={!hasArch}
+        onPress={() => setOverlayVisible(session, "guides", !areGuidesVisible)}
+      />
+    </ToolRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  jaws: { flexGrow: 4, flexShrink: 1 },
+});

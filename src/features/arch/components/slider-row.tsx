@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ToolRow } from "@/workspace/frame/tool-row";
+
+/** Gives a slider the height of the tool rows that take its place, so that the panes never resize. */
+export function SliderRow({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <ToolRow>
+      <View style={styles.fill}>{children}</View>
+    </ToolRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { countUnconfirmedPoints } from "@/core/arch/panorama-nerves";
+import { formatCount, formatLengthMm } from "@/core/format/quantities";
+import type { Annotation } from "@/core/study/records/annotation";
+import type { NerveTrace } from "@/core/study/records/nerve-trace";
+
+export const SIDE_NAMES = { right: "Right", left: "Left" } as const;
+
+/** "15 mm" or "2.5 mm" */
+export function formatSettingMm(lengthMm: number): string {
+  return formatLengthMm(lengthMm, Number.isInteger(lengthMm) ? 0 : 1);
+}
+
+/** "1 distance" or "3 drawings" */
+export function formatDrawingCount(annotations: readonly Annotation[]): string {
+  const [{ kind }] = annotations;
+  const isOneKind = annotations.every((annotation) => annotation.kind === kind);
+  return formatCount(annotations.length, isOneKind ? kind : "drawing");
+}
+
+/** "Right 5 · Left 3" */
+export function formatPointCounts(traces: readonly NerveTrace[]): string {
+  const [first] = traces;
+  if (traces.length === 1)
+    return `${SIDE_NAMES[first.side]}: ${formatCount(first.points.length, "point")}`;
+  return traces.map(({ side, points }) => `${SIDE_NAMES[side]} ${points.length}`).join(" · ");
+}
+
+export function formatConfirmation(traces: readonly NerveTrace[]): string {
+  const unconfirmedCount = countUnconfirmedPoints(traces);
+  return unconfirmedCount === 0 ? "All confirmed" : `${unconfirmedCount} unconfirmed`;
+}

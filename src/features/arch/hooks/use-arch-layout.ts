@@ -1,0 +1,57 @@
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { useStudyStore } from "@/workspace/session/session-context";
+import { useArch, useArchView, useIsSeriesShown } from "./use-arch";
+
+export const SECTION_CELL_OFFSETS = {
+  "section-2": -2,
+  "section-1": -1,
+  section: 0,
+  "section+1": 1,
+  "section+2": 2,
+} as const;
+
+export type ArchCellId = "panorama" | "archAxial" | keyof typeof SECTION_CELL_OFFSETS;
+
+export interface ArchLayout {
+  readonly rows: readonly (readonly ArchCellId[])[];
+  readonly rowFlexes?: readonly number[];
+  /** The pane at the top of the side panel. */
+  readonly panelCellId?: ArchCellId;
+  /** Otherwise the arch's status is among the controls. */
+  readonly isStatusUnderAxial?: boolean;
+}
+
+const LAYOUTS = {
+  drawing: { rows: [["panorama"], ["archAxial"]], rowFlexes: [1, 1.8] },
+  wideDrawing: { rows: [["archAxial"]], panelCellId: "panorama" },
+  single: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 2] },
+  wideSingle: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 1.25] },
+  series: {
+    rows: [
+      ["panorama"],
+      ["section-2", "section-1", "section"],
+      ["section+1", "section+2", "archAxial"],
+    ],
+  },
+  wideSeries: {
+    rows: [["panorama"], ["section-2", "section-1", "section", "section+1", "section+2"]],
+    panelCellId: "archAxial",
+  },
+} as const satisfies Record<string, ArchLayout>;
+
+export function useArchLayout(): ArchLayout {
+  const { hasSidePanel } = useStudyLayout();
+  const isSeriesShown = useIsSeriesShown();
+  const isDrawing = useArchView("mode") === "draw";
+  const hasArch = useArch() !== undefined;
+  const hasPinnedSection = useStudyStore(({ view }) => view.arch.pinnedSection !== null);
+  const maximizedPaneId = useStudyStore(({ view }) => view.maximizedPaneId);
+  if (isDrawing || !(hasArch || hasPinnedSection))
+    return hasSidePanel ? LAYOUTS.wideDrawing : LAYOUTS.drawing;
+  if (hasSidePanel && maximizedPaneId === "archAxial")
+    return { ...LAYOUTS.single, panelCellId: "panorama" };
+  if (isSeriesShown) return hasSidePanel ? LAYOUTS.wideSeries : LAYOUTS.series;
+  return hasSidePanel
+    ? LAYOUTS.wideSingle
+    : { ...LAYOUTS.single, isStatusUnderAxial: maximizedPaneId === null };
+}
