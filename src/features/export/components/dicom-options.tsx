@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { ListGroup } from "@/components/list-group";
-import { ListRow } from "@/components/list-row";
-import { RadioIndicator } from "@/components/radio-indicator";
 import { SwitchRow } from "@/components/switch-row";
 import { describeEnhancement } from "@/core/enhancement/series/enhanced-attributes";
 import { estimateEnhancedSeriesByteLength } from "@/core/enhancement/series/write-enhanced-series";
 import { formatByteCount } from "@/core/format/quantities";
 import type { Scene } from "@/core/scene/scene";
 import type { ExportForm } from "../hooks/use-export-form";
+import { RadioRow } from "./radio-row";
 
 function describeEnhancedCopy({ study, view }: Scene): string {
   const enhancements = describeEnhancement(view.enhancement);
@@ -32,13 +31,11 @@ export function DicomOptions({
     <>
       <ListGroup title="Contents">
         {choices.map(({ type, title, subtitle }) => (
-          <ListRow
+          <RadioRow
             key={type}
-            role="radio"
             title={title}
             subtitle={subtitle}
-            isChecked={type === options.type}
-            trailing={<RadioIndicator isSelected={type === options.type} />}
+            isSelected={type === options.type}
             onPress={() => changeOptions({ type })}
           />
         ))}

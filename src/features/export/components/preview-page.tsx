@@ -10,9 +10,11 @@ import { OPACITY, SIZES, SPACING } from "@/theme/tokens";
 import type { PreviewImage } from "../data/render-preview";
 import { PreviewSheet } from "./preview-sheet";
 
+const POSITION_LABELS = { page: "Page", frame: "Sample frame" } as const;
+
 interface PreviewPageProps {
   readonly image: PreviewImage;
-  readonly pageName: "page" | "frame";
+  readonly pageName: keyof typeof POSITION_LABELS;
   readonly isUpdating: boolean;
   readonly onChangePage: (pageIndex: number) => void;
 }
@@ -56,7 +58,7 @@ export function PreviewPage({
             color="accent"
             isCompact
             aria-live="polite"
-          >{`${pageIndex + 1} / ${pageCount}`}</AppText>
+          >{`${POSITION_LABELS[pageName]} ${pageIndex + 1} of ${pageCount}`}</AppText>
           <IconButton
             icon={ChevronRight}
             color="accent"

@@ -51,15 +51,17 @@ export function StlAction({
     );
   }
   const tooth = options.stlView === "tooth" ? getExportedTooth(scene) : undefined;
+  const segments = tooth
+    ? listToothSegments(scene.document, tooth)
+    : listAnatomySegments(scene.document);
+  const hasSurface = options.stlView === "surface" || segments.length > 0;
   return (
     <>
       <DeliveryNotice job={job} readyFile={null} />
-      <Button label="Export STL" icon={Box} onPress={openSheet} />
+      <Button label="Export STL" icon={Box} isDisabled={!hasSurface} onPress={openSheet} />
       {isSegmentSheetOpen && (
         <SegmentExportSheet
-          segments={
-            tooth ? listToothSegments(scene.document, tooth) : listAnatomySegments(scene.document)
-          }
+          segments={segments}
           namePrefix={tooth?.toothNumber ? `Tooth ${tooth.toothNumber}` : undefined}
           onClose={() => setIsSegmentSheetOpen(false)}
         />

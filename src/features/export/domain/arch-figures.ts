@@ -41,15 +41,14 @@ export function listSeriesSections(scene: Scene, count: number, intervalMm: numb
     .map((offset) => getCurrentSection({ ...scene.view.arch, arcPosMm, intervalMm }, arch, offset));
 }
 
-/** A tick for each section along the panorama's lower edge, numbered at both ends. */
+/** A tick for each section along the panorama's upper edge, numbered at both ends. */
 function buildSectionTicks(
   projection: PanoramaProjection,
   sections: readonly Section[],
 ): OverlayShape[] {
-  const { heightPt } = projection.viewport.size;
   const color = OVERLAY_COLORS.arch;
   return sections.flatMap(({ plane }, index): OverlayShape[] => {
-    const pointsPt = projectSectionLine(projection, plane, [heightPt - TICK_LENGTH_PT, heightPt]);
+    const pointsPt = projectSectionLine(projection, plane, [0, TICK_LENGTH_PT]);
     const tick: OverlayShape = { kind: "path", pointsPt, strokeColor: color, strokeWidthPt: 1 };
     if (index > 0 && index < sections.length - 1) return [tick];
     const offsetPt = index === 0 ? -TICK_LABEL_OFFSET_PT : TICK_LABEL_OFFSET_PT;

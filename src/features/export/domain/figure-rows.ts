@@ -7,14 +7,13 @@ import {
   createOrbitFigure,
   createSegmentsSliceFigure,
   createSliceFigure,
-  getExportedTooth,
   listToothFigures,
 } from "./view-figures";
 
 export const FIGURE_GAP_PT = 3;
 
 /** Width over height: of one tile, and of the whole row for the rest. */
-export const ASPECT_RATIOS = { tile: 1.15, panorama: 2.2, sections: 3.4, tooth: 2.8 } as const;
+export const ASPECT_RATIOS = { tile: 1.15, panorama: 2.35, sections: 3.4, tooth: 2.8 } as const;
 
 /** Figures of equal width, side by side. */
 export interface FigureRow {
@@ -88,7 +87,7 @@ export function listSheetRows(scene: ExportScene, views: readonly ViewName[]): F
   }
   if (views.includes("tooth")) {
     rows.push({
-      figures: listToothFigures(scene, getExportedTooth(scene)),
+      figures: listToothFigures(scene),
       aspectRatio: ASPECT_RATIOS.tooth,
     });
   }

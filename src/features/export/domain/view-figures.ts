@@ -58,16 +58,21 @@ function labelToothFigure(scene: Scene, tooth: EndoTooth, buildContent: Figure):
   return labelFigure(scene, buildContent, { subtitle: describeTooth(tooth), badges });
 }
 
-/** Returns the three planes of `tooth`, and its 3D view when it has segments. */
-export function listToothFigures(anyScene: ExportScene, tooth: EndoTooth): Figure[] {
+/** Returns the three planes of `tooth`, and its 3D view when it has segments, without labels. */
+export function listToothViews(anyScene: ExportScene, tooth: EndoTooth): Figure[] {
   const scene = showTooth(anyScene, tooth);
-  const planeFigures = TOOTH_PLANE_KINDS.map((kind) =>
-    labelToothFigure(scene, tooth, (size) =>
-      buildSliceContent(scene, getToothSlice(scene, tooth, kind), size),
-    ),
+  const planes = TOOTH_PLANE_KINDS.map(
+    (kind): Figure =>
+      (size) =>
+        buildSliceContent(scene, getToothSlice(scene, tooth, kind), size),
   );
   const hasSegments = listToothSegments(scene.document, tooth).length > 0;
-  return hasSegments ? [...planeFigures, createOrbitFigure(scene, "tooth")] : planeFigures;
+  return hasSegments ? [...planes, (size) => buildToothSurface(scene, tooth, size)] : planes;
+}
+
+export function listToothFigures(scene: ExportScene): Figure[] {
+  const tooth = getExportedTooth(scene);
+  return listToothViews(scene, tooth).map((view) => labelToothFigure(scene, tooth, view));
 }
 
 export function createOrbitFigure(scene: ExportScene, viewName: OrbitViewName): Figure {

@@ -27,12 +27,19 @@ const runTool = (command: string, ...toolArguments: string[]) =>
   execFileSync(command, toolArguments, { encoding: "utf8" });
 const readText = (path: string) => runTool("pdftotext", "-layout", path, "-");
 
-function renderFirstPage(path: string) {
-  return PNG.sync.read(
-    execFileSync("pdftoppm", ["-png", "-singlefile", "-r", `${PX_PER_MM * 25.4}`, path], {
-      maxBuffer: 1e8,
-    }),
-  );
+/** Returns a PNG of the first page's top-left corner. */
+function renderFirstPage(path: string, dpi: number) {
+  return execFileSync("pdftoppm", [
+    "-png",
+    "-singlefile",
+    "-r",
+    `${dpi}`,
+    "-W",
+    "1000",
+    "-H",
+    "1400",
+    path,
+  ]);
 }
 
 describe("a report of a complete review", () => {
@@ -121,12 +128,11 @@ test.each([
 });
 
 test.each(["A4", "Letter"] as const)("a 10 mm box is 10 mm on %s paper", async (paperSize) => {
-  const page = renderFirstPage(
-    await writeReport(
-      { paperSize, views: ["sections"], sectionCount: 1 },
-      { arches: [PHANTOM_ARCH] },
-    ),
+  const path = await writeReport(
+    { paperSize, views: ["sections"], sectionCount: 1 },
+    { arches: [PHANTOM_ARCH] },
   );
+  const page = PNG.sync.read(renderFirstPage(path, PX_PER_MM * 25.4));
 
   const {
     left = 0,
@@ -153,9 +159,9 @@ describe("text in a script that the font lacks", () => {
   });
 
   test("is drawn with its own glyphs, not with one placeholder for every character", async () => {
-    const firstPage = renderFirstPage(await writeReport({ comments: "上顎" }));
-    const secondPage = renderFirstPage(await writeReport({ comments: "下顎" }));
+    const firstPage = renderFirstPage(await writeReport({ comments: "上顎" }), 100);
+    const secondPage = renderFirstPage(await writeReport({ comments: "下顎" }), 100);
 
-    expect(firstPage.data.equals(secondPage.data)).toBe(false);
+    expect(firstPage.equals(secondPage)).toBe(false);
   });
 });

@@ -1,5 +1,5 @@
 import { countUnconfirmedPoints } from "@/core/arch/panorama-nerves";
-import { formatSectionLocation, formatSectionPosition, JAW_NAMES } from "@/core/arch/section-text";
+import { formatSectionLocation, formatSectionTitle, JAW_NAMES } from "@/core/arch/section-text";
 import { formatCount, formatLengthMm } from "@/core/format/quantities";
 import type { Section } from "@/core/study/records/arch-view";
 import type { NerveTrace } from "@/core/study/records/nerve-trace";
@@ -30,7 +30,7 @@ import {
 } from "./report-style";
 import { layOutTable, type TableColumn } from "./table";
 
-const SECTION_GRID = { columnCount: 5, aspectRatio: 0.74 };
+const SECTION_GRID = { columnCount: 5, aspectRatio: 0.76 };
 const CALIBRATION_LENGTH_MM = 50;
 const CALIBRATION_STEP_MM = 10;
 const CALIBRATION_TICK_HEIGHT_PT = 6;
@@ -83,7 +83,7 @@ function* layOutSections(context: LayoutContext, sections: readonly Section[]): 
     getColumnWidthPt(getContentWidthPt(context), SECTION_GRID.columnCount) / PT_PER_MM;
   const figures = sections.map((section, index) => ({
     number: index + 1,
-    caption: formatSectionPosition(section.location),
+    caption: formatSectionTitle(section.location),
     figure: createFixedWidthSectionFigure(context.scene, section, widthMm),
   }));
   const [first, last] = [0, sections.length - 1].map((index) =>

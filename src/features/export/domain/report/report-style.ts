@@ -15,7 +15,7 @@ export const PAPER_SIZES: Readonly<Record<PaperSize, ViewSize>> = {
 /** The top and bottom margins hold the running header and the footer. */
 export const MARGINS_PT = { side: 42, top: 58, bottom: 64 } as const;
 export const RULE_WIDTH_PT = 0.6;
-export const OVERLAY_SCALE = 0.66;
+export const OVERLAY_SCALE = 0.56;
 export const REPORT_COLORS = COLORS.light;
 
 export const TEXT_STYLES = {

@@ -8,8 +8,9 @@ import { listToothSegments, listToothTraces } from "@/core/endo/tooth-records";
 import { getTraceColor } from "@/core/endo/trace-shapes";
 import type { EndoTooth } from "@/core/study/records/endo";
 import type { LayoutContext } from "../export-scene";
+import { labelFigure } from "../figure-labels";
 import { ASPECT_RATIOS } from "../figure-rows";
-import { listToothFigures } from "../view-figures";
+import { listToothViews } from "../view-figures";
 import {
   BLOCK_GAP_PT,
   layOutFigureRow,
@@ -45,7 +46,7 @@ export function* layOutTooth(context: LayoutContext, tooth: EndoTooth): Generato
   yield* layOutHeading(context, describeTooth(tooth), "Experimental tooth review.");
   if (options.views.includes("tooth")) {
     yield layOutFigureRow(context, {
-      figures: listToothFigures(scene, tooth),
+      figures: listToothViews(scene, tooth).map((view) => labelFigure(scene, view)),
       aspectRatio: ASPECT_RATIOS.tooth,
     });
   }
