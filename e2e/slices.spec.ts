@@ -128,6 +128,7 @@ test.describe("with an isotropic phantom", () => {
     const slider = page.getByRole("slider", { name: "Axial" });
     await touch.pinch(await getPoint(axial), 0.6, { stepCount: 1 });
     await expect.poll(() => readBoxWidth(axial)).toBeCloseTo(6 / 16, 1);
+    await waitForPanes(page);
     const imageHash = await hashPanePixels(axial);
 
     await Promise.all([page.getByText("Restoring the view").waitFor(), loseGpuDevice(page)]);

@@ -33,9 +33,8 @@ async function readImage({ device, texture }: RenderTarget): Promise<ImageData> 
 
 /** Renders to a texture in the dev server and shows each frame on a 2D canvas. */
 export function createReadBackSurface(canvas: HTMLCanvasElement): GpuSurface {
-  const context = canvas.getContext("2d", { alpha: false }) as CanvasRenderingContext2D;
-  // Chromium composites an opaque canvas that was never painted as a hole in the page.
-  context.fillRect(0, 0, canvas.width, canvas.height);
+  // With `alpha: false`, Chromium composites a cleared frame as a hole in the page.
+  const context = canvas.getContext("2d") as CanvasRenderingContext2D;
   let currentTarget: RenderTarget | undefined;
 
   function getTarget(): RenderTarget {

@@ -1,4 +1,5 @@
 import type { GpuSurface } from "@/components/services-context";
+import { GpuMemoryError } from "@/core/gpu/allocation";
 import type { Renderer } from "@/core/rendering/renderer";
 import type { PixelSize } from "@/core/rendering/view-renderer";
 import type { ViewSpec } from "@/core/rendering/view-spec";
@@ -37,6 +38,7 @@ export class FrameLoop<Content extends ViewContent> {
   private isRequested = false;
   private isInFlight = false;
   private isLoading = true;
+  private hasShownImage = false;
   private isPreparing = false;
   private isStopped = false;
 
@@ -49,7 +51,7 @@ export class FrameLoop<Content extends ViewContent> {
     this.isRequested = true;
     if (this.isInFlight) return;
     this.isInFlight = true;
-    requestAnimationFrame(() => void this.runFrame().catch(() => this.reportFailure()));
+    requestAnimationFrame(() => void this.runFrame().catch((error) => this.reportFailure(error)));
   }
 
   stopDrawing(): void {
@@ -62,10 +64,12 @@ export class FrameLoop<Content extends ViewContent> {
     this.requestFrame();
   }
 
-  private reportFailure(): void {
+  /** Rethrows all but a lack of memory, so that development builds and tests show a defect. */
+  private reportFailure(error: unknown): void {
     if (this.isStopped) return;
     this.stopDrawing();
     this.source.onStatusChange("failed");
+    if (!(error instanceof GpuMemoryError)) throw error;
   }
 
   private async runFrame(): Promise<void> {
@@ -73,7 +77,9 @@ export class FrameLoop<Content extends ViewContent> {
     this.isRequested = false;
     const content = this.source.buildContent();
     const hasChanged = !isSameValue(content.spec, this.drawnSpec);
-    if (hasChanged || this.needsRedraw) await this.drawSpec(content.spec, hasChanged);
+    // The first preparation compiles pipelines, which cannot be used until it ends.
+    const canDraw = this.hasShownImage || !this.isPreparing;
+    if (canDraw && (hasChanged || this.needsRedraw)) await this.drawSpec(content.spec, hasChanged);
     this.source.onPresent(content);
     this.isInFlight = false;
     if (this.isRequested) this.requestFrame();
@@ -95,9 +101,10 @@ export class FrameLoop<Content extends ViewContent> {
     if (this.isStopped) return;
 
     this.isLoading = !isComplete;
+    this.hasShownImage ||= isComplete;
     if (this.isLoading) {
       this.source.onStatusChange("loading");
-      this.prepareSpec(spec).catch(() => this.reportFailure());
+      this.prepareSpec(spec).catch((error) => this.reportFailure(error));
     } else if (isMoving) {
       this.source.onStatusChange("moving");
       this.restTimer = setTimeout(() => this.requestRedraw(), REST_DELAY_MS);

@@ -24,7 +24,8 @@ export function PaneButton({ corner, icon, label, onPress }: PaneButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  target: { position: "absolute", padding: SPACING.xs },
+  // On Android, Gesture Handler passes a touch through a view that has no background.
+  target: { position: "absolute", padding: SPACING.xs, backgroundColor: "#00000001" },
   topRight: { top: 0, right: 0, alignItems: "flex-end", justifyContent: "flex-start" },
   bottomLeft: { bottom: 0, left: 0, alignItems: "flex-start", justifyContent: "flex-end" },
   bottomRight: { bottom: 0, right: 0, alignItems: "flex-end", justifyContent: "flex-end" },

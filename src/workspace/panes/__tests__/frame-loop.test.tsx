@@ -1,4 +1,5 @@
 import type { GpuSurface } from "@/components/services-context";
+import { GpuMemoryError } from "@/core/gpu/allocation";
 import type { Renderer } from "@/core/rendering/renderer";
 import { moveToSlice } from "@/core/scene/crosshair";
 import { getOrthogonalSlice } from "@/core/scene/orthogonal-slice";
@@ -97,10 +98,21 @@ test("an incomplete view is loading until it has been prepared", async () => {
   expect(onStatusChange.mock.calls).toEqual([["loading"], ["complete"]]);
 });
 
+test("a view that changes during its first preparation is not drawn yet", async () => {
+  const { showContent, renderView, prepareView } = createLoop();
+  renderView.mockReturnValueOnce(false);
+  prepareView.mockReturnValueOnce(new Promise(() => {}));
+  await showContent(buildVolumeContent(scene, SIZE));
+
+  await showContent(buildVolumeContent(changeView(scene, { isCutAway: true }), SIZE));
+
+  expect(renderView).toHaveBeenCalledTimes(1);
+});
+
 test("a view that cannot be prepared is reported as failed", async () => {
   const { showContent, renderView, prepareView, onStatusChange } = createLoop();
   renderView.mockReturnValueOnce(false);
-  prepareView.mockRejectedValueOnce(new Error("Out of memory"));
+  prepareView.mockRejectedValueOnce(new GpuMemoryError("Out of memory"));
 
   await showContent(buildVolumeContent(scene, SIZE));
 
