@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useContext, type ReactElement } from "react";
+import { OverlayHost } from "@/components/overlay-host";
 import { useSetting } from "@/components/settings-context";
 import type { RootStackParamList } from "@/core/routes";
 import { ExportScreen } from "@/features/export/screens/export-screen";
@@ -14,8 +15,8 @@ import { ImportScreen } from "@/features/import/screens/import-screen";
 import { DisclaimerScreen } from "@/features/onboarding/screens/disclaimer-screen";
 import { TutorialScreen } from "@/features/onboarding/screens/tutorial-screen";
 import { ColorSchemeContext } from "@/theme/color-scheme";
+import type { ColorScheme } from "@/theme/tokens";
 import { NAVIGATION_THEMES } from "./navigation-theme";
-import { RouteLayout } from "./route-layout";
 import { StudyNavigator } from "./study-navigator";
 import { TabNavigator } from "./tab-navigator";
 
@@ -27,6 +28,8 @@ export function RootNavigator(): ReactElement {
   const colorScheme = useContext(ColorSchemeContext);
   const hasAcknowledgedDisclaimer = useSetting("hasAcknowledgedDisclaimer");
   const hasSeenTutorial = useSetting("hasSeenTutorial");
+  const getRouteScheme = (routeName: keyof RootStackParamList): ColorScheme =>
+    routeName === "Study" ? "dark" : colorScheme;
 
   if (!hasAcknowledgedDisclaimer) return <DisclaimerScreen />;
   return (
@@ -35,9 +38,15 @@ export function RootNavigator(): ReactElement {
       theme={NAVIGATION_THEMES[colorScheme]}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // On iOS, a native stack overrides React Native's `StatusBar`.
+          statusBarStyle: getRouteScheme(route.name) === "dark" ? "light" : "dark",
+        })}
         screenLayout={({ route, children }) => (
-          <RouteLayout isAlwaysDark={route.name === "Study"}>{children}</RouteLayout>
+          <ColorSchemeContext value={getRouteScheme(route.name)}>
+            <OverlayHost>{children}</OverlayHost>
+          </ColorSchemeContext>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
