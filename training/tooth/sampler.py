@@ -7,6 +7,7 @@ import torch
 from numpy.typing import NDArray
 from scipy import ndimage
 from torch import Tensor
+from torch.nn import functional
 
 from common.augmentation import add_metal, blur_patch, create_field_of_view, simulate_scanner
 from common.normalization import MIN_VALUE
@@ -14,8 +15,6 @@ from common.patches import create_patch_points, sample_image, sample_labels
 from tooth.cases import Case
 from tooth.network import SPACING_MM
 
-PATCH_SIZE = 64
-BATCH_SIZE = 2
 POINT_STRIDE = 2
 
 BONE_LABELS = (1, 2)
@@ -41,6 +40,15 @@ type PointList = NDArray[np.float64]
 
 def choose_point(rng: np.random.Generator, points_mm: PointList) -> PointList:
     return np.asarray(rng.choice(points_mm))
+
+
+class BatchShape(NamedTuple):
+    """A cubic patch lies anywhere on the tooth; a taller one is centered on the target."""
+
+    patch_count: int
+    depth: int
+    height: int
+    width: int
 
 
 class Patch(NamedTuple):
@@ -97,16 +105,23 @@ class PatchSampler:
         self.cases = cases
         self.targets = [CaseTargets(case) for case in cases]
 
-    def sample_batch(self, rng: np.random.Generator) -> Patch:
-        patches = [self.sample_patch(rng) for _ in range(BATCH_SIZE)]
+    def sample_batch(self, rng: np.random.Generator, shape: BatchShape) -> Patch:
+        patches = [self.sample_patch(rng, shape) for _ in range(shape.patch_count)]
         return Patch(*map(torch.stack, zip(*patches, strict=True)))
 
-    def sample_patch(self, rng: np.random.Generator) -> Patch:
+    def sample_patch(self, rng: np.random.Generator, shape: BatchShape) -> Patch:
         weights = np.array([case.sampling_weight for case in self.cases])
         case_index = rng.choice(len(weights), p=weights / weights.sum())
         case = self.cases[case_index]
         number, target_mm, center_mm = self.targets[case_index].choose_target(rng)
-        points_mm = create_patch_points(rng, center_mm, PATCH_SIZE, SPACING_MM)
+        if shape.depth > shape.width:
+            center_mm = target_mm + rng.uniform(-0.6, 0.6, 3)
+        # The shared augmentations take cubes, of which a patch is the central part.
+        y_margin, x_margin = (shape.depth - shape.height) // 2, (shape.depth - shape.width) // 2
+        region = np.s_[:, y_margin : y_margin + shape.height, x_margin : x_margin + shape.width]
+        points_mm = create_patch_points(rng, center_mm, shape.depth, SPACING_MM)[
+            region
+        ].contiguous()
         distances_mm = torch.linalg.vector_norm(points_mm - torch.tensor(target_mm).float(), dim=-1)
         target_zyx = torch.tensor(
             np.unravel_index(distances_mm.numpy().argmin(), distances_mm.shape)
@@ -116,11 +131,14 @@ class PatchSampler:
         labels = sample_labels(case.anatomy, points_mm)
         if case.pulp and rng.random() < PULP_BLUR_PROBABILITY:
             image = blur_patch(torch.lerp(image, blur_patch(image), rng.random()))
+        padding = (x_margin, x_margin, y_margin, y_margin)
+        cube = functional.pad(image, padding, mode="replicate")
         if rng.random() < METAL_PROBABILITY:
-            image = add_metal(rng, image, (labels >= MIN_FDI_NUMBER) & (image > 1), SPACING_MM)
+            is_enamel = functional.pad(labels >= MIN_FDI_NUMBER, padding) & (cube > 1)
+            cube = add_metal(rng, cube, is_enamel, SPACING_MM)
         if rng.random() < CROPPED_FIELD_PROBABILITY:
-            is_inside &= create_field_of_view(rng, PATCH_SIZE, SPACING_MM)
-        image = torch.where(is_inside, simulate_scanner(rng, image), MIN_VALUE)
+            is_inside &= create_field_of_view(rng, shape.depth, SPACING_MM)[region]
+        image = torch.where(is_inside, simulate_scanner(rng, cube)[region], MIN_VALUE)
         tooth = (labels == number) & is_inside
         pulp = tooth & (sample_labels(case.pulp, points_mm) > 0 if case.pulp else False)
         has_pulp_label = torch.tensor(float(case.pulp is not None))

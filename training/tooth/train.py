@@ -12,10 +12,14 @@ from common.onnx_export import MODEL_DIRECTORY, export_onnx
 from common.trainer import Trainer
 from tooth.cases import load_cases
 from tooth.network import CenteredToothNetwork, ToothNetwork
-from tooth.sampler import PatchSampler
+from tooth.sampler import BatchShape, PatchSampler
 
 OUTPUT_DIRECTORY = Path(__file__).parents[1] / "output" / "tooth"
-STEP_COUNT = 4000
+STEP_COUNT = 3500
+# Small cubes teach edges cheaply. Only the app's own crop shows enough of the antagonist.
+CUBE_STEP_COUNT = 2200
+CUBE_BATCH = BatchShape(patch_count=2, depth=64, height=64, width=64)
+APP_CROP_BATCH = BatchShape(patch_count=1, depth=112, height=80, width=64)
 CROSS_ENTROPY_WEIGHT = 4.0
 TOOTH_SMOOTHING_VOXELS = 1000.0
 PULP_SMOOTHING_VOXELS = 100.0
@@ -40,17 +44,19 @@ def main() -> None:
     sampler = PatchSampler(
         load_cases(arguments.scans, arguments.shapes, OUTPUT_DIRECTORY / "cases")
     )
+    trainer = Trainer(ToothNetwork, OUTPUT_DIRECTORY / "tooth.pt")
 
     def compute_loss(network: nn.Module, rng: np.random.Generator) -> Tensor:
-        batch = sampler.sample_batch(rng)
+        is_cube_stage = trainer.step < CUBE_STEP_COUNT
+        # A single patch is too small a batch for normalization statistics.
+        network.train(is_cube_stage)
+        batch = sampler.sample_batch(rng, CUBE_BATCH if is_cube_stage else APP_CROP_BATCH)
         tooth_logits, pulp_logits = network(batch.image, batch.target_zyx).unbind(1)
         tooth_losses = compute_mask_losses(tooth_logits, batch.tooth, TOOTH_SMOOTHING_VOXELS)
         pulp_losses = compute_mask_losses(pulp_logits, batch.pulp, PULP_SMOOTHING_VOXELS)
         return (tooth_losses + PULP_WEIGHT * batch.has_pulp_label * pulp_losses).mean()
 
-    network = Trainer(ToothNetwork, OUTPUT_DIRECTORY / "tooth.pt").train_network(
-        compute_loss, STEP_COUNT
-    )
+    network = trainer.train_network(compute_loss, STEP_COUNT)
     export_onnx(
         CenteredToothNetwork(network), torch.zeros(1, 1, 48, 32, 32), MODEL_DIRECTORY / "tooth.onnx"
     )

@@ -39,11 +39,11 @@ export interface ToothProposal {
 /** Resolves with null when there is no tooth at the target. */
 export type ToothRunner = ModelRunner<ToothTarget, ToothProposal | null>;
 
-/** The progress at which the second and third stages start. */
-export const STAGE_START_FRACTIONS = { outline: 0.4, align: 0.8 };
+/** The progress at which each stage starts. */
+export const STAGE_START_FRACTIONS = { locate: 0.1, outline: 0.45, align: 0.8 };
 
-/** Keep `spacingMm` in step with training/tooth/network.py. Each side is a multiple of 16. */
-const MODEL_CROP_SIZE: CropSize = { dims: [80, 80, 112], spacingMm: 0.3 };
+/** Keep in step with training/tooth/network.py and train.py. */
+const MODEL_CROP_SIZE: CropSize = { dims: [64, 80, 112], spacingMm: 0.3 };
 /** Less than half of a lower incisor. */
 const MIN_TOOTH_VOLUME_MM3 = 80;
 /** A tap on a prosthetic crown can be this far from the tooth under it. */
@@ -113,6 +113,7 @@ async function proposeTooth(
   { signal, onProgress }: Required<JobOptions>,
 ): Promise<ToothProposal | null> {
   const { volume } = target;
+  onProgress(STAGE_START_FRACTIONS.locate);
   const located = await detectTooth(session, target, signal);
   if (!located) return null;
   onProgress(STAGE_START_FRACTIONS.outline);

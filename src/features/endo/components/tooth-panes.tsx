@@ -1,6 +1,7 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Box from "lucide-react-native/icons/box";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { buildToothSurface, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
@@ -10,15 +11,19 @@ import { PLANE_KINDS } from "@/core/scene/plane-axes";
 import type { EndoTooth } from "@/core/study/records/endo";
 import { SPACING } from "@/theme/tokens";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { MeshPane } from "@/workspace/mesh/mesh-pane";
+import { PaneButton } from "@/workspace/panes/pane-button";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
-import { moveFocus } from "../store/endo-store";
+import { moveFocus, updateEndoView } from "../store/endo-store";
 import { ToothSlicePane } from "./tooth-slice-pane";
 
 const PANE_ROWS = [
   [TOOTH_PANE_IDS.sagittal, TOOTH_PANE_IDS.coronal],
   [TOOTH_PANE_IDS.axial, TOOTH_PANE_IDS.surface],
 ];
+/** A shorter portrait window shows one row at a time. */
+const MIN_TWO_ROW_WINDOW_HEIGHT_PT = 700;
 
 function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const session = useSession();
@@ -46,11 +51,32 @@ function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElemen
 }
 
 export function ToothPanes({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
+  const session = useSession();
+  const { hasSidePanel } = useStudyLayout();
+  const isSingleRow = useWindowDimensions().height < MIN_TWO_ROW_WINDOW_HEIGHT_PT && !hasSidePanel;
+  const isSecondRowActive = useStudyStore(({ view }) => view.endo.activePlane === "axial");
+  const rowButton = isSingleRow && (
+    <PaneButton
+      corner="bottomLeft"
+      icon={ArrowUpDown}
+      label="Show the other two views"
+      onPress={() =>
+        updateEndoView(session, { activePlane: isSecondRowActive ? "sagittal" : "axial" })
+      }
+    />
+  );
   const renderPane = (paneId: string): ReactElement => {
     const kind = PLANE_KINDS.find((each) => TOOTH_PANE_IDS[each] === paneId);
-    return kind ? <ToothSlicePane tooth={tooth} kind={kind} /> : <ToothSurfacePane tooth={tooth} />;
+    return kind ? (
+      <ToothSlicePane tooth={tooth} kind={kind}>
+        {kind !== "coronal" && rowButton}
+      </ToothSlicePane>
+    ) : (
+      <ToothSurfacePane tooth={tooth} />
+    );
   };
-  return <PaneGrid rows={PANE_ROWS} renderPane={renderPane} />;
+  const rows = isSingleRow ? [PANE_ROWS[isSecondRowActive ? 1 : 0]] : PANE_ROWS;
+  return <PaneGrid rows={rows} renderPane={renderPane} />;
 }
 
 const styles = StyleSheet.create({

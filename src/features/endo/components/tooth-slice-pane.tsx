@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useStore } from "zustand";
 import { getToothSlice, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
 import { getFocusView } from "@/core/endo/tooth-planes";
@@ -61,7 +61,11 @@ function useModeTool({ tooth, kind }: ToothSlicePaneProps): PointerTool<SliceCon
   return (pointer) => startFocusDrag(session, tooth, pointer);
 }
 
-export function ToothSlicePane({ tooth, kind }: ToothSlicePaneProps): ReactElement {
+export function ToothSlicePane({
+  tooth,
+  kind,
+  children,
+}: PropsWithChildren<ToothSlicePaneProps>): ReactElement {
   const session = useSession();
   const isActive = useStudyStore(({ view }) => view.endo.activePlane === kind);
   const tool = useModeTool({ tooth, kind });
@@ -95,6 +99,8 @@ export function ToothSlicePane({ tooth, kind }: ToothSlicePaneProps): ReactEleme
       tool={tool}
       isActive={isActive}
       onActivate={() => updateEndoView(session, { activePlane: kind })}
-    />
+    >
+      {children}
+    </SlicePane>
   );
 }

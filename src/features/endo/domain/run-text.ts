@@ -9,6 +9,6 @@ export function describeStage(fraction: number): string {
 
 export function describeFailure(error: unknown): string {
   return error instanceof NoToothError
-    ? "No tooth was found here. Move the target inside a natural tooth and try again."
+    ? "No tooth was found here. Move the ring inside a natural tooth."
     : describeModelFailure(error);
 }

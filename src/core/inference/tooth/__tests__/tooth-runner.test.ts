@@ -73,7 +73,7 @@ test.each(["bone", "air"] as const)("finds no tooth at a target in %s", async (p
   expect(await runner.run({ volume, pointMm: POINTS_MM[pointName] }, jest.fn())).toBeNull();
 });
 
-test("rejects a run that is canceled between its passes", async () => {
+test("rejects a run that is canceled once the model has loaded", async () => {
   const run = runner.run({ volume, pointMm: POINTS_MM.crown }, () => runner.cancel());
 
   await expect(run).rejects.toBeInstanceOf(CanceledError);
