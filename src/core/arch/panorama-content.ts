@@ -74,7 +74,12 @@ function buildSectionLines(
 export function buildPanoramaContent(scene: Scene, arch: Arch, size: ViewSize): PanoramaContent {
   const { study, view, document } = scene;
   const curve = getArchCurve(arch);
-  const { window, ...appearance } = getImageAppearance(scene);
+  // Projected through the slab, the masks of jaws and teeth would cover the whole image.
+  const segments = document.segments.filter(({ label }) => label === "canal");
+  const { window, ...appearance } = getImageAppearance({
+    ...scene,
+    document: { ...document, segments },
+  });
   const spec: PanoramaViewSpec = {
     ...appearance,
     kind: "panorama",

@@ -12,17 +12,21 @@ export const ARCH_ARTICLE: Article = {
       heading: "Set the arch",
       steps: [
         "Open Arch and choose Upper or Lower. Lamina proposes an arch where it can find one.",
-        "Drag its points on the axial slice while you watch the panorama, or draw your own by tapping along the teeth.",
+        "Drag its points on the axial slice while you watch the panorama. Tap a point to delete it or to add one beside it.",
         "Tap Accept arch.",
       ],
     },
     {
-      heading: "Move through the sections",
-      text: "Slide the Section ruler, tap the panorama or swipe on a section. Each section names its jaw, its side and its distance from the midline, and labels its buccal and its lingual or palatal edge.",
+      heading: "Draw your own",
+      text: "Tap Draw, set the height of the axial slice, and tap along the teeth in either direction. Then tap Done.",
     },
     {
-      heading: "Thickness",
-      text: "A thick panorama looks like a radiograph. A thin one shows the mandibular canal and single roots more clearly.",
+      heading: "Move through the sections",
+      text: "Slide the Section ruler, tap the panorama or swipe on a section. Each section names its jaw, its side and its distance from the midline, and labels its buccal and its lingual or palatal edge. An arch that stops short of the midline is measured from its mesial end.",
+    },
+    {
+      heading: "Options",
+      text: "A thick panorama looks like a radiograph. A thin one shows the mandibular canal and single roots more clearly. The button in the corner of each view opens the rest: offset and projection for the panorama, and interval, width, thickness, tilt and a series of five for sections.",
     },
     {
       heading: "Guides",
@@ -42,9 +46,9 @@ export const NERVE_ARTICLE: Article = {
     {
       heading: "Trace",
       steps: [
-        "In Arch, choose Lower, then Nerve.",
-        "Tap along the canal on a thin panorama, or section by section.",
-        "Check each unconfirmed point on its section, and move it into the canal if it is not there.",
+        "In Arch, tap Nerve. The panorama becomes thin.",
+        "Tap along the canal on the panorama, or section by section.",
+        "Tap Check to see an unconfirmed point on its section. Tap the canal there, or tap Confirm if the ring is already on it.",
       ],
     },
     {
