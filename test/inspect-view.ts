@@ -4,7 +4,7 @@ import { renderToPixels } from "@/core/rendering/capture-view";
 import type { Renderer } from "@/core/rendering/renderer";
 import type { ViewSpec } from "@/core/rendering/view-spec";
 
-export interface RenderedView {
+interface RenderedView {
   /** Returns red, green and blue, from 0 to 255. */
   getColor(x: number, y: number): number[];
   /** Returns the green components of a row. */

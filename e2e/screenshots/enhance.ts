@@ -16,7 +16,7 @@ test("enhance", async ({ page }) => {
   });
   await captureScreen(page, "enhance-progress");
 
-  await expect(page.getByRole("slider", { name: "Metal" })).toBeVisible({
+  await expect(page.getByRole("slider", { name: "Metal", disabled: false })).toBeVisible({
     timeout: CORRECTION_TIMEOUT_MS,
   });
   await toggleTool(page, "Super Resolution");

@@ -13,7 +13,7 @@ export interface MetalPart {
 }
 
 /** Air is -1000 and water 0. */
-export interface SliceImage {
+interface SliceImage {
   readonly values: Float32Array;
   readonly width: number;
   readonly height: number;

@@ -18,22 +18,35 @@ export const defineGridKernel = tgpu.computeFn({
   in: { id: d.builtin.globalInvocationId },
 });
 
-/** Records a pass that runs at least one thread for each cell of a 2D or 3D grid. */
+/** A pipeline, and the 2D or 3D grid of cells for each of which it runs a thread. */
+export type GridDispatch = readonly [pipeline: TgpuComputePipeline, cellCounts: readonly number[]];
+
+/** Records one pass, in which each dispatch sees the results of those before it. */
+export function dispatchGrids(
+  encoder: TgpuCommandEncoder,
+  bindGroups: readonly TgpuBindGroup[],
+  dispatches: readonly GridDispatch[],
+): void {
+  const pass = encoder.beginComputePass();
+  for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
+  for (const [pipeline, [width, height, depth = 1]] of dispatches) {
+    pass.setPipeline(pipeline);
+    pass.dispatchWorkgroups(
+      Math.ceil(width / GRID_WORKGROUP_SIZE[0]),
+      Math.ceil(height / GRID_WORKGROUP_SIZE[1]),
+      depth,
+    );
+  }
+  pass.end();
+}
+
 export function dispatchGrid(
   encoder: TgpuCommandEncoder,
   pipeline: TgpuComputePipeline,
   bindGroups: readonly TgpuBindGroup[],
-  [width, height, depth = 1]: readonly number[],
+  cellCounts: readonly number[],
 ): void {
-  const pass = encoder.beginComputePass();
-  pass.setPipeline(pipeline);
-  for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
-  pass.dispatchWorkgroups(
-    Math.ceil(width / GRID_WORKGROUP_SIZE[0]),
-    Math.ceil(height / GRID_WORKGROUP_SIZE[1]),
-    depth,
-  );
-  pass.end();
+  dispatchGrids(encoder, bindGroups, [[pipeline, cellCounts]]);
 }
 
 /** Records a pass of a pipeline whose vertex shader is `common.fullScreenTriangle`. */

@@ -3,7 +3,7 @@ interface Destroyable {
 }
 
 /** Intermediate textures and their bind groups, shared by views of different sizes. */
-export interface ScratchResources<Resources> extends Destroyable {
+interface ScratchResources<Resources> extends Destroyable {
   /** Returns resources of at least `width` × `height` texels. Earlier ones may be destroyed. */
   reserve(width: number, height: number): Resources;
 }

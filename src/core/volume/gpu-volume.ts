@@ -2,6 +2,7 @@ import type { d, TgpuBindGroup, TgpuRoot } from "typegpu";
 import type { FileReader, FileService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { yieldToEventLoop } from "@/core/tasks/time-slicer";
 import { detectClippingIntensity } from "./clipping";
 import { createHistogram, type Histogram } from "./histogram";
 import { countIntensities, getCountingPipeline } from "./intensity-counts";
@@ -56,12 +57,14 @@ async function computeStatistics(
 ): Promise<VolumeStatistics> {
   const { dims, paddingValue, hasInvertedPolarity } = study;
   const counts = await countIntensities(root, bindGroup, dims, getIntensityRange(study)[0]);
+  await yieldToEventLoop();
   const paddingIntensity = detectPaddingIntensity(
     counts,
     hasInvertedPolarity && paddingValue !== null ? -paddingValue : paddingValue,
   );
   const tissueCounts = counts.filter(({ intensity }) => intensity !== paddingIntensity);
   const levels = estimateTissueLevels(tissueCounts, paddingIntensity);
+  await yieldToEventLoop();
   return {
     histogram: createHistogram(tissueCounts, levels),
     paddingIntensity,

@@ -17,7 +17,7 @@ const AIR_QUANTILE = 0.005;
 const METAL_QUANTILE = 0.99;
 /** The shares of the intensity range, from its low end, within which air and soft tissue lie. */
 const AIR_RANGE_SHARE = 0.12;
-const SOFT_TISSUE_RANGE_SHARE = 0.6;
+const SOFT_TISSUE_RANGE_SHARE = 0.57;
 const MODE_SAMPLE_SHARE = 0.4;
 const THRESHOLD_ITERATION_COUNT = 12;
 const ENAMEL_QUANTILE_OF_HARD_TISSUE = 0.97;

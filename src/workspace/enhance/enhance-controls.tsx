@@ -43,16 +43,8 @@ export function EnhanceControls(): ReactElement {
   const { hasSidePanel } = useStudyLayout();
   const isSuperResolutionOn = useIsOn("superResolutionStrength");
   const isEnhanced = useIsOn("metalReductionStrength") || isSuperResolutionOn;
-  // They come and go at the free end of the panel, so that the switches stay put.
-  const strengthRows = (
-    <>
-      {isSuperResolutionOn && <StrengthSlider label="Detail" property="superResolutionStrength" />}
-      <MetalReductionRow />
-    </>
-  );
   return (
     <>
-      {!hasSidePanel && strengthRows}
       <ToolRow>
         <EnhancementSwitch
           icon={Grid2x2}
@@ -65,6 +57,8 @@ export function EnhanceControls(): ReactElement {
           property="metalReductionStrength"
         />
       </ToolRow>
+      <StrengthSlider label="Detail" property="superResolutionStrength" />
+      <MetalReductionRow />
       <ToolRow>
         <ShowOriginalButton isDisabled={!isEnhanced} />
         <ToolButton
@@ -76,7 +70,6 @@ export function EnhanceControls(): ReactElement {
           }
         />
       </ToolRow>
-      {hasSidePanel && strengthRows}
       {hasSidePanel && (
         <AppText variant="caption" color="textSecondary">
           Enhancements are previews. Gray values, models and surfaces always use the original scan.

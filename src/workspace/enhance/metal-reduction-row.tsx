@@ -8,7 +8,7 @@ import { changeEnhancement, getMetalReductionStore } from "./enhance-store";
 import { StrengthSlider } from "./strength-slider";
 
 /** The progress of Metal Artifact Reduction, then its strength or the reason that it is off. */
-export function MetalReductionRow(): ReactElement | null {
+export function MetalReductionRow(): ReactElement {
   const session = useSession();
   const { status, fraction } = useStore(getMetalReductionStore(session));
   const isOn = useStudyStore(({ view }) => view.enhancement.metalReductionStrength > 0);
@@ -21,10 +21,9 @@ export function MetalReductionRow(): ReactElement | null {
       />
     );
   }
-  if (isOn) return <StrengthSlider label="Metal" property="metalReductionStrength" />;
-  if (status === "absent")
-    return <Banner message="No metal found in this scan. Nothing was changed." />;
-  if (status !== "failed") return null;
+  if (isOn || status === "idle" || status === "running")
+    return <StrengthSlider label="Metal" property="metalReductionStrength" />;
+  if (status === "absent") return <Banner message="No metal found. Nothing was changed." />;
   return (
     <Banner
       tone="danger"

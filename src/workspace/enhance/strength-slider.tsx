@@ -9,7 +9,7 @@ interface StrengthSliderProps {
   readonly property: keyof Enhancement;
 }
 
-/** A strength of 0 is the same as off, which would hide the slider under the finger. */
+/** A strength of 0 is the same as off, which would disable the slider under the finger. */
 const MIN_PERCENT = 10;
 
 export function StrengthSlider({ label, property }: StrengthSliderProps): ReactElement {
@@ -18,8 +18,9 @@ export function StrengthSlider({ label, property }: StrengthSliderProps): ReactE
   return (
     <RulerSlider
       label={label}
-      value={percent}
-      valueText={`${percent}%`}
+      value={Math.max(percent, MIN_PERCENT)}
+      valueText={percent === 0 ? "Off" : `${percent}%`}
+      isDisabled={percent === 0}
       minimum={MIN_PERCENT}
       maximum={100}
       step={5}

@@ -5,7 +5,7 @@ import type { Attributes } from "./encode-data-set";
 import { createDicomUid } from "./encode-dicom-file";
 
 /** Whom a derived series names. A study's ID and accession number identify the patient too. */
-export type PatientIdentity = Pick<StudySourceDetails, "patient" | "studyAttributes">;
+type PatientIdentity = Pick<StudySourceDetails, "patient" | "studyAttributes">;
 
 function formatDicomDate(isoDate: string | null | undefined): string {
   return isoDate?.replaceAll("-", "") ?? "";

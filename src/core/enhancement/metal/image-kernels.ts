@@ -17,8 +17,12 @@ const MAX_HARDENING_WEIGHT = 6;
 const DIFFERENCE_DISTANCE = 3;
 /** Scanners clip dark streaks at the value of air, so within this of it a pixel tells nothing. */
 const CLIPPED_AIR_MARGIN = 0.05;
+/** Under this, the model's own error is as large as the beam hardening that it predicts. */
+const NEGLIGIBLE_HARDENING = 0.04;
 /** How far the beam hardening model may go beyond what inpainting confirms. */
 const HARDENING_TOLERANCE = 0.25;
+/** The model is least exact at the metal's edge, where darkening by more would draw a rim. */
+const MAX_DARKENING = 0.6;
 /** How far soft tissue may move past its prior, so that its noise keeps its texture. */
 const PRIOR_TOLERANCE = 0.06;
 
@@ -106,10 +110,11 @@ export const subtractHardening = defineGridKernel(({ id }) => {
     }
   }
   const pixel = layout.$.pixels[getSlicePixelIndex(position)];
+  const hardening = findBestHardeningWeight() * pixel.artifacts.y;
   const upperTolerance = std.clamp(pixel.original - airContrast, 0, HARDENING_TOLERANCE);
   const change = std.clamp(
-    -findBestHardeningWeight() * pixel.artifacts.y,
-    std.min(inpaintingChange, 0) - HARDENING_TOLERANCE,
+    -hardening * std.smoothstep(NEGLIGIBLE_HARDENING, 2 * NEGLIGIBLE_HARDENING, std.abs(hardening)),
+    std.max(std.min(inpaintingChange, 0) - HARDENING_TOLERANCE, -MAX_DARKENING),
     std.max(inpaintingChange, 0) + upperTolerance,
   );
   pixel.inpainted = blurred + inpaintingChange;
@@ -137,10 +142,14 @@ export const subtractPrior = defineGridKernel(({ id }) => {
   }
   const pixel = layout.$.pixels[getSlicePixelIndex(position)];
   const airContrast = std.min(layout.$.parameters.criteria.airContrast, -0.3);
-  const airWeight = std.smoothstep(0.25, 0.6, std.max(blurred, pixel.inpainted) / airContrast);
+  // Air that the beam hardening model did not brighten at all needs no confirmation.
+  const airWeight = std.max(
+    std.smoothstep(0.25, 0.6, std.max(blurred, pixel.inpainted) / airContrast),
+    std.smoothstep(0.7, 0.95, blurred / airContrast),
+  );
   const boneWeight = std.smoothstep(0.2, 0.5, std.min(blurred, pixel.inpainted + 0.1));
   // Inpainting hollows the teeth beside metal, so the densest tissue needs no confirmation.
-  const toothWeight = std.smoothstep(0.65, 1.05, maximum);
+  const toothWeight = std.smoothstep(0.55, 0.9, maximum);
   pixel.priorWeight = std.max(airWeight, boneWeight, toothWeight);
   pixel.projected = pixel.softened * (1 - pixel.priorWeight);
 });

@@ -9,7 +9,7 @@ import { createVoxelTransform, transformPoint } from "@/core/volume/voxel-transf
  * What to add to the volume, as contrasts in a 3D texture that starts as zeros. The source voxels
  * stay untouched, and detail finer than the texture's grid comes from them alone.
  */
-export interface MetalCorrection {
+interface MetalCorrection {
   readonly grid: VoxelGrid;
   readonly texture: GPUTexture;
   /** Lets a shader call `applyMetalCorrection`. */

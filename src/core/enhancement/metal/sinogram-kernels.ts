@@ -11,7 +11,7 @@ import {
 } from "./slice-layout";
 
 /** Beam hardening grows quadratically up to about this path (contrast × mm), then linearly. */
-const HARDENING_KNEE = 60;
+const HARDENING_KNEE = 120;
 
 const getDetectorAxis = tgpu.fn(
   [d.i32],
@@ -146,7 +146,10 @@ export const listTraceErrors = defineGridKernel(({ id }) => {
   layout.$.trace[entryIndex].bin = -1;
 });
 
-/** One thread a ray. Convolves the trace's errors with the Shepp-Logan filter. */
+/**
+ * One thread a ray. Convolves the trace's errors with the Shepp-Logan filter. Beam hardening is
+ * smoothed too, because the metal's pixelated outline would otherwise add moiré.
+ */
 export const filterTraceErrors = defineGridKernel(({ id }) => {
   "use gpu";
   const bin = d.i32(id.x);
@@ -156,8 +159,10 @@ export const filterTraceErrors = defineGridKernel(({ id }) => {
   }
   let sum = d.vec2f();
   for (let index = rowStart; layout.$.trace[index].bin >= 0; index++) {
-    const distance = d.f32(bin - layout.$.trace[index].bin);
-    sum = sum.add(layout.$.trace[index].errors.div(1 - 4 * distance * distance));
+    const distances = d.vec3f(-1, 0, 1).add(d.f32(bin - layout.$.trace[index].bin));
+    const taps = d.vec3f(1).div(d.vec3f(1).sub(distances.mul(distances).mul(4)));
+    const weights = d.vec2f(taps.y, std.dot(taps, d.vec3f(0.25, 0.5, 0.25)));
+    sum = sum.add(layout.$.trace[index].errors.mul(weights));
   }
   layout.$.rays[rowStart + bin].filtered = sum.mul(2 / (Math.PI * ANGLE_COUNT));
 });

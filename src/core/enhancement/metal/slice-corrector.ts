@@ -1,7 +1,7 @@
 import { d } from "typegpu";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import { compilePipelines } from "@/core/gpu/compile-pipelines";
-import { dispatchGrid } from "@/core/gpu/passes";
+import { dispatchGrids, type GridDispatch } from "@/core/gpu/passes";
 import { alignRowByteLength } from "@/core/gpu/read-back";
 import { cachePerKey, cachePerRoot } from "@/core/gpu/root-cache";
 import { planBoxFilter } from "@/core/volume/box-filter";
@@ -75,8 +75,11 @@ export async function createSliceCorrector(
   const { root, study } = volume;
   const [width, height] = grid.dims;
   const binCount = Math.ceil(Math.hypot(width, height)) + SPARE_BIN_COUNT;
-  const steps = listSteps(grid.dims, binCount);
-  await compilePipelines(steps.map(([kernel]) => getPipeline(kernel)(root)));
+  const dispatches = listSteps(grid.dims, binCount).map(([kernel, threadCounts]): GridDispatch => [
+    getPipeline(kernel)(root),
+    threadCounts,
+  ]);
+  await compilePipelines(dispatches.map(([pipeline]) => pipeline));
 
   const rayCount = binCount * ANGLE_COUNT;
   const bytesPerRow = alignRowByteLength(width * HALF_FLOAT_BYTE_LENGTH);
@@ -106,9 +109,7 @@ export async function createSliceCorrector(
       const encoder = root.createCommandEncoder();
       resources.metalPaths.buffer.clear(encoder);
       resources.hardeningCosts.buffer.clear(encoder);
-      for (const [kernel, threadCounts] of steps) {
-        dispatchGrid(encoder, getPipeline(kernel)(root), bindGroups, threadCounts);
-      }
+      dispatchGrids(encoder, bindGroups, dispatches);
       const source = { buffer: root.unwrap(resources.words.buffer), bytesPerRow };
       root.unwrap(encoder).copyBufferToTexture(source, destination, [width, height, 1]);
       encoder.submit();

@@ -1,11 +1,10 @@
 /**
  * Iterative back-projection: the estimate, at twice the resolution, is corrected until blurring and
- * halving it gives back the observed image.
+ * halving it gives back the observed image. Every kernel has one thread for each observed pixel.
  */
 import { d, std, tgpu } from "typegpu";
 import { defineGridKernel } from "@/core/gpu/passes";
 import { getPixelIndex } from "@/core/gpu/pixel-index";
-import { computeCatmullRomWeights } from "@/core/rendering/image/cubic-filter";
 import { INTENSITY_OUTPUT, loadImageIntensity } from "@/core/rendering/image/intensity-image";
 
 export const UPSCALE_FACTOR = 2;
@@ -29,11 +28,20 @@ export const backProjectionLayout = tgpu.bindGroupLayout({
 const layout = backProjectionLayout;
 
 /** A Gaussian with a sigma of 0.8 estimate pixel, convolved with the mean of two pixels. */
-const BLUR_WEIGHTS = tgpu.const(
-  d.arrayOf(d.f32, 6),
-  [0.0112, 0.1252, 0.3636, 0.3636, 0.1252, 0.0112],
+const BLUR_WEIGHTS = [0.0112, 0.1252, 0.3636, 0.3636, 0.1252, 0.0112];
+const blurWeights = tgpu.const(d.arrayOf(d.f32), BLUR_WEIGHTS);
+/** The Catmull-Rom weights of five observed pixels for the two halves of the middle one. */
+const cubicWeights = tgpu.const(
+  d.arrayOf(d.vec2f),
+  [
+    [-3, 0],
+    [29, -9],
+    [111, 111],
+    [-9, 29],
+    [0, -3],
+  ].map(([first, second]) => d.vec2f(first, second).div(128)),
 );
-const NEIGHBOR_DIRECTIONS = tgpu.const(d.arrayOf(d.vec2i, 4), [
+const neighborDirections = tgpu.const(d.arrayOf(d.vec2i, 4), [
   d.vec2i(1, 0),
   d.vec2i(0, 1),
   d.vec2i(1, 1),
@@ -46,6 +54,14 @@ const loadObserved = tgpu.fn(
 )((pixel) => {
   "use gpu";
   return loadImageIntensity(std.clamp(pixel, d.vec2i(), layout.$.parameters.size.sub(1)));
+});
+
+const loadLimits = tgpu.fn(
+  [d.i32, d.i32],
+  d.vec2f,
+)((x, y) => {
+  "use gpu";
+  return d.vec2f(layout.$.limits[getPixelIndex(d.vec2i(x, y), layout.$.parameters.size)]);
 });
 
 /**
@@ -62,7 +78,7 @@ export const initializeEstimate = defineGridKernel(({ id }) => {
   const center = loadObserved(pixel);
   let range = d.vec2f(center);
   let margins = d.vec2f();
-  for (const direction of NEIGHBOR_DIRECTIONS.$) {
+  for (const direction of neighborDirections.$) {
     const ahead = loadObserved(pixel.add(direction));
     const behind = loadObserved(pixel.sub(direction));
     const lower = std.min(ahead, behind);
@@ -84,41 +100,63 @@ export const computeUpdates = defineGridKernel(({ id }) => {
   const start = pixel.mul(UPSCALE_FACTOR).sub(2);
   const estimateSize = parameters.size.mul(UPSCALE_FACTOR);
   let residual = loadObserved(pixel);
-  for (let y = 0; y < 6; y++) {
-    for (let x = 0; x < 6; x++) {
-      const estimate = layout.$.estimates[getPixelIndex(start.add(d.vec2i(x, y)), estimateSize)];
-      residual -= estimate * BLUR_WEIGHTS.$[x] * BLUR_WEIGHTS.$[y];
+  for (let y = 0; y < BLUR_WEIGHTS.length; y++) {
+    const rowStart = getPixelIndex(d.vec2i(0, start.y + y), estimateSize);
+    let rowSum = d.f32(0);
+    for (const x of tgpu.unroll(std.range(BLUR_WEIGHTS.length))) {
+      rowSum +=
+        layout.$.estimates[rowStart + std.clamp(start.x + x, 0, estimateSize.x - 1)] *
+        BLUR_WEIGHTS[x];
     }
+    residual -= rowSum * blurWeights.$[y];
   }
   const signalShare = residual ** 2 / (residual ** 2 + parameters.noiseIntensity ** 2);
   layout.$.updates[getPixelIndex(pixel, parameters.size)] =
     parameters.gain * signalShare * residual;
 });
 
-/** Adds the bicubically magnified updates to the estimate. */
+/** Returns the bicubic updates of a pixel's four quarters, in row-major order. */
+const magnifyUpdates = tgpu.fn(
+  [d.vec2i, d.vec2i],
+  d.vec4f,
+)((pixel, size) => {
+  "use gpu";
+  let quarters = d.vec4f();
+  for (let y = 0; y < 5; y++) {
+    const rowStart = getPixelIndex(d.vec2i(0, pixel.y + y - 2), size);
+    let halves = d.vec2f();
+    for (const x of tgpu.unroll(std.range(5))) {
+      const update = layout.$.updates[rowStart + std.clamp(pixel.x + x - 2, 0, size.x - 1)];
+      halves = halves.add(cubicWeights.$[x].mul(update));
+    }
+    quarters = quarters.add(halves.xyxy.mul(cubicWeights.$[y].xxyy));
+  }
+  return quarters;
+});
+
+/** Adds the magnified updates to the estimate, within bilinearly interpolated limits. */
 export const applyUpdates = defineGridKernel(({ id }) => {
   "use gpu";
-  const size = layout.$.parameters.size;
+  const size = d.vec2i(layout.$.parameters.size);
   const pixel = d.vec2i(id.xy);
-  if (std.any(std.ge(pixel, size.mul(UPSCALE_FACTOR)))) {
+  if (std.any(std.ge(pixel, size))) {
     return;
   }
-  const position = d.vec2f(pixel).add(0.5).div(UPSCALE_FACTOR).sub(0.5);
-  const weightsX = computeCatmullRomWeights(std.fract(position.x));
-  const weightsY = computeCatmullRomWeights(std.fract(position.y));
-  const estimateIndex = getPixelIndex(pixel, size.mul(UPSCALE_FACTOR));
-  let estimate = layout.$.estimates[estimateIndex];
-  let limits = d.vec2f();
-  for (let y = 0; y < 4; y++) {
-    for (let x = 0; x < 4; x++) {
-      const source = d.vec2i(std.floor(position)).add(d.vec2i(x - 1, y - 1));
-      const sourceIndex = getPixelIndex(source, size);
-      const linearWeights = std.saturate(d.vec2f(1).sub(std.abs(position.sub(d.vec2f(source)))));
-      estimate += layout.$.updates[sourceIndex] * weightsX[x] * weightsY[y];
-      limits = limits.add(layout.$.limits[sourceIndex].mul(linearWeights.x * linearWeights.y));
-    }
+  const updates = magnifyUpdates(pixel, size);
+  for (let quarter = 0; quarter < 4; quarter++) {
+    const offset = d.vec2i(quarter & 1, quarter >> 1);
+    const neighbor = pixel.add(offset.mul(2)).sub(1);
+    const ownRow = std.mix(loadLimits(pixel.x, pixel.y), loadLimits(neighbor.x, pixel.y), 0.25);
+    const otherRow = std.mix(
+      loadLimits(pixel.x, neighbor.y),
+      loadLimits(neighbor.x, neighbor.y),
+      0.25,
+    );
+    const limits = std.mix(ownRow, otherRow, 0.25);
+    const estimatePixel = pixel.mul(UPSCALE_FACTOR).add(offset);
+    const index = getPixelIndex(estimatePixel, size.mul(UPSCALE_FACTOR));
+    const estimate = std.clamp(layout.$.estimates[index] + updates[quarter], limits.x, limits.y);
+    layout.$.estimates[index] = estimate;
+    std.textureStore(layout.$.output, estimatePixel, d.vec4f(estimate));
   }
-  estimate = std.clamp(estimate, limits.x, limits.y);
-  layout.$.estimates[estimateIndex] = estimate;
-  std.textureStore(layout.$.output, pixel, d.vec4f(estimate));
 });

@@ -1,6 +1,6 @@
 import { d, type TgpuCommandEncoder } from "typegpu";
 import { compilePipelines } from "@/core/gpu/compile-pipelines";
-import { dispatchGrid } from "@/core/gpu/passes";
+import { dispatchGrids, type GridDispatch } from "@/core/gpu/passes";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import {
@@ -31,11 +31,17 @@ const MAX_GAIN = 1.9;
 /** As a share of the difference between bone and soft tissue. */
 const NOISE_CONTRAST = 0.005;
 
-const getPipelines = cachePerRoot((root) => ({
-  initializeEstimate: root.createComputePipeline({ compute: initializeEstimate }),
-  computeUpdates: root.createComputePipeline({ compute: computeUpdates }),
-  applyUpdates: root.createComputePipeline({ compute: applyUpdates }),
-}));
+/** In the order in which they run. */
+const getPipelines = cachePerRoot((root) => {
+  const [initialize, compare, apply] = [initializeEstimate, computeUpdates, applyUpdates].map(
+    (compute) => root.createComputePipeline({ compute }),
+  );
+  return [
+    initialize,
+    apply,
+    ...Array.from({ length: ITERATION_COUNT }, () => [compare, apply]).flat(),
+  ];
+});
 
 function subdivideLattice({ originMm, pitchMm, size }: SampleLattice): SampleLattice {
   const [pitchX, pitchY] = pitchMm.map((mm) => mm / UPSCALE_FACTOR);
@@ -72,23 +78,21 @@ export function createSuperResolver({ root, levels }: GpuVolume): SuperResolver 
   });
 
   return {
-    prepare: () => compilePipelines(Object.values(getPipelines(root))),
+    prepare: () => compilePipelines(getPipelines(root)),
     upscale(encoder, image, strength) {
       const { size } = image.lattice;
       const lattice = subdivideLattice(image.lattice);
-      const pipelines = getPipelines(root);
       const { estimates, output, bindGroup } = scratch.reserve(...size);
       const bindGroups = [bindGroup, image.bindGroup];
       // The result saturates as the gain grows; squaring spreads it evenly over the strengths.
       parameters.write({ size, gain: MAX_GAIN * strength ** 2, noiseIntensity });
 
       estimates.clear(encoder);
-      dispatchGrid(encoder, pipelines.initializeEstimate, bindGroups, size);
-      dispatchGrid(encoder, pipelines.applyUpdates, bindGroups, lattice.size);
-      for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-        dispatchGrid(encoder, pipelines.computeUpdates, bindGroups, size);
-        dispatchGrid(encoder, pipelines.applyUpdates, bindGroups, lattice.size);
-      }
+      dispatchGrids(
+        encoder,
+        bindGroups,
+        getPipelines(root).map((pipeline): GridDispatch => [pipeline, size]),
+      );
       return { lattice, bindGroup: output.inputBindGroup };
     },
     destroy() {

@@ -16,7 +16,7 @@ import {
 import { sampleImageIntensity, type IntensityImage } from "./intensity-image";
 
 /** Magnifies an `IntensityImage` to the target and applies the window and the tint. */
-export interface ImageDisplay {
+interface ImageDisplay {
   draw(
     encoder: TgpuCommandEncoder,
     view: ImageView,

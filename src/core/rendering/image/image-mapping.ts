@@ -30,7 +30,7 @@ export interface ImageMapping {
 }
 
 /** The part of an image that a view shows. */
-export interface ImageFrame {
+interface ImageFrame {
   readonly centerMm: Vec2;
   readonly size: ViewSize;
   readonly mmPerPt: number;

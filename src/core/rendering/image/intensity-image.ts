@@ -1,5 +1,6 @@
 import { d, std, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
 import type { Vec2 } from "@/core/geometry/vector";
+import { getNearestSampler } from "@/core/gpu/samplers";
 import { computeBSplineWeights, computeCatmullRomWeights } from "./cubic-filter";
 
 /** Regularly spaced points in image coordinates. */
@@ -16,8 +17,9 @@ export interface IntensityImage {
   readonly bindGroup: TgpuBindGroup;
 }
 
-export const intensityInputLayout = tgpu.bindGroupLayout({
+const intensityInputLayout = tgpu.bindGroupLayout({
   intensities: { texture: d.texture2d(d.f32), sampleType: "unfilterable-float" },
+  nearestSampler: { sampler: "non-filtering" },
 });
 
 /** The layout entry through which a kernel writes an `IntensityTexture`. */
@@ -33,7 +35,10 @@ export function createIntensityTexture(root: TgpuRoot, size: [number, number]): 
   const usage = GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.STORAGE_BINDING;
   const texture = root.device.createTexture({ size, format: "r32float", usage });
   const view = texture.createView();
-  const inputBindGroup = root.createBindGroup(intensityInputLayout, { intensities: view });
+  const inputBindGroup = root.createBindGroup(intensityInputLayout, {
+    intensities: view,
+    nearestSampler: getNearestSampler(root),
+  });
   return { view, inputBindGroup, destroy: () => texture.destroy() };
 }
 
@@ -45,30 +50,51 @@ export const loadImageIntensity = tgpu.fn(
   return std.textureLoad(intensityInputLayout.$.intensities, texel, 0).x;
 });
 
+/** Returns the four texels that meet at `uv`, in row-major order. */
+const gatherIntensities = tgpu.fn(
+  [d.vec2f],
+  d.vec4f,
+)((uv) => {
+  "use gpu";
+  return std.textureGather(
+    0,
+    intensityInputLayout.$.intensities,
+    intensityInputLayout.$.nearestSampler,
+    uv,
+  ).wzxy;
+});
+
 /** Interpolates bicubically without undershoot, and adds an unsharp mask times `sharpening`. */
 export const sampleImageIntensity = tgpu.fn(
   [d.vec2f, d.f32],
   d.f32,
 )((position, sharpening) => {
   "use gpu";
-  const start = d.vec2i(std.floor(position)).sub(1);
+  const size = d.vec2f(std.textureDimensions(intensityInputLayout.$.intensities));
+  const uvs = std
+    .floor(position)
+    .xyxy.add(d.vec4f(0, 0, 2, 2))
+    .div(size.xyxy);
+  const topLeft = gatherIntensities(uvs.xy);
+  const topRight = gatherIntensities(uvs.zy);
+  const bottomLeft = gatherIntensities(uvs.xw);
+  const bottomRight = gatherIntensities(uvs.zw);
+  const rows = d.mat4x4f(
+    d.vec4f(topLeft.xy, topRight.xy),
+    d.vec4f(topLeft.zw, topRight.zw),
+    d.vec4f(bottomLeft.xy, bottomRight.xy),
+    d.vec4f(bottomLeft.zw, bottomRight.zw),
+  );
   const fraction = std.fract(position);
-  const weightsY = computeCatmullRomWeights(fraction.y);
-  const blurWeightsY = computeBSplineWeights(fraction.y);
-  let columns = d.vec4f();
-  let blurredColumns = d.vec4f();
-  let minima = d.vec4f(loadImageIntensity(start));
-  for (let y = 0; y < 4; y++) {
-    const row = d.vec4f();
-    for (const x of tgpu.unroll(std.range(4))) {
-      row[x] = loadImageIntensity(start.add(d.vec2i(x, y)));
-    }
-    columns = columns.add(row.mul(weightsY[y]));
-    blurredColumns = blurredColumns.add(row.mul(blurWeightsY[y]));
-    minima = std.min(minima, row);
-  }
-  const intensity = std.dot(columns, computeCatmullRomWeights(fraction.x));
-  const blurred = std.dot(blurredColumns, computeBSplineWeights(fraction.x));
+  const intensity = std.dot(
+    rows.mul(computeCatmullRomWeights(fraction.y)),
+    computeCatmullRomWeights(fraction.x),
+  );
+  const blurred = std.dot(
+    rows.mul(computeBSplineWeights(fraction.y)),
+    computeBSplineWeights(fraction.x),
+  );
+  const minima = std.min(topLeft, topRight, bottomLeft, bottomRight);
   const sharpened = intensity + sharpening * (intensity - blurred);
   return std.max(sharpened, std.min(minima.x, minima.y, minima.z, minima.w));
 });

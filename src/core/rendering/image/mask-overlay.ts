@@ -18,7 +18,7 @@ import {
 import { countSlabSteps } from "./reslicer";
 
 /** Draws a view's masks over its image. */
-export interface MaskOverlay {
+interface MaskOverlay {
   draw(encoder: TgpuCommandEncoder, view: ImageView, target: RenderTarget): void;
   destroy(): void;
 }

@@ -16,7 +16,7 @@ import {
 import { ImageRay, type ImageMapping } from "./image-mapping";
 
 /** Maps flat views. They share one uniform buffer, so submit each before mapping the next. */
-export interface PlaneMapper {
+interface PlaneMapper {
   /** `originMm` is the plane's origin in the mapping's image coordinates. */
   mapPlane(plane: SlicePlane): { mapping: ImageMapping; originMm: Vec2 };
   destroy(): void;

@@ -20,7 +20,7 @@ import {
 export type ResliceRequest = Pick<ImageView, "mapping" | "slab" | "enhancement">;
 
 /** Samples the volume along a mapping's rays and enhances it. Each result is valid until the next one. */
-export interface Reslicer {
+interface Reslicer {
   prepare(request: ResliceRequest): Promise<void>;
   reslice(
     encoder: TgpuCommandEncoder,

@@ -13,7 +13,7 @@ const REFINEMENT_COUNT = 3;
 const BLOCK_EXIT_MARGIN_MM = 0.002;
 
 /** In field voxel indices; `direction` is the change per mm of depth. */
-export const FieldRay = d.struct({
+const FieldRay = d.struct({
   origin: d.vec3f,
   direction: d.vec3f,
   inverseDirection: d.vec3f,

@@ -8,7 +8,7 @@ import type { VolumeViewSpec } from "../view-spec";
 import { geometryLayout } from "./occlusion-shader";
 import { createPlaneGrid, sceneLayout } from "./volume-scene";
 
-export interface TubeLayer {
+interface TubeLayer {
   /** `bindGroups` fill `sceneLayout` and `geometryLayout`. */
   draw(pass: TgpuRenderPass, spec: VolumeViewSpec, bindGroups: readonly TgpuBindGroup[]): void;
   destroy(): void;

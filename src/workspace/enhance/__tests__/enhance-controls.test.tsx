@@ -44,7 +44,7 @@ test("the slider sets the strength that panes draw", async () => {
   const getEnhancement = await renderControls();
   await fireEvent.press(getSwitch("Super Resolution"));
 
-  await fireEvent(screen.getByRole("slider", { name: "Detail" }), "accessibilityAction", {
+  await fireEvent(screen.getByRole("adjustable", { name: "Detail" }), "accessibilityAction", {
     nativeEvent: { actionName: "decrement" },
   });
 
