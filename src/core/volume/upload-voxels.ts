@@ -30,7 +30,11 @@ export async function uploadVoxels(
       dimension: "3d",
       size: [columnCount, rowCount, sliceCount],
       format: bitsAllocated === 8 ? "r8uint" : "r16uint",
-      usage: GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.COPY_DST,
+      // Dawn zeroes a texture that is not renderable through one buffer, which fails over 256 MiB.
+      usage:
+        GPUTextureUsage.TEXTURE_BINDING |
+        GPUTextureUsage.COPY_DST |
+        GPUTextureUsage.RENDER_ATTACHMENT,
     }),
   );
   const uploadSlab = async (startSlice: number, count: number): Promise<void> => {

@@ -22,7 +22,7 @@ const NEGLIGIBLE_HARDENING = 0.04;
 /** How far the beam hardening model may go beyond what inpainting confirms. */
 const HARDENING_TOLERANCE = 0.25;
 /** The model is least exact at the metal's edge, where darkening by more would draw a rim. */
-const MAX_DARKENING = 0.6;
+const MAX_DARKENING = 0.8;
 /** How far soft tissue may move past its prior, so that its noise keeps its texture. */
 const PRIOR_TOLERANCE = 0.06;
 

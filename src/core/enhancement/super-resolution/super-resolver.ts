@@ -1,5 +1,4 @@
 import { d, type TgpuCommandEncoder } from "typegpu";
-import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { dispatchGrids, type GridDispatch } from "@/core/gpu/passes";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
@@ -8,6 +7,7 @@ import {
   type IntensityImage,
   type SampleLattice,
 } from "@/core/rendering/image/intensity-image";
+import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import {
   applyUpdates,
@@ -78,7 +78,13 @@ export function createSuperResolver({ root, levels }: GpuVolume): SuperResolver 
   });
 
   return {
-    prepare: () => compilePipelines(getPipelines(root)),
+    async prepare() {
+      const yieldIfDue = createTimeSlicer();
+      for (const pipeline of getPipelines(root)) {
+        pipeline.initSync();
+        await yieldIfDue();
+      }
+    },
     upscale(encoder, image, strength) {
       const { size } = image.lattice;
       const lattice = subdivideLattice(image.lattice);

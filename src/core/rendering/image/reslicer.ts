@@ -79,7 +79,8 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
     async prepare(request) {
       const { superResolutionStrength, metalReductionStrength } =
         request.enhancement ?? NO_ENHANCEMENT;
-      await getPipeline(request).initAsync();
+      // A pane may draw with this pipeline at any moment, which `initAsync` would make throw.
+      getPipeline(request).initSync();
       if (superResolutionStrength > 0) await superResolver.prepare();
       if (metalReductionStrength > 0) await metalReducer.correctSlices();
     },

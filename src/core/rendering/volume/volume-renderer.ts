@@ -60,6 +60,8 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
   const scratch = createScratchResources((size) => createFrameTextures(root, size));
   const tubeLayer = createTubeLayer(root);
   const lifetime = new AbortController();
+  /** A pipeline throws when it is used while it compiles. */
+  const compiledRayPipelines = new Set<TgpuRenderPipeline>();
   let field: DensityField | undefined;
   let pendingField: Promise<DensityField> | undefined;
 
@@ -110,13 +112,15 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
       await loadField();
       await getRayPipeline(spec).initAsync();
       await getOcclusionPipeline(root).initAsync();
+      compiledRayPipelines.add(getRayPipeline(spec));
     },
     render(spec, target) {
       const encoder = root.createCommandEncoder();
-      if (field) encodeFrame(encoder, field, spec, target);
+      const isPrepared = compiledRayPipelines.has(getRayPipeline(spec));
+      if (field && isPrepared) encodeFrame(encoder, field, spec, target);
       else encoder.beginRenderPass({ colorAttachments: { view: target.view } }).end();
       encoder.submit();
-      return field !== undefined;
+      return isPrepared;
     },
     pickSurface: async (spec, positionPt) =>
       pickSurface(volume, await loadField(), spec, positionPt),
