@@ -31,7 +31,7 @@ test("acceptance 9: a run that is canceled midway leaves no masks", async ({ pag
     "request",
     (request) => request.url().endsWith(".wasm") && request.url().includes("/onnxruntime/"),
   );
-  await pressButton(page, "Find tooth and pulp");
+  await pressButton(page, "Find tooth");
   await inferenceStart;
   await expect(page.getByRole("progressbar", { name: "Finding the tooth" })).toBeVisible();
 
@@ -43,7 +43,7 @@ test("acceptance 9: a run that is canceled midway leaves no masks", async ({ pag
 });
 
 test("exports a corrected tooth and its pulp as two STL files", async ({ page, touch }) => {
-  await pressButton(page, "Find tooth and pulp");
+  await pressButton(page, "Find tooth");
   await expect(page.getByText("Proposed")).toBeVisible({ timeout: MODEL_TIMEOUT_MS });
   await selectOption(page, "Brush");
   const pane = getPane(page, "tooth-sagittal");

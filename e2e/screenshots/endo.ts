@@ -30,14 +30,14 @@ test("endo", async ({ page, touch }) => {
   await page.getByRole("tab", { name: "Endo" }).click();
   await waitForPaneImage(getPane(page, "coronal"));
   await captureScreen(page, "endo-target");
-  await pressButton(page, "Find tooth and pulp");
+  await pressButton(page, "Find tooth");
   await page.getByText(/^No tooth was found/).waitFor({ timeout: MODEL_TIMEOUT_MS });
   await captureScreen(page, "endo-not-found");
 
   const [rightOffset, backOffset, downOffset] = TARGET_OFFSET;
   await touch.tap(await getStudyPoint(getPane(page, "coronal"), rightOffset, downOffset, 1.4));
   await touch.tap(await getStudyPoint(getPane(page, "axial"), rightOffset, backOffset, 1.2));
-  await pressButton(page, "Find tooth and pulp");
+  await pressButton(page, "Find tooth");
   await captureScreen(page, "endo-progress");
   await page.getByText("Proposed").waitFor({ timeout: MODEL_TIMEOUT_MS });
   await capturePanes(page, "endo-navigate");

@@ -79,7 +79,7 @@ export function MaskActions({ tooth, onRunModel }: MaskActionsProps): ReactEleme
     );
 
   if (!status)
-    return <Button label="Find tooth and pulp" icon={Sparkles} size="medium" onPress={runModel} />;
+    return <Button label="Find tooth" icon={Sparkles} size="medium" onPress={runModel} />;
   return (
     <View style={styles.row}>
       <View style={styles.status}>

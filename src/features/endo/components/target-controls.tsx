@@ -54,7 +54,7 @@ export function TargetControls({
       <RunProgress job={job}>
         <View style={styles.actions}>
           <Button
-            label="Find tooth and pulp"
+            label="Find tooth"
             icon={Sparkles}
             size="medium"
             onPress={() => runModel(createTargetTooth())}

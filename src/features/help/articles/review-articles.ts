@@ -41,7 +41,7 @@ export const ENDO_ARTICLE: Article = {
       heading: "Find the tooth",
       steps: [
         "Open Endo and tap the tooth on a slice or in 3D.",
-        "Tap Find tooth and pulp. The panes align to the tooth’s long axis.",
+        "Tap Find tooth. The panes align to the tooth’s long axis.",
         "Use Rotate to turn about that axis, and Depth to move from crown to apex.",
       ],
     },

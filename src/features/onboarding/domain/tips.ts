@@ -69,7 +69,7 @@ export const TIPS: Readonly<Record<StudyScreenName, readonly Tip[]>> = {
   Endo: [
     {
       id: "endo-find",
-      anchorLabel: "Find tooth and pulp",
+      anchorLabel: "Find tooth",
       title: "Tap a tooth first",
       message: "Put the target inside the tooth, on a slice or in 3D, then run the model.",
     },
