@@ -20,8 +20,8 @@ async function findCanalPixels(pane: Locator): Promise<[number, number][]> {
   return positions;
 }
 
-async function hasCanalOutline(page: Page): Promise<boolean> {
-  return (await findCanalPixels(getPane(page, "coronal"))).length > 0;
+async function hasCanalOutline(page: Page, paneId: string): Promise<boolean> {
+  return (await findCanalPixels(getPane(page, paneId))).length > 0;
 }
 
 test.beforeEach(async ({ page }) => {
@@ -33,25 +33,25 @@ test.beforeEach(async ({ page }) => {
   await page.getByRole("tab", { name: "Segments" }).click();
   await pressButton(page, "Propose segments");
   await waitForProposal(page);
-  await expect.poll(() => hasCanalOutline(page)).toBe(true);
+  await expect.poll(() => hasCanalOutline(page, "segments-slice")).toBe(true);
 });
 
 test("acceptance 8: erases part of the canal, accepts it and exports a smooth STL", async ({
   page,
   touch,
 }) => {
-  const pane = getPane(page, "coronal");
+  const pane = getPane(page, "segments-slice");
   const canalRow = getSegmentRow(page, "Mandibular canal");
   await toggleTool(page, "Erase");
   await waitForPanes(page);
   const outline = await findCanalPixels(pane);
+  const path = await Promise.all(
+    outline.filter((_, index) => index % 8 === 0).map(([x, y]) => getPoint(pane, x, y)),
+  );
 
-  await touch.drag([
-    await getPoint(pane, ...outline[0]),
-    await getPoint(pane, ...outline[outline.length - 1]),
-  ]);
+  await touch.drag(path, { stepCount: 1 });
   await expect(canalRow).toContainText("Edited");
-  await expect.poll(() => hasCanalOutline(page)).toBe(false);
+  await expect.poll(() => hasCanalOutline(page, "segments-slice")).toBe(false);
   await pressButton(page, "Accept");
   await pressButton(page, "Export STL");
   await selectOption(page, "Smooth");
@@ -69,11 +69,11 @@ test("acceptance 8: erases part of the canal, accepts it and exports a smooth ST
 test("Slices shows a mask only once it is accepted", async ({ page }) => {
   await page.getByRole("tab", { name: "Slices" }).click();
   await waitForPanes(page);
-  expect(await hasCanalOutline(page)).toBe(false);
+  expect(await hasCanalOutline(page, "coronal")).toBe(false);
 
   await page.getByRole("tab", { name: "Segments" }).click();
   await pressButton(page, "Accept");
   await page.getByRole("tab", { name: "Slices" }).click();
 
-  await expect.poll(() => hasCanalOutline(page)).toBe(true);
+  await expect.poll(() => hasCanalOutline(page, "coronal")).toBe(true);
 });

@@ -18,7 +18,7 @@ test("segments", async ({ page, touch, viewport }) => {
   await captureScreen(page, "segments");
 
   await toggleTool(page, "Erase");
-  const pane = getPane(page, "coronal");
+  const pane = getPane(page, "segments-slice");
   await touch.drag([await getPoint(pane, 0.4, 0.7), await getPoint(pane, 0.3, 0.75)], {
     beforeRelease: () => captureScreen(page, "segments-brush"),
   });

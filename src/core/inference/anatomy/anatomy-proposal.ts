@@ -1,12 +1,13 @@
 import type { Mask } from "@/core/mask/mask";
 import type { CanalBridge, CanalSide } from "@/core/study/records/segment";
 
+/** In drawing order. */
 export const ANATOMY_LABELS = [
-  "canal",
-  "lowerJaw",
-  "lowerTeeth",
   "upperJaw",
   "upperTeeth",
+  "lowerJaw",
+  "lowerTeeth",
+  "canal",
 ] as const;
 
 export type AnatomyLabel = (typeof ANATOMY_LABELS)[number];

@@ -50,12 +50,18 @@ export function applyProposal(
   { presetName, isReplacingReviewed }: ProposalOptions,
 ): ReviewDocument {
   const foundLabels = ANATOMY_LABELS.filter((label) => !isMaskEmpty(proposal.masks[label]));
-  return foundLabels.reduce((result, label) => {
+  const { segments } = foundLabels.reduce((result, label) => {
     const previous = listModelSegments(document).find((segment) => segment.label === label);
     if (previous && previous.status !== "proposed" && !isReplacingReviewed) return result;
     const record = previous ?? createSegmentRecord(label, ANATOMY_NAMES[label], presetName);
     return upsertRecord(result, "segments", createModelSegment(record, label, proposal));
   }, document);
+  // Canals are drawn last, or the outline of the jaw around them would hide their own.
+  const canals = segments.filter(({ label }) => label === "canal");
+  return {
+    ...document,
+    segments: [...segments.filter(({ label }) => label !== "canal"), ...canals],
+  };
 }
 
 /** Reverts an edited segment. A proposal, or a segment with nothing to revert to, is removed. */

@@ -6,6 +6,7 @@ import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { getSegmentsStore } from "../store/segments-store";
 
 interface SegmentSelection {
+  /** The topmost layer first. */
   readonly segments: readonly Segment[];
   /** Undefined only when there are no segments. */
   readonly selectedSegment: Segment | undefined;
@@ -15,7 +16,9 @@ interface SegmentSelection {
 /** Returns the segments as last committed, so that a stroke in progress renders no component. */
 export function useSegments(): SegmentSelection {
   const segments = useStudyStore(
-    useShallow(({ previewBase, document }) => listAnatomySegments(previewBase ?? document)),
+    useShallow(({ previewBase, document }) =>
+      listAnatomySegments(previewBase ?? document).reverse(),
+    ),
   );
   const { selectedSegmentId, missingNames } = useStore(getSegmentsStore(useSession()));
   const selectedSegment = segments.find(({ id }) => id === selectedSegmentId) ?? segments.at(0);

@@ -47,8 +47,8 @@ export async function proposeSegments(
   const proposal = await runner.run(session.store.getState().renderer.volume, onProgress);
   session.editDocument((document) => applyProposal(document, proposal, options));
   getSegmentsStore(session).setState({ missingNames: listMissingNames(proposal) });
-  const firstSegment = listAnatomySegments(session.store.getState().document).at(0);
-  if (firstSegment) selectSegment(session, firstSegment);
+  const topSegment = listAnatomySegments(session.store.getState().document).at(-1);
+  if (topSegment) selectSegment(session, topSegment);
 }
 
 /** Removes all but the largest connected part of a segment, and returns the removed mm³. */
