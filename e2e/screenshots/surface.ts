@@ -1,6 +1,8 @@
+import { writeIsotropicPhantom } from "../support/box-phantom";
 import { expect, test } from "../support/fixtures";
 import { getPane } from "../support/panes";
 import { captureScreen, openScreenshotStudy } from "../support/screenshots";
+import { openStudy } from "../support/studies";
 import { pressButton, selectOption, toggleTool, waitForPanes } from "../support/study-controls";
 import { getPoint } from "../support/touch-driver";
 
@@ -31,9 +33,14 @@ test("general surface", async ({ page, touch }) => {
   await pressButton(page, "Export STL");
   await expect(page.getByText("File size")).toBeVisible({ timeout: JOB_TIMEOUT_MS });
   await captureScreen(page, "surface-export");
-  await pressButton(page, "Close");
+});
 
-  await touch.tap(await getPoint(page.getByRole("slider", { name: "Threshold" }), 0.9));
-  await expect(page.getByText("No surface")).toBeVisible({ timeout: JOB_TIMEOUT_MS });
+test("empty surface", async ({ page, touch }) => {
+  await openStudy(page, writeIsotropicPhantom());
+  await page.getByRole("tab", { name: "Surface" }).click();
+  const slider = page.getByRole("slider", { name: "Threshold" });
+  await touch.drag([await getPoint(slider, 0.7), await getPoint(slider, 1.1)]);
+  await expect(page.getByText("No surface")).toBeVisible();
+  await waitForPanes(page);
   await captureScreen(page, "surface-empty");
 });

@@ -51,6 +51,8 @@ function createFrameBuffers(
 export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
   const surfaceCache = createSurfaceCache(root);
   let cachedTargets: LayerTargets | undefined;
+  /** A pipeline throws when it is used while it compiles. */
+  let isCompiled = false;
 
   function reserveTargets(target: RenderTarget): LayerTargets {
     if (cachedTargets?.widthPx !== target.widthPx || cachedTargets.heightPx !== target.heightPx) {
@@ -62,6 +64,12 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
 
   return {
     render(spec, target) {
+      const encoder = root.createCommandEncoder();
+      if (!isCompiled) {
+        encoder.beginRenderPass({ colorAttachments: { view: target.view } }).end();
+        encoder.submit();
+        return false;
+      }
       const meshes = spec.masks.map(({ id, opacity }, colorIndex) => ({
         colorIndex,
         opacity,
@@ -70,7 +78,6 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
       const opaqueMeshes = meshes.filter(({ opacity }) => opacity === 1);
       const translucentMeshes = meshes.filter(({ opacity }) => opacity > 0 && opacity < 1);
       const buffers = createFrameBuffers(root, spec);
-      const encoder = root.createCommandEncoder();
       const targets = reserveTargets(target);
       const frame: MeshFrame = { root, encoder, targets, bindGroups: buffers.bindGroups };
       drawOpaqueLayer(frame, opaqueMeshes, buffers.capsuleCount);
@@ -85,6 +92,7 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
     },
     async prepare({ masks }) {
       await compilePipelines(Object.values(getMeshPipelines(root)));
+      isCompiled = true;
       await surfaceCache.updateLayers(masks);
     },
     destroy() {

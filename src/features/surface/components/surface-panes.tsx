@@ -1,6 +1,5 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useStore } from "zustand";
-import { useLatestJob } from "@/components/use-latest-job";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { Mask } from "@/core/mask/mask";
 import type { MeshViewSpec, VolumeViewSpec } from "@/core/rendering/view-spec";
@@ -8,11 +7,14 @@ import type { Scene, ViewContent } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
 import {
   buildSurfaceContent,
-  createSurfaceViewport,
   getSurfaceRegion,
   SURFACE_PANE_ID,
 } from "@/core/scene/surface-content";
 import { buildCropOutline, buildCropWireframe } from "@/features/surface/domain/crop-shapes";
+import {
+  createCleanedLayer,
+  createCleanedMeshSpec,
+} from "@/features/surface/domain/cleaned-surface";
 import { isCropped } from "@/features/surface/domain/crop-faces";
 import { startCropDrag } from "@/features/surface/domain/crop-drag";
 import { getSurfaceStore } from "@/features/surface/store/surface-store";
@@ -24,10 +26,6 @@ import { OrthogonalPane } from "@/workspace/panes/orthogonal-pane";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 
 const SLICE_CELL_ID = "surface-slice";
-const LAYER_ID = "general-surface";
-const MESH_COLOR = "#F0DCBC";
-/** A mesh does not depend on the size of its view. */
-const UNIT_SIZE: ViewSize = { widthPt: 1, heightPt: 1 };
 /** Leaves room around the scan for the crop box's handles. */
 const CROP_FIELD_SCALE = 1.15;
 
@@ -36,25 +34,9 @@ interface SurfacePaneProps {
   readonly cleanedMask: Mask | null;
 }
 
-function createMeshSpec(scene: Scene, mask: Mask, size: ViewSize): MeshViewSpec {
-  const masks = [{ id: LAYER_ID, mask, color: MESH_COLOR, opacity: 1 }];
-  return { kind: "mesh", viewport: createSurfaceViewport(scene, size), masks };
-}
-
-/** Returns `mask` once it is meshed, so that the preview never shows an earlier mesh or none. */
-function useMeshedMask(mask: Mask | null): Mask | null {
-  const { store } = useSession();
-  const prepareMesh = useMemo(() => {
-    const state = store.getState();
-    return mask && (() => state.renderer.prepareView(createMeshSpec(state, mask, UNIT_SIZE)));
-  }, [store, mask]);
-  return useLatestJob(prepareMesh).state.status === "running" ? null : mask;
-}
-
 function PreviewPane({ cleanedMask }: SurfacePaneProps): ReactElement {
   const isCropping = useStore(getSurfaceStore(useSession()), (state) => state.isCropping);
   const levels = useStudyStore(({ renderer }) => renderer.volume.levels);
-  const meshedMask = useMeshedMask(cleanedMask);
 
   function buildContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec | MeshViewSpec> {
     const content = buildSurfaceContent(scene, levels, size);
@@ -64,7 +46,7 @@ function PreviewPane({ cleanedMask }: SurfacePaneProps): ReactElement {
       : [];
     return {
       ...content,
-      spec: meshedMask ? createMeshSpec(scene, meshedMask, size) : content.spec,
+      spec: cleanedMask ? createCleanedMeshSpec(scene, cleanedMask, size) : content.spec,
       shapes: [...cropShapes, ...content.shapes],
     };
   }
@@ -88,7 +70,7 @@ function TintedSlicePane({ cleanedMask }: SurfacePaneProps): ReactElement {
       fieldMm: [slice.fieldMm[0] * fieldScale, slice.fieldMm[1] * fieldScale],
       slab: { ...slice.slab, thicknessMm: 0 },
       tint: cleanedMask ? undefined : { region, color },
-      masks: cleanedMask ? [{ id: LAYER_ID, mask: cleanedMask, color, opacity: 1 }] : [],
+      masks: cleanedMask ? [createCleanedLayer(cleanedMask, color)] : [],
       buildShapes: (viewport) =>
         hasOutline ? buildCropOutline(scene.study, region.cropBox, viewport, isCropping) : [],
     };

@@ -9,6 +9,7 @@ import { renderToPixels } from "../../capture-view";
 import { createRenderer, type Renderer } from "../../renderer";
 import type { MaskLayer, MeshViewSpec } from "../../view-spec";
 import { createMaskSurface, updateMaskSurface } from "../mask-surface";
+import { createMeshRenderer } from "../mesh-renderer";
 import { pickMeshPoint } from "../pick-mesh";
 
 const SIZE_PX = 40;
@@ -112,6 +113,32 @@ test("antialiases a slanted silhouette", async () => {
   expect(
     pixels.filter((value, index) => index % 4 === 0 && value > 0 && value < 60).length,
   ).toBeGreaterThan(5);
+});
+
+test("draws an incomplete frame while its shaders compile", async () => {
+  const root = await createGpuRoot(getDawnGpu());
+  const meshRenderer = createMeshRenderer(root);
+  const spec = createSpec([], {
+    tubes: [{ pointsMm: [[20, 7, 10]], diameterMm: 3, color: "#00FF00" }],
+  });
+  const format = "rgba8unorm";
+  const texture = root.device.createTexture({
+    size: [1, 1],
+    format,
+    usage: GPUTextureUsage.RENDER_ATTACHMENT,
+  });
+  const preparation = meshRenderer.prepare(spec);
+
+  const isComplete = meshRenderer.render(spec, {
+    view: texture.createView(),
+    format,
+    widthPx: 1,
+    heightPx: 1,
+  });
+
+  await preparation;
+  root.device.destroy();
+  expect(isComplete).toBe(false);
 });
 
 describe("after a stroke", () => {
