@@ -99,7 +99,7 @@ jest.doMock("@react-native-async-storage/async-storage", () => ({
 }));
 jest.doMock("@react-native-clipboard/clipboard", () => createFunctions("setString"));
 jest.doMock("@shopify/react-native-skia", () => ({ Skia: {} }));
-jest.doMock("react-native-blob-util", () => ({ ios: iosShare }));
+jest.doMock("react-native-blob-util", () => ({ default: { ios: iosShare } }));
 jest.doMock("react-native-device-info", () => ({
   getSystemName: () => "iOS",
   getSystemVersion: () => "18.0",
@@ -112,6 +112,8 @@ jest.doMock("react-native-webgpu", () => {
   Object.defineProperty(globalThis, "navigator", { value: { gpu: getDawnGpu() } });
   return { Canvas };
 });
+
+Object.assign(globalThis, { requestIdleCallback: (task: () => void) => setTimeout(task, 0) });
 
 beforeEach(() => {
   allFunctions.forEach((fake) => fake.mockReset());

@@ -1,16 +1,22 @@
 import { saveDocuments } from "@react-native-documents/picker";
 import { Platform } from "react-native";
-import BlobUtil from "react-native-blob-util";
+import type BlobUtil from "react-native-blob-util";
 import Share from "react-native-share";
 import type { SharedFile, ShareOutcome, ShareService } from "@/core/services";
 import { callNative } from "./call-native";
 import { getFileName, toFileUri } from "./file-paths";
 import { catchPickerCancellation } from "./picker-cancellation";
 
+/** The library throws while it loads on Android, where it is not linked. */
+function loadBlobUtil(): typeof BlobUtil {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return (require("react-native-blob-util") as { default: typeof BlobUtil }).default;
+}
+
 async function shareFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
   if (Platform.OS === "ios") {
     // Its promise, which the library's types omit, settles when the sheet appears.
-    await Promise.resolve(BlobUtil.ios.presentOptionsMenu(path));
+    await Promise.resolve(loadBlobUtil().ios.presentOptionsMenu(path));
     return "completed";
   }
   const result = await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
