@@ -4,8 +4,10 @@ import { createElement } from "react";
 import { AppRegistry } from "react-native";
 import { App } from "@/app";
 import { createPhoneServices } from "@/platform/phone-services";
+import { startPlatform } from "@/platform/start-platform";
 import { name as appName } from "./app.json";
 
+startPlatform();
 const services = createPhoneServices();
 
 function PhoneApp() {

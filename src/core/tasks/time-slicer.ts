@@ -3,8 +3,17 @@ import { throwIfAborted } from "./cancellation";
 /** Well under the 50 ms task limit, which leaves room for the step that crosses it. */
 const TIME_SLICE_MS = 16;
 
+type TaskScheduler = (task: () => void) => void;
+
+let scheduleTask: TaskScheduler = (task) => setTimeout(task, 0);
+
+/** Replaces the timer with which `yieldToEventLoop` resumes. */
+export function setTaskScheduler(scheduler: TaskScheduler): void {
+  scheduleTask = scheduler;
+}
+
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => scheduleTask(resolve));
 }
 
 /**
