@@ -16,10 +16,12 @@ test("slices and measure", async ({ page, touch }) => {
   await touch.tap(crosshair);
   await capturePanes(page, "slices");
 
-  await toggleTool(page, "Rotate");
+  // The side panel shows every slider at once.
+  const hasSliderTools = await page.getByRole("switch", { name: "Slab" }).isVisible();
+  if (hasSliderTools) await toggleTool(page, "Rotate");
   const rotateSlider = page.getByRole("slider", { name: "Rotate" });
   await touch.drag([await getPoint(rotateSlider, 0.55), await getPoint(rotateSlider, 0.4)]);
-  await toggleTool(page, "Slab");
+  if (hasSliderTools) await toggleTool(page, "Slab");
   await capturePanes(page, "slices-oblique");
   await pressButton(page, "Reset rotation");
 

@@ -7,7 +7,7 @@ import { computeRoiSpans } from "./roi-spans";
 import { sumRoiVoxels, VALUE_BIAS } from "./roi-sums";
 
 /** Of stored values, without rescale slope and intercept. Padding counts like any other voxel. */
-export interface RoiStatistics {
+interface RoiStatistics {
   readonly voxelCount: number;
   readonly mean: number;
   /** The population standard deviation. */

@@ -12,7 +12,7 @@ const BYTE_RANGE = 256;
 const SPAN_WORD_COUNT = 4;
 
 /** Sums of biased stored values. */
-export interface RoiSums {
+interface RoiSums {
   readonly voxelCount: bigint;
   readonly sum: bigint;
   readonly sumOfSquares: bigint;

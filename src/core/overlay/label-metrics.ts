@@ -1,7 +1,7 @@
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { LabelShape } from "./overlay-shape";
 
-export interface LabelMetrics extends ViewSize {
+interface LabelMetrics extends ViewSize {
   readonly cornerRadiusPt: number;
   /** The baseline of each line, measured down from the label's center. */
   readonly baselinesPt: readonly number[];

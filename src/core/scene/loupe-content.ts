@@ -12,7 +12,7 @@ const MAX_RADIUS_FRACTION = 0.25;
 const FINGER_CLEARANCE_PT = 40;
 const EDGE_INSET_PT = 4;
 
-export interface LoupePlacement {
+interface LoupePlacement {
   readonly centerPt: Vec2;
   readonly radiusPt: number;
 }

@@ -13,7 +13,7 @@ const REST_DELAY_MS = 160;
 
 export type FrameStatus = "loading" | "moving" | "complete" | "failed";
 
-export interface FrameSource<Content extends ViewContent> {
+interface FrameSource<Content extends ViewContent> {
   readonly buildContent: () => Content;
   /** Receives each content once its image is on screen. */
   readonly onPresent: (content: Content) => void;
