@@ -7,21 +7,28 @@ import type { GpuCanvasProps, GpuSurface } from "@/components/services-context";
 const ANDROID_OPTIONS = { surfaceType: "TextureView" } as const;
 
 function createSurface(context: RNCanvasContext): GpuSurface {
-  let queue: GPUQueue | null = null;
+  let configuredDevice: GPUDevice | undefined;
+  let latestFrame: Promise<unknown> | undefined;
   return {
     configure(device, widthPx, heightPx) {
+      // The context applies the size itself. Configuring it too would rebuild the swapchain twice.
       Object.assign(context.canvas, { width: widthPx, height: heightPx });
+      if (device === configuredDevice) return;
       context.configure({
         device,
         format: navigator.gpu.getPreferredCanvasFormat(),
         alphaMode: "opaque",
       });
-      queue = device.queue;
+      configuredDevice = device;
     },
     getCurrentTexture: () => context.getCurrentTexture(),
     async present() {
       context.present();
-      await queue?.onSubmittedWorkDone();
+      // The library settles promises once per display refresh, so waiting for this frame instead
+      // of the previous one would halve the frame rate.
+      const previousFrame = latestFrame;
+      latestFrame = configuredDevice?.queue.onSubmittedWorkDone();
+      await previousFrame;
     },
   };
 }
