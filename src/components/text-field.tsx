@@ -14,17 +14,34 @@ interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus"> {
   readonly trailing?: ReactNode;
 }
 
+/**
+ * In a sheet or dialog, `value` arrives one commit after the keystroke. A phone's `TextInput` would
+ * revert the text meanwhile, which moves the cursor and ends autocorrect and IME composition.
+ */
+function useTypedText(value: string | undefined): [string | undefined, (text: string) => void] {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [value === undefined ? undefined : text, setText];
+}
+
 export function TextField({
   label,
   isLabelHidden = false,
   errorMessage,
   icon,
   trailing,
+  value,
+  onChangeText,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const [typedText, setTypedText] = useTypedText(value);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = errorMessage === undefined ? validBorderColor : colors.danger;
   return (
@@ -42,6 +59,11 @@ export function TextField({
           cursorColor={colors.accent}
           disableFullscreenUI
           {...inputProps}
+          value={typedText}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onChangeText?.(text);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
