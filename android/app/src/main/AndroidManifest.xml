@@ -3,6 +3,12 @@
     <!-- For Metro in debug builds. The release manifest removes it. -->
     <uses-permission android:name="android.permission.INTERNET" />
 
+    <!-- WebGPU needs Vulkan 1.1. Google Play hides the app from other devices. -->
+    <uses-feature
+        android:name="android.hardware.vulkan.version"
+        android:required="true"
+        android:version="0x401000" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
