@@ -32,11 +32,6 @@ export const TRAINING_DATA_CREDITS: readonly Credit[] = [
     credit: "University of Dundee, School of Dentistry",
   },
   {
-    name: "Molar shape with pulp",
-    license: "CC-BY-4.0",
-    credit: "Kang, doi:10.6084/m9.figshare.24591537.v1",
-  },
-  {
     name: "TotalSegmentator",
     license: "Apache-2.0",
     credit: "Its teeth model, trained on ToothFairy3, made training labels",
