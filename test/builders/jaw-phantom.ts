@@ -7,6 +7,9 @@ export const JAW_PHANTOM_SHAPE = { dims: [100, 88, 56], spacingMm: [1.25, 1.25, 
 /** From the lower jaw's center line outward to the upper one's. */
 export const OVERJET_MM = 2;
 
+// Jest's sandbox makes each access to the Math global slow, and a phantom has half a million voxels.
+const { abs, atan2, cos, hypot, min, sign, sin } = Math;
+
 const RADIUS_MM = 22;
 const CENTER_Y_MM = -18;
 const MAX_ANGLE_RAD = 1.25;
@@ -14,9 +17,9 @@ const LAST_TOOTH_MM = 54;
 
 /** `arcPosMm` is negative on the patient's right. */
 export function getJawPointMm(arcPosMm: number, buccalMm = 0, z = 0): Vec3 {
-  const angleRad = Math.min(Math.abs(arcPosMm) / RADIUS_MM, MAX_ANGLE_RAD);
-  const straightMm = Math.abs(arcPosMm) - angleRad * RADIUS_MM;
-  const [sine, cosine] = [Math.sin(angleRad), Math.cos(angleRad)];
+  const angleRad = min(abs(arcPosMm) / RADIUS_MM, MAX_ANGLE_RAD);
+  const straightMm = abs(arcPosMm) - angleRad * RADIUS_MM;
+  const [sine, cosine] = [sin(angleRad), cos(angleRad)];
   const x = (RADIUS_MM + buccalMm) * sine + straightMm * cosine;
   return [
     arcPosMm < 0 ? -x : x,
@@ -27,11 +30,11 @@ export function getJawPointMm(arcPosMm: number, buccalMm = 0, z = 0): Vec3 {
 
 /** The inverse of `getJawPointMm`. */
 export function locateOnJaw([x, y]: Vec3): { arcPosMm: number; buccalMm: number } {
-  const [lateralMm, anteriorMm] = [Math.abs(x), CENTER_Y_MM - y];
-  const angleRad = Math.min(Math.atan2(lateralMm, anteriorMm), MAX_ANGLE_RAD);
-  const [sine, cosine] = [Math.sin(angleRad), Math.cos(angleRad)];
+  const [lateralMm, anteriorMm] = [abs(x), CENTER_Y_MM - y];
+  const angleRad = min(atan2(lateralMm, anteriorMm), MAX_ANGLE_RAD);
+  const [sine, cosine] = [sin(angleRad), cos(angleRad)];
   return {
-    arcPosMm: Math.sign(x) * (angleRad * RADIUS_MM + lateralMm * cosine - anteriorMm * sine),
+    arcPosMm: sign(x) * (angleRad * RADIUS_MM + lateralMm * cosine - anteriorMm * sine),
     buccalMm: lateralMm * sine + anteriorMm * cosine - RADIUS_MM,
   };
 }
@@ -40,11 +43,10 @@ export function locateOnJaw([x, y]: Vec3): { arcPosMm: number; buccalMm: number 
 export function sampleJawPhantom(pointMm: Vec3): number {
   const [x, y, z] = pointMm;
   const position = locateOnJaw(pointMm);
-  const arcMm = Math.abs(position.arcPosMm);
-  const offsetMm = Math.abs(position.buccalMm - (z > 0 && arcMm < LAST_TOOTH_MM ? OVERJET_MM : 0));
-  const noise = 30 * Math.sin(12.9 * x + 78.2 * y + 37.7 * z);
-  const isCrown =
-    Math.abs(z) > 0.8 && Math.abs(z) < 8 && Math.hypot((arcMm % 9) - 4.5, offsetMm) < 4.4;
+  const arcMm = abs(position.arcPosMm);
+  const offsetMm = abs(position.buccalMm - (z > 0 && arcMm < LAST_TOOTH_MM ? OVERJET_MM : 0));
+  const noise = 30 * sin(12.9 * x + 78.2 * y + 37.7 * z);
+  const isCrown = abs(z) > 0.8 && abs(z) < 8 && hypot((arcMm % 9) - 4.5, offsetMm) < 4.4;
   if (isCrown && arcMm < LAST_TOOTH_MM) return 2400 + noise;
   const isMaxilla = z >= 8 && z < 22 && arcMm < LAST_TOOTH_MM;
   const isMandible = z > -28 && z <= (arcMm > 64 ? 20 : -8) && arcMm < 88;

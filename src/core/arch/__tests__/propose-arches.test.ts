@@ -100,8 +100,14 @@ test("proposes only the right side in a small field around the right molars", as
     originMm: [-44, -36, -28],
   });
 
-  const rightSide = { arcOrigin: "mesialEnd", startMm: expect.closeTo(-40, -1.2), endMm: 0 };
-  expect(arches.map(getArchCurve)).toMatchObject([rightSide, rightSide]);
+  // The field starts 14 mm from the midline. The maxilla ends at 54 mm, and the ramus leaves at 68.
+  expect(arches.map(getArchCurve)).toMatchObject(
+    [-40, -54].map((startMm) => ({
+      arcOrigin: "mesialEnd",
+      startMm: expect.closeTo(startMm, -1),
+      endMm: 0,
+    })),
+  );
 });
 
 test.each<[string, Phantom]>([

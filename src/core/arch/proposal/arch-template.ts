@@ -21,8 +21,8 @@ export const DENTAL_REACH_MM = 52;
 const MOLAR_HEADING_RAD = convertToRadians(74);
 /** The arc length over which a narrow, a typical and a wide arch make most of their turn. */
 const TURN_LENGTHS_MM = [18, 22, 27];
-const YAWS_RAD = listMultiples(8, 16).map(convertToRadians);
-const YAW_PENALTY = 1;
+const YAWS_RAD = listMultiples(7, 21).map(convertToRadians);
+const YAW_PENALTY = 0.5;
 const CELL_SIZE_MM = 2.5;
 const SLAB_THICKNESS_MM = 32;
 const BACKGROUND_RADIUS_CELLS = 4;

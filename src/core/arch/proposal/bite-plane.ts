@@ -15,7 +15,7 @@ const CROWN_HEIGHT_MM = 7;
 /** Anything this dense is hard tissue, and bounds a gap as well as a tooth does. */
 const WALL_DENSITY = 0.6;
 const GAP_WEIGHT = 0.12;
-const NOTCH_WEIGHT = 3;
+const NOTCH_WEIGHT = 12;
 const SLOPE_PAIRS = listSlopePairs(listMultiples(0.04, 0.16), listMultiples(0.05, 0.35));
 
 /** The vertical profiles at one point of a guide. */

@@ -2,17 +2,37 @@ import type { Arch } from "@/core/study/records/arch";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
-import { createTemplateGuide, DENTAL_REACH_MM, fitTemplate, transferFit } from "./arch-template";
+import {
+  createTemplateGuide,
+  DENTAL_REACH_MM,
+  fitTemplate,
+  transferFit,
+  type TemplateFit,
+} from "./arch-template";
 import { findBitePlane } from "./bite-plane";
 import { createProposedArch } from "./create-arch";
 import { findDensePlanes } from "./dense-planes";
 import { createDensitySampler } from "./density-sampler";
 import { fitFocalTrough } from "./fit-trough";
+import type { SearchContext } from "./search-context";
 import { traceJaw } from "./trace-jaw";
 import { verifyJaw } from "./verify-jaw";
 
 /** How far each jaw is traced from the midline. The lower one runs through the rami. */
 const REACHES_MM = { upper: DENTAL_REACH_MM, lower: 120 } as const;
+
+/** Of the first fit's score. A bite without teeth has too little to fit, and scores less. */
+const MIN_REFIT_SCORE_RATIO = 0.8;
+
+async function moveToBite(context: SearchContext, coarseFit: TemplateFit): Promise<TemplateFit> {
+  const bitePlane = await findBitePlane(context, createTemplateGuide(coarseFit, DENTAL_REACH_MM));
+  const refit = await fitTemplate(context, [bitePlane]);
+  const fit =
+    refit.score >= MIN_REFIT_SCORE_RATIO * coarseFit.score
+      ? refit
+      : transferFit(coarseFit, bitePlane);
+  return transferFit(fit, await findBitePlane(context, createTemplateGuide(fit, DENTAL_REACH_MM)));
+}
 
 /** Returns an arch for each jaw that the study shows enough of: two, one or none. */
 export async function proposeArches(
@@ -29,8 +49,7 @@ export async function proposeArches(
   onProgress?.(0.3);
   const coarseFit = await fitTemplate(context, densePlanes);
   onProgress?.(0.55);
-  const bitePlane = await findBitePlane(context, createTemplateGuide(coarseFit, DENTAL_REACH_MM));
-  const fit = transferFit(coarseFit, bitePlane);
+  const fit = await moveToBite(context, coarseFit);
   onProgress?.(0.7);
 
   const arches: Arch[] = [];

@@ -5,7 +5,7 @@ import { interpolatePoints2, translatePoint2 } from "@/core/geometry/vector2";
 import type { Jaw } from "@/core/study/records/primitives";
 import { getBuccalDirection } from "../arch-curve";
 import { MAX_HEIGHT_MM, sampleWall, type GuideCurve } from "./guide-curve";
-import { blurProfile, computeMedian, findStrongestRun } from "./profiles";
+import { blurProfile, computeMedian, findPeakIndex, findStrongestRun } from "./profiles";
 import { MAX_OFFSET_MM, sampleRidgeContrasts } from "./ridge-contrast";
 import { findRidgePath } from "./ridge-path";
 import type { SearchContext } from "./search-context";
@@ -15,11 +15,12 @@ export const JAW_DIRECTIONS = { upper: 1, lower: -1 } as const;
 const MIN_CREST_DENSITY = 0.45;
 /** Of a resorbed ridge, from the bite plane. */
 const MAX_CREST_DEPTH_MM = 26;
-const CREST_MEDIAN_RADIUS = 3;
+/** A gap of up to two teeth is bridged at the height of its neighbors. */
+const CREST_MEDIAN_RADIUS = 11;
 /** Longer than the opposing cusps that cross the bite plane. */
 const MIN_CREST_RUN_MM = 6;
 /** From the biting surfaces to the teeth's centroids, which are near their necks. */
-const NECK_DEPTHS_MM = { upper: 8, lower: 9 } as const;
+const NECK_DEPTH_MM = 8;
 /** From the bite plane, with the mouth slightly open. A jaw that starts deeper has no teeth there. */
 const MAX_NECK_DEPTH_MM = 14;
 const BAND_THICKNESS_MM = 12;
@@ -62,10 +63,19 @@ async function findNeckHeightsMm(
       index + CREST_MEDIAN_RADIUS + 1,
     );
     const crestMm = computeMedian(nearbyDepthsMm);
-    return (
-      JAW_DIRECTIONS[jaw] * clampValue(MAX_NECK_DEPTH_MM, crestMm, crestMm + NECK_DEPTHS_MM[jaw])
-    );
+    return JAW_DIRECTIONS[jaw] * clampValue(MAX_NECK_DEPTH_MM, crestMm, crestMm + NECK_DEPTH_MM);
   });
+}
+
+/** Squaring keeps the faint bone in a gap from pulling the arch out of the line of its teeth. */
+function scoreContrasts(contrastRows: readonly Float32Array[]): Float32Array[] {
+  const typicalContrast = Math.max(
+    computeMedian(contrastRows.map((row) => row[findPeakIndex(row)])),
+    MIN_JAW_CONTRAST,
+  );
+  return contrastRows.map((row) =>
+    row.map((contrast) => Math.max(contrast, 0) ** 2 / typicalContrast),
+  );
 }
 
 /** Moves the guide sideways onto the jaw. */
@@ -78,7 +88,10 @@ async function refineGuide(
     heightsMm: await findNeckHeightsMm(context, guide, jaw),
     thicknessMm: BAND_THICKNESS_MM,
   };
-  const path = findRidgePath(await sampleRidgeContrasts(context, guide, band), STEP_PENALTY);
+  const path = findRidgePath(
+    scoreContrasts(await sampleRidgeContrasts(context, guide, band)),
+    STEP_PENALTY,
+  );
   const smoothPath = blurProfile(blurProfile(path, SMOOTHING_RADIUS), SMOOTHING_RADIUS);
   const movedPointsMm = computeTangents(guide.pointsMm).map((tangent, index) =>
     translatePoint2(

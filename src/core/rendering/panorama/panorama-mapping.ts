@@ -20,7 +20,9 @@ interface PanoramaMapper {
 }
 
 const LAST_SEGMENT_INDEX = ARCH_SAMPLE_COUNT - 2;
-const SHARPENING = 2;
+/** The unsharp mask is one voxel wide, so finer voxels need more of it to look as crisp. */
+const SHARPENING_MM = 1;
+const MAX_SHARPENING = 4;
 const LEVELS = d.vec4f(...TROUGH_LEVELS);
 
 const Surface = d.struct({
@@ -132,7 +134,7 @@ export function createPanoramaMapper(root: TgpuRoot, grid: VoxelGrid): PanoramaM
         maxMm: [endMm, centerDepthMm + halfHeightMm],
         pitchMm: [axialPitchMm, computeVoxelStepMm(grid, superior), axialPitchMm],
         isVoxelAligned: false,
-        sharpening: SHARPENING,
+        sharpening: Math.min(SHARPENING_MM / axialPitchMm, MAX_SHARPENING),
       };
     },
     destroy() {

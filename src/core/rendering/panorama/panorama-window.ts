@@ -4,9 +4,9 @@ import type { DisplayWindow, Slab } from "../view-spec";
 /** The buccolingual width of a molar's crown. A thicker slab averages it with soft tissue. */
 const CROWN_WIDTH_MM = 9;
 /** As contrasts: 0 is soft tissue and 1 is bone. */
-const BLACK_CONTRASTS = { average: -0.2, maximum: 0.1 } as const;
+const BLACK_CONTRASTS = { average: -0.14, maximum: 0.1 } as const;
 /** Over enamel's contrast to soft tissue. */
-const WHITE_RATIOS = { average: 1.2, maximum: 1.55 } as const;
+const WHITE_RATIOS = { average: 1.14, maximum: 1.55 } as const;
 
 /** Depends on the slab but not on the arch, so that brightness holds still while the arch is dragged. */
 export function computePanoramaWindow(

@@ -26,6 +26,8 @@ import { getArchStore } from "../store/arch-store";
 import { startAxialDrag } from "../store/axial-tool";
 import { OptionsButton } from "./options-button";
 
+const MIN_ONE_LINE_TITLE_WIDTH_PT = 180;
+
 export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
   const isSeriesShown = useIsSeriesShown();
   const tool = usePanoramaTool(arch);
@@ -76,6 +78,10 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
     return {
       ...content,
       shapes: [...content.shapes, ...buildNerveHandles(points, content.spec.viewport)],
+      title:
+        size.widthPt < MIN_ONE_LINE_TITLE_WIDTH_PT
+          ? content.title.replace(" · ", "\n")
+          : content.title,
       color: isCurrent ? content.color : colors.textSecondary,
     };
   };
