@@ -5,12 +5,14 @@ import { ListRow } from "@/components/list-row";
 import { ProgressState } from "@/components/progress-state";
 import { useShowToast } from "@/components/toast";
 import { useJob } from "@/components/use-job";
+import { filterComponents } from "@/core/mask/connected-components";
+import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import type { Segment } from "@/core/study/records/segment";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { SPACING } from "@/theme/tokens";
-import { useSession } from "@/workspace/session/session-context";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
+import { replaceMask } from "../domain/segment-edits";
 import { describeVolume } from "../domain/segment-text";
-import { keepLargestPart } from "../store/segments-store";
 
 interface KeepLargestRowProps {
   readonly segment: Segment;
@@ -18,20 +20,20 @@ interface KeepLargestRowProps {
 }
 
 export function KeepLargestRow({ segment, onDone }: KeepLargestRowProps): ReactElement {
-  const session = useSession();
+  const editWithUndo = useUndoableEdit();
   const showToast = useShowToast();
   const { state, start, cancel } = useJob();
 
   async function removeSmallerParts(options: JobOptions): Promise<void> {
-    const removedMm3 = await keepLargestPart(session, segment, options);
+    const mask = await filterComponents(segment.mask, { maxComponentCount: 1 }, options);
     onDone();
-    showToast(
-      removedMm3 > 0
-        ? {
-            message: `Removed ${describeVolume(removedMm3)}`,
-            action: { label: "Undo", onPress: session.undo },
-          }
-        : { message: "This segment has no separate parts." },
+    if (mask === segment.mask) {
+      showToast({ message: "This segment has no separate parts." });
+      return;
+    }
+    const removedMm3 = computeMaskVolumeMm3(segment.mask) - computeMaskVolumeMm3(mask);
+    editWithUndo(`Removed ${describeVolume(removedMm3)}`, (document) =>
+      replaceMask(document, segment.id, mask),
     );
   }
 

@@ -2,12 +2,12 @@ import Box from "lucide-react-native/icons/box";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
-import { useShowToast } from "@/components/toast";
 import { isMaskEmpty } from "@/core/mask/mask";
 import type { Segment } from "@/core/study/records/segment";
 import { acceptSegment } from "@/core/study/segments/segment-review";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
 import { discardSegment } from "../domain/segment-edits";
 import { useSegments } from "../hooks/use-segments";
@@ -16,16 +16,13 @@ import { saveSegment } from "../store/segments-store";
 /** The next step for the selected segment: discard or accept it, and then export. */
 export function ReviewButtons({ segment }: { readonly segment: Segment }): ReactElement {
   const session = useSession();
-  const showToast = useShowToast();
+  const editWithUndo = useUndoableEdit();
   const { segments } = useSegments();
   const [isExporting, setIsExporting] = useState(false);
 
   function discardWork(): void {
-    session.editDocument((document) => discardSegment(document, segment));
-    showToast({
-      message: `${segment.name}: ${segment.status === "proposed" ? "proposal" : "edits"} discarded`,
-      action: { label: "Undo", onPress: session.undo },
-    });
+    const message = `${segment.name}: ${segment.status === "proposed" ? "proposal" : "edits"} discarded`;
+    editWithUndo(message, (document) => discardSegment(document, segment));
   }
 
   if (segment.status === "accepted") {

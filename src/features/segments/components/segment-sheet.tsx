@@ -6,10 +6,10 @@ import { ListRow } from "@/components/list-row";
 import { PromptDialog } from "@/components/prompt-dialog";
 import { RulerSlider } from "@/components/ruler-slider";
 import { Sheet } from "@/components/sheet";
-import { useShowToast } from "@/components/toast";
 import type { Segment } from "@/core/study/records/segment";
 import { removeRecord, upsertRecord } from "@/core/study/review-document";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { saveSegment } from "../store/segments-store";
 import { ColorPicker } from "./color-picker";
 import { KeepLargestRow } from "./keep-largest-row";
@@ -44,7 +44,7 @@ function OpacitySlider({ segment }: { readonly segment: Segment }): ReactElement
 
 export function SegmentSheet({ segmentId, onClose }: SegmentSheetProps): ReactElement | null {
   const session = useSession();
-  const showToast = useShowToast();
+  const editWithUndo = useUndoableEdit();
   const segment = useStudyStore(({ document }) =>
     document.segments.find(({ id }) => id === segmentId),
   );
@@ -58,11 +58,9 @@ export function SegmentSheet({ segmentId, onClose }: SegmentSheetProps): ReactEl
 
   const deleteSegment = (): void => {
     onClose();
-    session.editDocument((document) => removeRecord(document, "segments", segmentId));
-    showToast({
-      message: `Deleted ${segment.name}`,
-      action: { label: "Undo", onPress: session.undo },
-    });
+    editWithUndo(`Deleted ${segment.name}`, (document) =>
+      removeRecord(document, "segments", segmentId),
+    );
   };
 
   if (isRenaming) {

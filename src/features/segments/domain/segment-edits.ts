@@ -3,12 +3,16 @@ import {
   type AnatomyLabel,
   type AnatomyProposal,
 } from "@/core/inference/anatomy/anatomy-proposal";
-import { isMaskEmpty } from "@/core/mask/mask";
+import { isMaskEmpty, type Mask } from "@/core/mask/mask";
 import { listAnatomySegments } from "@/core/scene/segments-content";
 import type { SegmentColorPresetName } from "@/core/settings/segment-colors";
 import type { Segment, SegmentRecord } from "@/core/study/records/segment";
 import { removeRecord, upsertRecord, type ReviewDocument } from "@/core/study/review-document";
-import { createProposedSegment, discardEdits } from "@/core/study/segments/segment-review";
+import {
+  createProposedSegment,
+  discardEdits,
+  editSegment,
+} from "@/core/study/segments/segment-review";
 import { createSegmentRecord } from "./create-segment";
 import { ANATOMY_NAMES } from "./segment-text";
 
@@ -70,6 +74,15 @@ export function discardSegment(document: ReviewDocument, segment: Segment): Revi
   return segment.status === "proposed" || !hasBaseline
     ? removeRecord(document, "segments", segment.id)
     : upsertRecord(document, "segments", discardEdits(segment));
+}
+
+export function replaceMask(
+  document: ReviewDocument,
+  segmentId: string,
+  mask: Mask,
+): ReviewDocument {
+  const segment = document.segments.find(({ id }) => id === segmentId);
+  return segment ? upsertRecord(document, "segments", editSegment(segment, mask)) : document;
 }
 
 /** Applies `update` to every segment of the Segments screen. */

@@ -1,18 +1,11 @@
 import type { AnatomyRunner } from "@/core/inference/anatomy/anatomy-runner";
-import { filterComponents } from "@/core/mask/connected-components";
-import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import { listAnatomySegments } from "@/core/scene/segments-content";
 import type { Segment } from "@/core/study/records/segment";
 import { upsertRecord } from "@/core/study/review-document";
-import { editSegment } from "@/core/study/segments/segment-review";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { defineSessionStore, type StudySession } from "@/workspace/session/study-session";
 import { revealSegment } from "../domain/reveal-segment";
-import {
-  applyProposal,
-  updateAnatomySegments,
-  type ProposalOptions,
-} from "../domain/segment-edits";
+import { applyProposal, type ProposalOptions } from "../domain/segment-edits";
 import { listMissingNames } from "../domain/segment-text";
 
 interface SegmentsState {
@@ -44,25 +37,14 @@ export async function proposeSegments(
   { signal, onProgress }: Required<JobOptions>,
 ): Promise<void> {
   signal.addEventListener("abort", () => runner.cancel());
+  const priorSegments = session.store.getState().document.segments;
   const proposal = await runner.run(session.store.getState().renderer.volume, onProgress);
-  session.editDocument((document) => applyProposal(document, proposal, options));
+  session.editDocument((document) => {
+    // Consent covers the segments that the user saw, not those of a state restored during the run.
+    const isReplacingReviewed = options.isReplacingReviewed && document.segments === priorSegments;
+    return applyProposal(document, proposal, { ...options, isReplacingReviewed });
+  });
   getSegmentsStore(session).setState({ missingNames: listMissingNames(proposal) });
   const topSegment = listAnatomySegments(session.store.getState().document).at(-1);
   if (topSegment) selectSegment(session, topSegment);
-}
-
-/** Removes all but the largest connected part of a segment, and returns the removed mm³. */
-export async function keepLargestPart(
-  session: StudySession,
-  { id, mask }: Segment,
-  options?: JobOptions,
-): Promise<number> {
-  const largestPart = await filterComponents(mask, { maxComponentCount: 1 }, options);
-  if (largestPart === mask) return 0;
-  session.editDocument((document) =>
-    updateAnatomySegments(document, (segment) =>
-      segment.id === id ? editSegment(segment, largestPart) : segment,
-    ),
-  );
-  return computeMaskVolumeMm3(mask) - computeMaskVolumeMm3(largestPart);
 }

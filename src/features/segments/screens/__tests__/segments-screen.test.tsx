@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createAnatomyProposal } from "@test/builders/anatomy-proposal";
+import { createVoxelMask } from "@test/builders/mask";
 import { createPhantomVolume } from "@test/builders/phantom-volume";
+import { createAcceptedSegment } from "@test/builders/review";
 import { createFakeModelRunner } from "@test/fakes/fake-model-runner";
 import { matchVector } from "@test/match-vector";
 import { renderWithSession } from "@test/render-with-session";
@@ -12,7 +14,7 @@ import { createRenderer, type Renderer } from "@/core/rendering/renderer";
 import { ServiceError, type InferenceSession } from "@/core/services";
 import { loadSettingsStore } from "@/core/settings/settings-store";
 import type { NerveTrace } from "@/core/study/records/nerve-trace";
-import { proposeSegments } from "@/features/segments/store/segments-store";
+import { proposeSegments, saveSegment } from "@/features/segments/store/segments-store";
 import { SegmentsScreen } from "../segments-screen";
 
 let renderer: Renderer;
@@ -131,6 +133,26 @@ test("a color preset recolors every segment", async () => {
 
   const colors = session.store.getState().document.segments.map(({ color }) => color);
   expect(colors).toEqual(["#F59E0B", "#2DD4BF", "#F43F5E"]);
+});
+
+test("Keep largest part removes the smaller parts and marks the segment as edited", async () => {
+  const session = await renderScreen();
+  const mask = createVoxelMask(
+    [
+      [1, 1, 1],
+      [2, 1, 1],
+      [9, 9, 9],
+    ],
+    session.study,
+  );
+  await act(() => saveSegment(session, createAcceptedSegment(session.study, { mask })));
+
+  await pressButton("Options for Lower jaw");
+  await pressButton(/^Keep largest part/);
+
+  expect(
+    await screen.findByRole("radio", { name: "Lower jaw, 2.0 mm³, Edited" }),
+  ).toBeOnTheScreen();
 });
 
 test("a confirmed nerve trace becomes a canal segment", async () => {
