@@ -1,6 +1,6 @@
-import { availableParallelism } from "node:os";
 /** ONNX Runtime and CanvasKit load on first use, because most tests need neither. */
 import { readFile } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import type { InferenceSession, SkiaApi } from "@/core/services";
 import { adaptOnnxSession, throwInferenceError } from "./onnx-session";
 import { addSystemFont } from "./system-font";

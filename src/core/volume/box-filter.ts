@@ -7,7 +7,7 @@ import { createVoxelTransform, transformPoint } from "./voxel-transform";
 
 const MAX_TAPS_PER_AXIS = 4;
 /** A trilinear tap spans two voxels, so taps this many voxels apart leave no voxel out. */
-const MAX_TAP_DISTANCE = 1.6;
+const MAX_TAP_DISTANCE = 2.01;
 const TAPS_PER_SUBMISSION = 2 ** 21;
 
 export const BoxFilter = d.struct({ outputToVoxel: d.mat4x4f, tapCounts: d.vec3f });
