@@ -1,5 +1,7 @@
 import { getBlockCounts, MASK_BLOCK_WORD_COUNT, type Mask, type MaskBlock } from "./mask";
 
+const EMPTY_BLOCK: MaskBlock = new Uint32Array(MASK_BLOCK_WORD_COUNT);
+
 export interface EditOptions {
   readonly operation: "paint" | "erase";
   /** When given, only its voxels change. It has the grid of the edited mask. */
@@ -15,24 +17,19 @@ export interface MaskEditor {
 
 /** Edits a copy of `source` a word at a time, and copies a block only when it changes. */
 export function createMaskEditor(source: Mask, { operation, limitMask }: EditOptions): MaskEditor {
-  const [blockCountX, blockCountY] = getBlockCounts(source.grid);
+  const [blockCountX, blockCountY, blockCountZ] = getBlockCounts(source.grid);
   const isPainting = operation === "paint";
   const changedBlocks = new Map<number, MaskBlock>();
+  // By key, filled on first use. Without a JIT, an array is several times faster than a Map.
+  const currentBlocks = new Array<MaskBlock | undefined>(blockCountX * blockCountY * blockCountZ);
+  const isCopied = new Uint8Array(currentBlocks.length);
 
-  function editWord(blockKey: number, wordIndex: number, spanBits: number): void {
-    const bits = limitMask
-      ? spanBits & (limitMask.blocks.get(blockKey)?.[wordIndex] ?? 0)
-      : spanBits;
-    let changedBlock = changedBlocks.get(blockKey);
-    const block = changedBlock ?? source.blocks.get(blockKey);
-    const word = block ? block[wordIndex] | 0 : 0;
-    const editedWord = isPainting ? word | bits : word & ~bits;
-    if (editedWord === word) return;
-    if (!changedBlock) {
-      changedBlock = block ? block.slice() : new Uint32Array(MASK_BLOCK_WORD_COUNT);
-      changedBlocks.set(blockKey, changedBlock);
-    }
-    changedBlock[wordIndex] = editedWord;
+  function copyBlock(blockKey: number, block: MaskBlock): MaskBlock {
+    const copy = block.slice();
+    changedBlocks.set(blockKey, copy);
+    currentBlocks[blockKey] = copy;
+    isCopied[blockKey] = 1;
+    return copy;
   }
 
   // This runs for every row of a brush stroke, so it divides by the block size with shifts.
@@ -40,8 +37,16 @@ export function createMaskEditor(source: Mask, { operation, limitMask }: EditOpt
     const rowKey = blockCountX * ((y >> 5) + blockCountY * (z >> 5));
     const wordIndex = (y & 31) | ((z & 31) << 5);
     for (let x = startX; x < endX; x = (x | 31) + 1) {
-      const lastBit = endX > (x | 31) ? 31 : (endX - 1) & 31;
-      editWord(rowKey + (x >> 5), wordIndex, (-1 << (x & 31)) & ~(-2 << lastBit));
+      const blockKey = rowKey + (x >> 5);
+      let bits = -1 << (x & 31);
+      if (endX <= (x | 31)) bits &= ~(-1 << (endX & 31));
+      if (limitMask) bits &= limitMask.blocks.get(blockKey)?.[wordIndex] ?? 0;
+      const block = (currentBlocks[blockKey] ??= source.blocks.get(blockKey) ?? EMPTY_BLOCK);
+      const word = block[wordIndex];
+      const flippedBits = bits & (isPainting ? ~word : word);
+      if (flippedBits === 0) continue;
+      const changedBlock = isCopied[blockKey] ? block : copyBlock(blockKey, block);
+      changedBlock[wordIndex] = word ^ flippedBits;
     }
   }
 

@@ -10,10 +10,9 @@ import { useColors } from "@/theme/color-scheme";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useSession } from "@/workspace/session/session-context";
 import { BrushOptionsSheet } from "./brush-options-sheet";
-import { getBrushStore } from "./brush-store";
+import { getBrushStore, MAX_BRUSH_RADIUS_MM } from "./brush-store";
 
 const RADIUS_STEP_MM = 0.1;
-const MAX_RADIUS_MM = 5;
 
 /** The brush's radius, and the button that opens its other options. */
 export function BrushSlider({ isDisabled }: { readonly isDisabled?: boolean }): ReactElement {
@@ -29,7 +28,7 @@ export function BrushSlider({ isDisabled }: { readonly isDisabled?: boolean }): 
           value={radiusMm}
           valueText={formatLengthMm(radiusMm, 1)}
           minimum={RADIUS_STEP_MM}
-          maximum={MAX_RADIUS_MM}
+          maximum={MAX_BRUSH_RADIUS_MM}
           step={RADIUS_STEP_MM}
           markerColor={colors.text}
           isDisabled={isDisabled}

@@ -1,6 +1,9 @@
 import type { Mask } from "@/core/mask/mask";
 import { defineSessionStore } from "@/workspace/session/study-session";
 
+export const DEFAULT_BRUSH_RADIUS_MM = 1.5;
+export const MAX_BRUSH_RADIUS_MM = 5;
+
 export type BrushMode = "navigate" | "paint" | "erase";
 
 /** Both limits are inclusive. */
@@ -17,7 +20,7 @@ interface BrushSettings {
 }
 
 export const getBrushStore = defineSessionStore((): BrushSettings => ({
-  radiusMm: 1.5,
+  radiusMm: DEFAULT_BRUSH_RADIUS_MM,
   shape: "disc",
   limit: null,
 }));
