@@ -45,10 +45,10 @@ test("endo", async ({ page, touch }) => {
   await selectOption(page, "Trace");
   await waitForPanes(page);
   for (const [x, y] of [
-    [0.42, 0.45],
-    [0.37, 0.56],
-    [0.35, 0.67],
-    [0.33, 0.78],
+    [0.4, 0.42],
+    [0.41, 0.52],
+    [0.41, 0.62],
+    [0.42, 0.72],
   ]) {
     await touch.tap(await getPoint(getPane(page, "tooth-sagittal"), x, y));
   }
