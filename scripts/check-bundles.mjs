@@ -26,8 +26,8 @@ function buildBundle(platform, bundlePath) {
 }
 
 function listBundledPaths(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
-  return sources.map((path) => relative(process.cwd(), path));
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
+  return sections.flatMap(({ map }) => map.sources).map((path) => relative(process.cwd(), path));
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
