@@ -68,7 +68,7 @@ function applyRampFilter(projection: Float64Array): Float64Array {
   return filtered;
 }
 
-/** Like a scanner, it clips the result at the value of air. */
+/** Like a scanner, it rounds the result and clips it at the value of air. */
 export function simulateMetal(image: SliceImage, parts: readonly MetalPart[]): Float32Array {
   const { width, height, pixelMm } = image;
   const reach = Math.ceil(Math.hypot(width, height));
@@ -91,7 +91,7 @@ export function simulateMetal(image: SliceImage, parts: readonly MetalPart[]): F
       }
     }
   }
-  return result.map((value) => Math.min(Math.max(value, AIR_VALUE), 32767));
+  return result.map((value) => Math.min(Math.max(Math.round(value), AIR_VALUE), 32767));
 }
 
 /** In pixels; not positive inside metal. */

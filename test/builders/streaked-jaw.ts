@@ -44,5 +44,5 @@ export function createStreakedJawSlice(): Float32Array {
     height: JAW_SIZE,
     pixelMm: JAW_PIXEL_MM,
   };
-  return simulateMetal(image, FILLINGS).map(Math.round);
+  return simulateMetal(image, FILLINGS);
 }

@@ -21,8 +21,6 @@ const CLIPPED_AIR_MARGIN = 0.05;
 const NEGLIGIBLE_HARDENING = 0.04;
 /** How far the beam hardening model may go beyond what inpainting confirms. */
 const HARDENING_TOLERANCE = 0.25;
-/** The model is least exact at the metal's edge, where darkening by more would draw a rim. */
-const MAX_DARKENING = 0.8;
 /** How far soft tissue may move past its prior, so that its noise keeps its texture. */
 const PRIOR_TOLERANCE = 0.06;
 
@@ -102,11 +100,13 @@ export const subtractHardening = defineGridKernel(({ id }) => {
   }
   let blurred = airContrast;
   let inpaintingChange = d.f32(0);
+  let coreCount = d.u32(0);
   for (let y = -1; y <= 1; y++) {
     for (let x = -1; x <= 1; x++) {
       const neighbor = layout.$.pixels[getSlicePixelIndex(position.add(d.vec2i(x, y)))];
       blurred += neighbor.projected * getBlurWeight(x, y);
       inpaintingChange -= neighbor.artifacts.x * getBlurWeight(x, y);
+      coreCount += neighbor.isCore;
     }
   }
   const pixel = layout.$.pixels[getSlicePixelIndex(position)];
@@ -114,7 +114,8 @@ export const subtractHardening = defineGridKernel(({ id }) => {
   const upperTolerance = std.clamp(pixel.original - airContrast, 0, HARDENING_TOLERANCE);
   const change = std.clamp(
     -hardening * std.smoothstep(NEGLIGIBLE_HARDENING, 2 * NEGLIGIBLE_HARDENING, std.abs(hardening)),
-    std.max(std.min(inpaintingChange, 0) - HARDENING_TOLERANCE, -MAX_DARKENING),
+    // Darkening a pixel that touches metal would draw a rim.
+    std.select(std.min(inpaintingChange, 0) - HARDENING_TOLERANCE, 0, coreCount > 0),
     std.max(inpaintingChange, 0) + upperTolerance,
   );
   pixel.inpainted = blurred + inpaintingChange;
@@ -142,11 +143,7 @@ export const subtractPrior = defineGridKernel(({ id }) => {
   }
   const pixel = layout.$.pixels[getSlicePixelIndex(position)];
   const airContrast = std.min(layout.$.parameters.criteria.airContrast, -0.3);
-  // Air that the beam hardening model did not brighten at all needs no confirmation.
-  const airWeight = std.max(
-    std.smoothstep(0.25, 0.6, std.max(blurred, pixel.inpainted) / airContrast),
-    std.smoothstep(0.7, 0.95, blurred / airContrast),
-  );
+  const airWeight = std.smoothstep(0.25, 0.6, std.max(blurred, pixel.inpainted) / airContrast);
   const boneWeight = std.smoothstep(0.2, 0.5, std.min(blurred, pixel.inpainted + 0.1));
   // Inpainting hollows the teeth beside metal, so the densest tissue needs no confirmation.
   const toothWeight = std.smoothstep(0.55, 0.9, maximum);
