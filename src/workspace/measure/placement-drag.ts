@@ -24,7 +24,8 @@ export function startPlacementDrag(
 ): PointerDrag {
   const previousDraft = session.store.getState().draftAnnotation;
   const canAddTwoPoints = draft.pointsMm.length === 0 && draft.kind !== "note";
-  let fixedPointsMm: readonly Vec3[] = draft.pointsMm;
+  // A note's draft is complete while its dialog opens; a second tap then replaces its point.
+  let fixedPointsMm: readonly Vec3[] = draft.pointsMm.slice(0, POINT_COUNTS[draft.kind].max - 1);
 
   const placePoint = ({ pointMm, positionPt }: PanePointer): Annotation => {
     if (canAddTwoPoints && computeDistance2(positionPt, start.positionPt) > MAX_ADJUSTMENT_PT) {

@@ -106,6 +106,14 @@ describe("placing", () => {
     expect(getMeasureStore(pane.session).getState().promptedAnnotation?.kind).toBe("note");
   });
 
+  test("a double tap places a note with one point", () => {
+    const pane = createPane("note");
+
+    pane.tap([100, 100], [101, 100]);
+
+    expect(getMeasureStore(pane.session).getState().promptedAnnotation?.pointsMm).toHaveLength(1);
+  });
+
   test("a second finger cancels only the point that the first began", () => {
     const pane = createPane();
     pane.tap([100, 100]);
