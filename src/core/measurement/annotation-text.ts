@@ -59,6 +59,7 @@ function formatStatistics({ roiStatistics }: TextContext, { pointsMm }: Annotati
   const statistics = roiStatistics.get(pointsMm);
   if (statistics === undefined) return [];
   if (statistics === null) return ["No voxels inside"];
+  if (statistics === "failed") return ["Mean and SD failed", "Move the outline to retry"];
   const { mean, standardDeviation } = statistics;
   return [`Mean ${mean.toFixed(1)}, SD ${standardDeviation.toFixed(1)}`, "gray value (not HU)"];
 }

@@ -15,7 +15,7 @@ interface RoiStatistics {
 }
 
 /** Keyed by the identity of an ROI's points, so that an edited ROI never shows its old values. */
-export type RoiStatisticsMap = ReadonlyMap<Annotation["pointsMm"], RoiStatistics | null>;
+export type RoiStatisticsMap = ReadonlyMap<Annotation["pointsMm"], RoiStatistics | null | "failed">;
 
 /** Returns null when `roi` contains no voxel. */
 export async function computeRoiStatistics(
@@ -35,6 +35,29 @@ export async function computeRoiStatistics(
   };
 }
 
+/** Returns the ROIs that have an area but no statistics, failed ones included. */
+function listPendingRois(
+  annotations: readonly Annotation[],
+  statistics: RoiStatisticsMap,
+): Annotation[] {
+  return annotations.filter((annotation) => {
+    const result = statistics.get(annotation.pointsMm);
+    const isPending = result === undefined || result === "failed";
+    return isPending && measureAnnotation(annotation).kind === "area";
+  });
+}
+
+export function markPendingRoisFailed(
+  annotations: readonly Annotation[],
+  knownStatistics: RoiStatisticsMap,
+): RoiStatisticsMap {
+  const statistics = new Map(knownStatistics);
+  for (const { pointsMm } of listPendingRois(annotations, knownStatistics)) {
+    statistics.set(pointsMm, "failed");
+  }
+  return statistics;
+}
+
 /** Returns the statistics of every ROI in `annotations`, reusing those in `knownStatistics`. */
 export async function updateRoiStatistics(
   volume: GpuVolume,
@@ -44,12 +67,9 @@ export async function updateRoiStatistics(
 ): Promise<RoiStatisticsMap> {
   const currentPoints = new Set(annotations.map(({ pointsMm }) => pointsMm));
   const statistics = new Map([...knownStatistics].filter(([key]) => currentPoints.has(key)));
-  const pendingRois = annotations.filter(
-    ({ kind, pointsMm }) => (kind === "ellipse" || kind === "polygon") && !statistics.has(pointsMm),
-  );
+  const pendingRois = listPendingRois(annotations, statistics);
   const measureRoi = async (index: number): Promise<void> => {
     const roi = pendingRois[index];
-    if (measureAnnotation(roi).kind !== "area") return;
     statistics.set(roi.pointsMm, await computeRoiStatistics(volume, roi));
   };
   const batching = { itemCount: pendingRois.length, batchSize: 1 };

@@ -1,4 +1,4 @@
-import { updateRoiStatistics } from "@/core/measurement/roi-statistics";
+import { markPendingRoisFailed, updateRoiStatistics } from "@/core/measurement/roi-statistics";
 import { getCommittedAnnotations, type StudyStore } from "./study-store";
 
 /** Keeps `roiStatistics` up to date with the annotations of `store` until `signal` aborts. */
@@ -13,8 +13,11 @@ export function trackRoiStatistics(store: StudyStore, signal: AbortSignal): void
     const jobOptions = { signal: controller.signal };
     updateRoiStatistics(state.renderer.volume, annotations, state.roiStatistics, jobOptions).then(
       (roiStatistics) => store.setState({ roiStatistics }),
-      // A newer edit canceled the job, or the device was lost. Both start another job.
-      () => undefined,
+      () => {
+        if (jobOptions.signal.aborted) return;
+        // The next edit, or the recovery from a device loss, retries them.
+        store.setState({ roiStatistics: markPendingRoisFailed(annotations, state.roiStatistics) });
+      },
     );
   });
   signal.addEventListener("abort", () => {
