@@ -9,11 +9,13 @@ import {
 import { createReadWindow } from "../parsing/read-window";
 import { convertBytesToString } from "../parsing/text-decoding";
 import { createImageInstance, type ImageInstance } from "./image-instance";
-import { openInputFile, type ImportServices, type InputFile } from "./input-file";
+import { getInputPath, openInputFile, type ImportServices, type InputFile } from "./input-file";
 
 export type FileContent =
   | { readonly kind: "image"; readonly instance: ImageInstance }
   | { readonly kind: "zip" }
+  /** Empty, zero-filled, or cut off before its SOP class. */
+  | { readonly kind: "blank" }
   | { readonly kind: "other"; readonly refusal: Refusal };
 
 const ZIP_SIGNATURE = "PK\u0003\u0004";
@@ -38,19 +40,25 @@ function identifyOtherFormat(file: InputFile, signatureBytes: Uint8Array): FileC
       ? { kind: "other", refusal: { reason: "nested-archive" } }
       : { kind: "zip" };
   }
-  const name = file.zipEntry?.name ?? file.sourceFile.relativePath;
+  const name = getInputPath(file);
   if (name === MANIFEST_FILE_NAME) return { kind: "other", refusal: { reason: "state-file" } };
-  const reason = VENDOR_PROJECT_PATTERN.test(name) ? "vendor-project" : "not-an-image";
-  return { kind: "other", refusal: { reason } };
+  if (VENDOR_PROJECT_PATTERN.test(name)) {
+    return { kind: "other", refusal: { reason: "vendor-project" } };
+  }
+  if (signatureBytes.every((byte) => byte === 0)) return { kind: "blank" };
+  return { kind: "other", refusal: { reason: "not-an-image" } };
 }
 
-function explainMissingPixels({ fileMeta, dataSet }: DicomHeader): Refusal {
+function identifyWithoutPixels({ fileMeta, dataSet }: DicomHeader): FileContent {
   if (fileMeta.MediaStorageSOPClassUID === DICOMDIR_SOP_CLASS_UID) {
-    return { reason: "not-an-image", variant: "dicomdir-only" };
+    return { kind: "other", refusal: { reason: "not-an-image", variant: "dicomdir-only" } };
   }
   const isImage =
     dataSet.BitsAllocated !== undefined || CT_SOP_CLASS_PATTERN.test(dataSet.SOPClassUID ?? "");
-  return { reason: isImage ? "truncated-file" : "not-an-image" };
+  if (isImage) return { kind: "other", refusal: { reason: "truncated-file" } };
+  // SOPInstanceUID follows SOPClassUID, so with it the class is known to be complete.
+  if (dataSet.SOPInstanceUID === undefined) return { kind: "blank" };
+  return { kind: "other", refusal: { reason: "not-an-image" } };
 }
 
 async function readFileContent(
@@ -68,7 +76,7 @@ async function readFileContent(
     const header = await readHeader(services.codecs, input, startOffset, signal);
     return header.pixelData
       ? { kind: "image", instance: createImageInstance(file, header, header.pixelData) }
-      : { kind: "other", refusal: explainMissingPixels(header) };
+      : identifyWithoutPixels(header);
   } finally {
     await input.close();
   }

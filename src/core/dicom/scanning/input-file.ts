@@ -22,6 +22,11 @@ export function getInputByteLength({ sourceFile, zipEntry }: InputFile): number 
   return (zipEntry ?? sourceFile).byteLength;
 }
 
+/** The path may name the patient: never store or log it. */
+export function getInputPath({ sourceFile, zipEntry }: InputFile): string {
+  return zipEntry?.name ?? sourceFile.relativePath;
+}
+
 export function enforceFileCount(fileCount: number): void {
   if (fileCount > MAX_FILE_COUNT) {
     throw new DicomError("exceeds-limits", `fileCount exceeds ${MAX_FILE_COUNT}`);

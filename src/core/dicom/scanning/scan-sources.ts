@@ -3,6 +3,7 @@ import type { JobOptions } from "@/core/tasks/job-options";
 import { processInOrder } from "@/core/tasks/process-in-order";
 import { createTimeSlicer, yieldToEventLoop } from "@/core/tasks/time-slicer";
 import { convertErrorToRefusal, type Refusal } from "../dicom-error";
+import { rejectShortenedVolumes } from "./damaged-end-slices";
 import { createFrame } from "./frame";
 import { FrameGroups } from "./frame-groups";
 import { identifyFile } from "./identify-file";
@@ -13,7 +14,7 @@ import {
   type ImportServices,
   type InputFile,
 } from "./input-file";
-import { selectFileRefusals } from "./select-file-refusals";
+import { indicatesDamage, selectFileRefusals } from "./select-file-refusals";
 import { compareSeries, createSeries, isVolume, type Series } from "./series";
 
 /** It holds patient identity: keep it in memory only. */
@@ -29,6 +30,7 @@ interface Findings {
   readonly frameGroups: FrameGroups;
   readonly archives: SourceFile[];
   readonly refusals: Refusal[];
+  readonly damagedFiles: InputFile[];
 }
 
 const CONCURRENT_HEADER_COUNT = 12;
@@ -45,7 +47,11 @@ function scanFiles(
     load: (file) => identifyFile(services, file, signal),
     async consume(content, index) {
       if (content.kind === "zip") findings.archives.push(files[index].sourceFile);
-      if (content.kind === "other") findings.refusals.push(content.refusal);
+      if (content.kind === "blank") findings.damagedFiles.push(files[index]);
+      if (content.kind === "other") {
+        findings.refusals.push(content.refusal);
+        if (indicatesDamage(content.refusal)) findings.damagedFiles.push(files[index]);
+      }
       if (content.kind === "image") {
         for (let frameIndex = 0; frameIndex < content.instance.frameCount; frameIndex++) {
           findings.frameGroups.addFrame(createFrame(content.instance, frameIndex));
@@ -77,7 +83,10 @@ async function listArchivedFiles(
   return files;
 }
 
-async function rankSeries({ frameGroups }: Findings, signal?: AbortSignal): Promise<Series[]> {
+async function rankSeries(
+  { frameGroups, damagedFiles }: Findings,
+  signal?: AbortSignal,
+): Promise<Series[]> {
   await yieldToEventLoop();
   const yieldIfDue = createTimeSlicer(signal);
   const series: Series[] = [];
@@ -85,7 +94,7 @@ async function rankSeries({ frameGroups }: Findings, signal?: AbortSignal): Prom
     series.push(...createSeries(frames));
     await yieldIfDue();
   }
-  return series.sort(compareSeries);
+  return rejectShortenedVolumes(series, damagedFiles).sort(compareSeries);
 }
 
 /** Finds, groups, validates and ranks the series in `sources`, from their headers alone. */
@@ -94,7 +103,12 @@ export async function scanSources(
   sources: readonly Source[],
   options: JobOptions = {},
 ): Promise<SourceScan> {
-  const findings: Findings = { frameGroups: new FrameGroups(), archives: [], refusals: [] };
+  const findings: Findings = {
+    frameGroups: new FrameGroups(),
+    archives: [],
+    refusals: [],
+    damagedFiles: [],
+  };
   const files = await listSourceFiles(services, sources);
   await scanFiles(services, files, findings, options);
   let series = await rankSeries(findings, options.signal);

@@ -10,6 +10,10 @@ const DAMAGE_REASONS: readonly RefusalReason[] = [
   "exceeds-limits",
 ];
 
+export function indicatesDamage({ reason }: Refusal): boolean {
+  return DAMAGE_REASONS.includes(reason);
+}
+
 /** Selects the distinct refusals worth showing: a disc's viewer and index are not problems. */
 export function selectFileRefusals(
   refusals: readonly Refusal[],
@@ -21,8 +25,7 @@ export function selectFileRefusals(
       .map((refusal) => [`${refusal.reason} ${refusal.formatName}`, refusal]),
   );
   const problems = [...refusalsByKey.values()];
-  if (series.some(isVolume))
-    return problems.filter(({ reason }) => DAMAGE_REASONS.includes(reason));
+  if (series.some(isVolume)) return problems.filter(indicatesDamage);
   if (series.length > 0 || problems.length > 0) return problems;
   return [
     refusals.find(({ variant }) => variant === "dicomdir-only") ?? { reason: "not-an-image" },

@@ -51,7 +51,7 @@ function summarizeFrames(frames: readonly Frame[]): SeriesSummary {
   };
 }
 
-function rejectFrames(frames: readonly Frame[], refusal: Refusal): RejectedSeries {
+export function rejectFrames(frames: readonly Frame[], refusal: Refusal): RejectedSeries {
   return { ...summarizeFrames(frames), outcome: "reject", refusal };
 }
 

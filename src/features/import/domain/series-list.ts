@@ -4,14 +4,13 @@ import type { SourceScan } from "@/core/dicom/scanning/scan-sources";
 import { isVolume, type AcceptedSeries, type Series } from "@/core/dicom/scanning/series";
 import { formatCount } from "@/core/format/quantities";
 import { getAcquisitionPlaneKind } from "@/core/geometry/acquisition-plane";
+import { PLANE_TITLES } from "@/core/scene/plane-axes";
 
 export interface PatientSection {
   readonly patient: PatientDetails;
   /** In rank order, so refusals come last. */
   readonly data: Series[];
 }
-
-const PLANE_TITLES = { axial: "Axial", coronal: "Coronal", sagittal: "Sagittal" };
 
 export function groupSeriesByPatient(rankedSeries: readonly Series[]): PatientSection[] {
   const sections = new Map<string, PatientSection>();

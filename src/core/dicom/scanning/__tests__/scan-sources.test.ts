@@ -162,9 +162,34 @@ describe("refusals", () => {
     expect(await listSliceCounts(directory)).toEqual(["reject"]);
   });
 
+  test.each([
+    ["0.dcm", 0],
+    ["0.dcm", 400],
+    ["3.dcm", 0],
+    ["3.dcm", 100],
+    ["3.dcm", 200],
+    ["3.dcm", 400],
+  ])("does not open a series whose end slice %s is cut to %i bytes", async (name, byteLength) => {
+    const directory = createSeriesDirectory();
+    truncateSync(join(directory, name), byteLength);
+
+    expect(await listSliceCounts(directory)).toEqual(["reject"]);
+  });
+
+  test.each(["9.dcm", "4.txt"])(
+    "opens a series beside the unrelated empty file %s",
+    async (name) => {
+      const directory = createSeriesDirectory();
+      writeFileSync(join(directory, name), "");
+
+      expect(await listSliceCounts(directory)).toEqual([4]);
+    },
+  );
+
   test("reports a file that ends inside its header beside a series that opens", async () => {
     const directory = createSeriesDirectory();
-    truncateSync(join(directory, "3.dcm"), 400);
+    renameSync(join(directory, "3.dcm"), join(directory, "unnumbered.dcm"));
+    truncateSync(join(directory, "unnumbered.dcm"), 400);
 
     expect((await scanPath(directory)).fileRefusals).toEqual([{ reason: "truncated-file" }]);
   });
