@@ -1,17 +1,22 @@
 import { v4 as createUuid } from "uuid";
 import type { Source } from "@/core/services";
+import { listOrphanedStates } from "@/core/study/library/orphaned-states";
 import { releaseUnusedSources } from "@/core/study/library/source-grants";
 import { createStudyLabel } from "@/core/study/library/study-label";
-import { hasIntactVolume, listStudies, saveStudy } from "@/core/study/library/study-repository";
+import {
+  hasIntactVolume,
+  listStudies,
+  removeStudy,
+  saveStudy,
+} from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
-import { getStudyDirectory } from "@/core/study/study-paths";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import { DicomError } from "../dicom-error";
 import type { ImportServices } from "../scanning/input-file";
 import type { AcceptedSeries } from "../scanning/series";
 import { computeSeriesChecksum } from "./series-checksum";
-import { isSourceOfStudy } from "./study-source";
+import { hasSameUids, isSourceOfStudy } from "./study-source";
 import { writeVolume } from "./write-volume";
 
 export interface ImportRequest {
@@ -23,34 +28,45 @@ export interface ImportRequest {
   readonly reselectedStudyId?: string;
 }
 
+/** Writes the volume, then the record. */
+async function writeStudy(
+  services: ImportServices,
+  { series, sources, downsampleFactor, studyId }: ImportRequest & { readonly studyId: string },
+  existingStudies: readonly Study[],
+  options: JobOptions,
+): Promise<Study> {
+  const { dataSet } = series.frames[0].instance;
+  const isSynthetic = dataSet.SyntheticData === "YES";
+  const study: Study = {
+    ...(await writeVolume(services, { studyId, series, downsampleFactor }, options)),
+    id: studyId,
+    studyInstanceUid: series.studyInstanceUid,
+    seriesInstanceUid: series.seriesInstanceUid,
+    frameOfReferenceUid: dataSet.FrameOfReferenceUID ?? null,
+    label: isSynthetic ? "Sample study" : createStudyLabel(existingStudies),
+    importedAt: new Date().toISOString(),
+    acquisitionDate: series.acquisitionDate,
+    sources,
+    isDerived: series.isDerived,
+    isSynthetic,
+  };
+  await saveStudy(services.files, study);
+  return study;
+}
+
 async function createStudy(
   services: ImportServices,
-  { series, sources, downsampleFactor }: ImportRequest,
+  request: ImportRequest,
   existingStudies: readonly Study[],
   options: JobOptions,
 ): Promise<Study> {
   const studyId = createUuid();
-  const { dataSet } = series.frames[0].instance;
-  const isSynthetic = dataSet.SyntheticData === "YES";
   try {
-    const study: Study = {
-      ...(await writeVolume(services, { studyId, series, downsampleFactor }, options)),
-      id: studyId,
-      studyInstanceUid: series.studyInstanceUid,
-      seriesInstanceUid: series.seriesInstanceUid,
-      frameOfReferenceUid: dataSet.FrameOfReferenceUID ?? null,
-      label: isSynthetic ? "Sample study" : createStudyLabel(existingStudies),
-      importedAt: new Date().toISOString(),
-      acquisitionDate: series.acquisitionDate,
-      sources,
-      isDerived: series.isDerived,
-      isSynthetic,
-    };
-    await saveStudy(services.files, study);
+    const study = await writeStudy(services, { ...request, studyId }, existingStudies, options);
     throwIfAborted(options.signal);
     return study;
   } catch (error) {
-    await services.files.remove(getStudyDirectory(services.files, studyId));
+    await removeStudy(services.files, studyId);
     throw error;
   }
 }
@@ -79,7 +95,8 @@ async function refreshStudy(
 
 /**
  * Copies a series into the library. A series with the UIDs and checksum of an existing study gives
- * that study, with its states. A failed or canceled import leaves the library as it was.
+ * that study, with its states, even when its record is damaged. A failed or canceled import leaves
+ * the library as it was.
  */
 export async function importSeries(
   services: ImportServices,
@@ -87,17 +104,25 @@ export async function importSeries(
   options: JobOptions = {},
 ): Promise<Study> {
   const { series, reselectedStudyId } = request;
-  const { studies } = await listStudies(services.files);
+  const { studies, unreadableStudies } = await listStudies(services.files);
   const candidates = studies.filter(
     (study) => isSourceOfStudy(series, study) && study.id === (reselectedStudyId ?? study.id),
   );
-  const compareShare = candidates.length > 0 ? 0.5 : 0;
+  const orphanedStates = (await listOrphanedStates(services.files, unreadableStudies)).filter(
+    ({ manifest }) => hasSameUids(series, manifest),
+  );
+  const needsChecksum = candidates.length > 0 || orphanedStates.length > 0;
+  const compareShare = needsChecksum ? 0.5 : 0;
   const copyOptions = createStageOptions(options, compareShare, 1);
-  if (candidates.length > 0) {
+  if (needsChecksum) {
     const compareOptions = createStageOptions(options, 0, compareShare);
     const checksum = await computeSeriesChecksum(services, series, compareOptions);
     const existingStudy = candidates.find((study) => study.checksum === checksum);
     if (existingStudy) return refreshStudy(services, request, existingStudy, copyOptions);
+    const studyId = orphanedStates.find(({ manifest }) => manifest.checksum === checksum)?.studyId;
+    if (studyId !== undefined && reselectedStudyId === undefined) {
+      return writeStudy(services, { ...request, studyId }, studies, copyOptions);
+    }
   }
   if (reselectedStudyId !== undefined) {
     throw new DicomError("different-study", `UIDs or checksum differ from ${reselectedStudyId}`);

@@ -28,12 +28,21 @@ export interface StudySourceDetails {
 
 const ORIGIN_TOLERANCE_MM = 0.001;
 
+export function hasSameUids(
+  series: Series,
+  record: Pick<Study, "studyInstanceUid" | "seriesInstanceUid">,
+): boolean {
+  return (
+    series.studyInstanceUid === record.studyInstanceUid &&
+    series.seriesInstanceUid === record.seriesInstanceUid
+  );
+}
+
 /** Compares headers only. Two series that pass can still differ in checksum. */
 export function isSourceOfStudy(series: Series, study: Study): boolean {
   return (
     series.outcome === "accept" &&
-    series.studyInstanceUid === study.studyInstanceUid &&
-    series.seriesInstanceUid === study.seriesInstanceUid &&
+    hasSameUids(series, study) &&
     series.grid.dims.every(
       (count, axis) => Math.ceil(count / study.downsampleFactor) === study.dims[axis],
     ) &&

@@ -14,7 +14,7 @@ interface UnreadableStudyCardProps extends Pick<StudyHandlers, "onAction"> {
 const TEXTS: Record<UnreadableStudy["reason"], { title: string; subtitle: string }> = {
   damaged: {
     title: "Damaged study",
-    subtitle: "Its record can’t be read. Open the scan again from its source.",
+    subtitle: "Its record can’t be read. Open the scan again to get its saved states back.",
   },
   "newer-version": {
     title: "Study from a newer version",

@@ -1,9 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { truncateSync } from "node:fs";
 import { join } from "node:path";
 import { hasIntactVolume, listStudies } from "@/core/study/library/study-repository";
+import { listStates, saveState } from "@/core/study/states/state-repository";
+import { getStudyDirectory } from "@/core/study/study-paths";
 import { CanceledError } from "@/core/tasks/cancellation";
 import { ENCODING_NAMES } from "@test/builders/dicom-file";
 import type { SeriesOptions } from "@test/builders/dicom-series";
+import { createReview } from "@test/builders/review";
 import { createSeriesDirectory, readStoredValues } from "@test/import-fixtures";
 import { importPath } from "@test/import-path";
 import { createNodeServices, type NodeServices } from "@test/services/node-services";
@@ -151,6 +155,40 @@ describe("reselecting a source", () => {
 
     await expect(result).rejects.toMatchObject({ reason: "different-study" });
     expect((await listStudies(services.files)).studies).toEqual([study]);
+  });
+});
+
+describe("a study whose record is damaged", () => {
+  let damagedStudyId: string;
+
+  beforeEach(async () => {
+    const study = await importTestSeries();
+    await saveState(services, study, { id: randomUUID(), name: "Implant site" }, createReview());
+    truncateSync(join(getStudyDirectory(services.files, study.id), "study.json"), 10);
+    damagedStudyId = study.id;
+  });
+
+  async function listStateNames(studyId: string) {
+    return (await listStates(services.files, studyId)).states.map(({ name }) => name);
+  }
+
+  test("regains its states when it is imported again", async () => {
+    const study = await importTestSeries();
+
+    expect(await listStateNames(study.id)).toEqual(["Implant site"]);
+  });
+
+  test("gives no state to a series with other pixels", async () => {
+    const study = await importTestSeries({ getValue: () => 7 });
+
+    expect(await listStateNames(study.id)).toEqual([]);
+  });
+
+  test("keeps its states when the import fails", async () => {
+    services.files.injectFault({ operation: "commit", pathIncludes: "study.json" });
+
+    await expect(importTestSeries()).rejects.toMatchObject({ code: "disk-full" });
+    expect(await listStateNames(damagedStudyId)).toEqual(["Implant site"]);
   });
 });
 
