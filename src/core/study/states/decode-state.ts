@@ -1,7 +1,6 @@
 import type { z } from "zod";
 import type { Mask } from "@/core/mask/mask";
 import { decodeMask } from "@/core/mask/mask-encoding";
-import { resampleMask } from "@/core/mask/resample-mask";
 import type { CodecService } from "@/core/services";
 import { decodeRecord, RecordError } from "@/core/study/records/record-file";
 import type { Study } from "@/core/study/records/study";
@@ -10,6 +9,7 @@ import { mapInSlices } from "@/core/tasks/map-in-slices";
 import { COLLECTION_SCHEMAS } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
 import { isEndoCompatible } from "./endo-compatibility";
+import { resampleSourceMask } from "./source-masks";
 import type { Review, StateFiles, StateManifest } from "./state-files";
 import { convertSegmentMasks } from "./stored-segment";
 
@@ -59,7 +59,7 @@ export async function decodeState(
       throw new RecordError("damaged", `files.masks does not list ${fileName}`);
     const mask =
       masks.get(fileName) ??
-      (await resampleMask(await decodeMask(await readVerifiedFile(fileName)), study));
+      (await resampleSourceMask(await decodeMask(await readVerifiedFile(fileName)), study));
     masks.set(fileName, mask);
     return mask;
   }

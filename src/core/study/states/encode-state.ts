@@ -6,6 +6,7 @@ import type { Study } from "@/core/study/records/study";
 import { mapInSlices } from "@/core/tasks/map-in-slices";
 import { COLLECTION_SCHEMAS, type CollectionName } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
+import { getSourceMask } from "./source-masks";
 import {
   stateManifestSchema,
   type Review,
@@ -52,7 +53,7 @@ export async function encodeState(
 
   const storedSegments = await mapInSlices(document.segments, async (segment) => ({
     ...segment,
-    ...(await convertSegmentMasks(segment, addMask)),
+    ...(await convertSegmentMasks(segment, (mask) => addMask(getSourceMask(mask)))),
   }));
 
   const manifest = stateManifestSchema.parse({

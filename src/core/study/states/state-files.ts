@@ -8,11 +8,17 @@ export const MANIFEST_FILE_NAME = "state.json";
 /** An entity file is named by the SHA-256 of its content, so it never changes once written. */
 export const entityFileNameSchema = z.string().regex(/^[0-9a-f]{64}\.(json|mask)$/);
 
-const fileNamesSchema = z.array(entityFileNameSchema).readonly();
+const fileNamesSchema = z
+  .array(entityFileNameSchema)
+  .refine((fileNames) => new Set(fileNames).size === fileNames.length, "A file name is repeated")
+  .readonly();
+
+/** Far above what the name field accepts. The Library lays out every state's name at launch. */
+const MAX_STORED_NAME_LENGTH = 1000;
 
 export const stateManifestSchema = z.object({
   id: idSchema,
-  name: z.string(),
+  name: z.string().max(MAX_STORED_NAME_LENGTH),
   savedAt: z.iso.datetime(),
   appVersion: z.string(),
   studyInstanceUid: z.string(),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { downsampleGrid } from "@/core/dicom/pixels/downsample";
 import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import { listMaskVoxels } from "@test/builders/mask";
 import { writePhantomStudy } from "@test/builders/phantom-volume";
@@ -84,6 +85,36 @@ describe("restoring", () => {
     const { mask } = (await loadState(services, reducedStudy, identity.id)).document.segments[0];
 
     expect([mask.grid.dims, computeMaskVolumeMm3(mask)]).toEqual([[8, 8, 8], 512]);
+  });
+
+  test("keeps an unedited mask exact through a save at reduced resolution", async () => {
+    const segment = createAcceptedSegment(study);
+    const reducedStudy = { ...study, ...downsampleGrid(study, 3) };
+    await saveState(services, study, identity, createReview({ segments: [segment] }));
+    const reducedReview = await loadState(services, reducedStudy, identity.id);
+
+    await saveState(services, reducedStudy, identity, reducedReview);
+
+    const { mask } = (await loadState(services, study, identity.id)).document.segments[0];
+    expect(listMaskVoxels(mask)).toEqual(listMaskVoxels(segment.mask));
+  });
+
+  test("refuses a manifest that lists a record twice", async () => {
+    const { files } = await saveState(services, study, identity, createCompleteReview(study));
+    editManifest({ files: { ...files, arches: [...files.arches, ...files.arches] } });
+
+    await expect(loadState(services, study, identity.id)).rejects.toMatchObject({
+      reason: "damaged",
+    });
+  });
+
+  test("refuses a name of a million characters", async () => {
+    await saveState(services, study, identity, createReview());
+    editManifest({ name: "x".repeat(1_000_000) });
+
+    await expect(loadState(services, study, identity.id)).rejects.toMatchObject({
+      reason: "damaged",
+    });
   });
 
   test.each(["studyInstanceUid", "seriesInstanceUid", "checksum"])(
