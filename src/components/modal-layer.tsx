@@ -44,11 +44,7 @@ export function ModalLayer({
 
   return (
     <OverlayPortal>
-      <View
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
-      >
+      <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
           tabIndex={-1}

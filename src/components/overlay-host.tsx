@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   useContext,
   useId,
   useLayoutEffect,
@@ -30,9 +29,20 @@ export function OverlayHost({ children }: { readonly children: ReactNode }): Rea
         <View aria-hidden={overlays.size > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>
-        {[...overlays].map(([id, overlay]) => (
-          <Fragment key={id}>{overlay}</Fragment>
-        ))}
+        {[...overlays].map(([id, overlay], index) => {
+          const isTopmost = index === overlays.size - 1;
+          return (
+            <View
+              key={id}
+              accessibilityViewIsModal={isTopmost}
+              aria-hidden={!isTopmost}
+              collapsable={false}
+              style={StyleSheet.absoluteFill}
+            >
+              {overlay}
+            </View>
+          );
+        })}
       </View>
     </OverlayContext>
   );
