@@ -9,7 +9,8 @@ import { ListRow } from "@/components/list-row";
 import type { Study } from "@/core/study/records/study";
 import type { StateManifest } from "@/core/study/states/state-files";
 import { StateMenu, type StateChangeListener } from "./state-menu";
-import { describeState, UNREADABLE_STATE_MESSAGES } from "./state-text";
+import { describeState } from "./state-text";
+import { UnreadableStateRow } from "./unreadable-state-row";
 import { useStateListing } from "./use-state-listing";
 
 interface SavedStateRowsProps {
@@ -66,14 +67,10 @@ export function SavedStateRows({
           </View>
         </Fragment>
       ))}
-      {listing.unreadableStates.map(({ id, reason }) => (
-        <Fragment key={id}>
+      {listing.unreadableStates.map((state) => (
+        <Fragment key={state.id}>
           <Divider />
-          <ListRow
-            icon={TriangleAlert}
-            title="State can’t be opened"
-            subtitle={UNREADABLE_STATE_MESSAGES[reason]}
-          />
+          <UnreadableStateRow studyId={study.id} state={state} onDeleted={reloadListing} />
         </Fragment>
       ))}
       {menuState && (

@@ -16,10 +16,9 @@ import type { ShareService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import { exportStateArchive } from "@/core/study/states/state-archive";
 import type { StateManifest } from "@/core/study/states/state-files";
-import { removeState, renameState } from "@/core/study/states/state-repository";
-
-const FAILURE_MESSAGE =
-  "That did not work, and the state is unchanged. Check free storage and try again.";
+import { renameState } from "@/core/study/states/state-repository";
+import { DeleteStateDialog } from "./delete-state-dialog";
+import { STATE_ACTION_FAILURE_MESSAGE } from "./state-text";
 
 /** `name` is the state's new name, or null when the state was deleted. */
 export type StateChangeListener = (stateId: string, name: string | null) => void;
@@ -43,13 +42,11 @@ export function StateMenu({
   const job = useJob();
   const [step, setStep] = useState<"menu" | "update" | "rename" | "delete">("menu");
   const isBusy = job.state.status === "running";
-  const errorMessage = job.state.status === "failed" ? FAILURE_MESSAGE : undefined;
-  const errorBanner = errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />;
+  const errorMessage = job.state.status === "failed" ? STATE_ACTION_FAILURE_MESSAGE : undefined;
 
-  const changeState = (name: string | null): Promise<void> =>
+  const submitName = (name: string): Promise<void> =>
     job.start(async () => {
-      if (name === null) await removeState(services.files, study.id, state.id);
-      else await renameState(services.files, study.id, { id: state.id, name });
+      await renameState(services.files, study.id, { id: state.id, name });
       onChange(state.id, name);
       onClose();
     });
@@ -87,27 +84,24 @@ export function StateMenu({
           submitLabel="Rename"
           isBusy={isBusy}
           errorMessage={errorMessage}
-          onSubmit={changeState}
+          onSubmit={submitName}
           onClose={onClose}
         />
       );
     case "delete":
       return (
-        <Dialog
+        <DeleteStateDialog
           title={`Delete “${state.name}”?`}
-          message="Its measurements, arches and segments are deleted for good. The study stays."
-          actions={[
-            { label: "Delete state", variant: "danger", isBusy, onPress: () => changeState(null) },
-          ]}
+          studyId={study.id}
+          stateId={state.id}
+          onDeleted={() => onChange(state.id, null)}
           onClose={onClose}
-        >
-          {errorBanner}
-        </Dialog>
+        />
       );
     case "menu":
       return (
         <Sheet title={state.name} onClose={onClose}>
-          {errorBanner}
+          {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
           <ListGroup footnote="A state file holds no images. It opens on any device that has the same study.">
             {onUpdate && (
               <ListRow

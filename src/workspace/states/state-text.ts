@@ -11,6 +11,9 @@ export const UNREADABLE_STATE_MESSAGES: Record<RecordError["reason"], string> = 
   "newer-version": "This state was saved by a newer version of Lamina. Update the app to open it.",
 };
 
+export const STATE_ACTION_FAILURE_MESSAGE =
+  "That did not work, and the state is unchanged. Check free storage and try again.";
+
 /** Returns, for example, "Today 09:32 · 2 measurements, 1 arch". */
 export function describeState({ savedAt, files }: StateManifest): string {
   const counts: readonly (readonly [number, string, string?])[] = [

@@ -79,6 +79,7 @@ export function StatesHost({ stateId }: { readonly stateId?: string }): ReactEle
       {pendingStateId !== null && (
         <UnsavedChangesDialog
           title="Save before restoring?"
+          restoredStateId={pendingStateId}
           onSaved={() => restoreState(pendingStateId)}
           onDiscard={() => restoreState(pendingStateId)}
           onCancel={() => setPendingStateId(null)}

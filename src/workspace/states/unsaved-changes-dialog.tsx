@@ -5,6 +5,8 @@ import { useSaveForm } from "./use-save-form";
 
 interface UnsavedChangesDialogProps {
   readonly title: string;
+  /** The state that is restored next. Save never overwrites it. */
+  readonly restoredStateId?: string;
   readonly onSaved: () => void;
   readonly onDiscard: () => void;
   readonly onCancel: () => void;
@@ -12,28 +14,29 @@ interface UnsavedChangesDialogProps {
 
 export function UnsavedChangesDialog({
   title,
+  restoredStateId,
   onSaved,
   onDiscard,
   onCancel,
 }: UnsavedChangesDialogProps): ReactElement {
   const form = useSaveForm(onSaved);
-  const { currentState } = form;
+  const updatedState = form.currentState?.id === restoredStateId ? null : form.currentState;
   const isBusy = form.jobState.status === "running";
   return (
     <Dialog
       title={title}
       message={
-        currentState
-          ? `You have unsaved changes. Saving updates “${currentState.name}”.`
+        updatedState
+          ? `You have unsaved changes. Saving updates “${updatedState.name}”.`
           : "You have unsaved changes."
       }
       actions={[
-        { label: "Save", isBusy, onPress: () => form.requestSave(currentState) },
+        { label: "Save", isBusy, onPress: () => form.requestSave(updatedState) },
         { label: "Discard", variant: "danger", isDisabled: isBusy, onPress: onDiscard },
       ]}
       onClose={onCancel}
     >
-      <SaveFormFields form={form} hasNameField={!currentState} />
+      <SaveFormFields form={form} hasNameField={!updatedState} />
     </Dialog>
   );
 }
