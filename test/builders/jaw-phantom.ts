@@ -39,7 +39,7 @@ export function locateOnJaw([x, y]: Vec3): { arcPosMm: number; buccalMm: number 
   };
 }
 
-/** Teeth 9 mm apart with crowns 8 mm tall, on bone, with a ramus behind each lower row. */
+/** Teeth 9 mm apart with crowns 8 mm tall, rooted in bone, with a ramus behind each lower row. */
 export function sampleJawPhantom(pointMm: Vec3): number {
   const [x, y, z] = pointMm;
   const position = locateOnJaw(pointMm);
@@ -48,8 +48,10 @@ export function sampleJawPhantom(pointMm: Vec3): number {
   const noise = 30 * sin(12.9 * x + 78.2 * y + 37.7 * z);
   const isCrown = abs(z) > 0.8 && abs(z) < 8 && hypot((arcMm % 9) - 4.5, offsetMm) < 4.4;
   if (isCrown && arcMm < LAST_TOOTH_MM) return 2400 + noise;
-  const isMaxilla = z >= 8 && z < 22 && arcMm < LAST_TOOTH_MM;
-  const isMandible = z > -28 && z <= (arcMm > 64 ? 20 : -8) && arcMm < 88;
+  const isRoot = abs(z) >= 8 && abs(z) < 19 && hypot((arcMm % 9) - 4.5, offsetMm) < 3;
+  if (isRoot && arcMm < LAST_TOOTH_MM) return 1600 + noise;
+  const isMaxilla = z >= 10 && z < 22 && arcMm < LAST_TOOTH_MM;
+  const isMandible = z > -28 && z <= (arcMm > 64 ? 20 : -10) && arcMm < 88;
   if (offsetMm < 4.5 && (isMaxilla || isMandible)) return 1200 + noise;
   return (position.buccalMm < 16 ? 0 : -1000) + noise;
 }

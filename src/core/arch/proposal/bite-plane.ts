@@ -9,31 +9,14 @@ import type { SearchContext } from "./search-context";
 import { computeWallTexture } from "./wall-texture";
 
 /** Over the density of the jaws' cortical bone. */
-const ENAMEL_RATIOS = { min: 1.1, max: 1.5 };
-const MAX_TEXTURE = 0.15;
+const ENAMEL_RATIOS = { min: 1.1, max: 1.4 };
+const TOOTH_TEXTURE = 0.05;
 const CROWN_HEIGHT_MM = 7;
 /** Anything this dense is hard tissue, and bounds a gap as well as a tooth does. */
 const WALL_DENSITY = 0.6;
-const GAP_WEIGHT = 0.12;
-const NOTCH_WEIGHT = 12;
+const GAP_WEIGHT = 0.35;
+const SMOOTHING_RADIUS_MM = 4;
 const SLOPE_PAIRS = listSlopePairs(listMultiples(0.04, 0.16), listMultiples(0.05, 0.35));
-
-/** The vertical profiles at one point of a guide. */
-interface WallColumn {
-  readonly means: Float32Array;
-  readonly maxima: Float32Array;
-  readonly textures: Float32Array;
-}
-
-/** Returns how much thinner the wall is at each height than one crown above it and below it. */
-function measureNotches(means: Float32Array): Float32Array {
-  const densities = blurProfile(means, 2);
-  return densities.map((density, index) => {
-    const below = densities[Math.max(index - CROWN_HEIGHT_MM, 0)];
-    const above = densities[Math.min(index + CROWN_HEIGHT_MM, densities.length - 1)];
-    return Math.max(Math.min(below, above) - density, 0);
-  });
-}
 
 /** Returns how empty each height is between hard tissue above it and below it. */
 function measureGaps(maxima: Float32Array): Float32Array {
@@ -48,27 +31,20 @@ function measureGaps(maxima: Float32Array): Float32Array {
   );
 }
 
-/** The bite is amid the crowns, which are both dense and separate, or in the gap that missing ones leave. */
+/** The bite is amid the crowns, or in the gap that missing ones leave. Smooth bone is no crown. */
 function scoreBiteHeights(
-  { means, maxima, textures }: WallColumn,
+  maxima: Float32Array,
+  textures: Float32Array,
   cortexDensity: number,
 ): Float32Array {
-  const [enamels, separations, gaps] = [
-    maxima.map(
-      (density) =>
-        clampValue(density / cortexDensity, ENAMEL_RATIOS.min, ENAMEL_RATIOS.max) -
-        ENAMEL_RATIOS.min,
-    ),
-    textures.map((texture) => Math.min(texture, MAX_TEXTURE)),
-    measureGaps(maxima),
-  ].map((profile) => blurProfile(profile, CROWN_HEIGHT_MM));
-  const scores = gaps.map(
-    (gap, index) => Math.sqrt(Math.max(enamels[index] * separations[index], 0)) + GAP_WEIGHT * gap,
-  );
-  const notches = measureNotches(means);
-  return blurProfile(scores, CROWN_HEIGHT_MM).map(
-    (score, index) => score * (1 + NOTCH_WEIGHT * notches[index]),
-  );
+  const nearbyTextures = blurProfile(textures, CROWN_HEIGHT_MM);
+  const scores = measureGaps(maxima).map((gap, index) => {
+    const enamel =
+      clampValue(maxima[index] / cortexDensity, ENAMEL_RATIOS.min, ENAMEL_RATIOS.max) -
+      ENAMEL_RATIOS.min;
+    return Math.max(enamel * Math.min(nearbyTextures[index] / TOOTH_TEXTURE, 1), GAP_WEIGHT * gap);
+  });
+  return blurProfile(blurProfile(scores, CROWN_HEIGHT_MM), SMOOTHING_RADIUS_MM);
 }
 
 /** Sums the profiles, each shifted down by its rise. */
@@ -97,14 +73,10 @@ export async function findBitePlane(
     ...profile.filter((density) => density >= WALL_DENSITY),
   ]);
   const cortexDensity = computeMedian([WALL_DENSITY, ...wallDensities]);
-  const columns = computeWallTexture(means).map((textures, row) => ({
-    textures,
-    means: means[row],
-    maxima: maxima[row],
-  }));
+  const textures = selectEvenItems(computeWallTexture(means));
   await context.yieldIfDue();
-  const profiles = selectEvenItems(columns).map((column) =>
-    scoreBiteHeights(column, cortexDensity),
+  const profiles = selectEvenItems(maxima).map((profile, row) =>
+    scoreBiteHeights(profile, textures[row], cortexDensity),
   );
   const { plane } = guide;
   const pointsMm = selectEvenItems(guide.pointsMm);
