@@ -49,6 +49,10 @@ export function convertPatientToPlane(plane: SlicePlane, pointMm: Vec3): Vec2 {
   return [computeDot(offsetMm, plane.rightAxis), computeDot(offsetMm, plane.downAxis)];
 }
 
+export function projectOnPlane(plane: SlicePlane, pointMm: Vec3): Vec3 {
+  return convertPlaneToPatient(plane, convertPatientToPlane(plane, pointMm));
+}
+
 /** Positive when `pointMm` is behind the plane, as the viewer sees it. */
 export function computeSignedDistanceMm(plane: SlicePlane, pointMm: Vec3): number {
   "worklet";

@@ -1,10 +1,5 @@
 import { v4 as createUuid } from "uuid";
-import {
-  convertPatientToPlane,
-  convertPlaneToPatient,
-  type SlicePlane,
-} from "@/core/geometry/slice-plane";
-import type { Vec3 } from "@/core/geometry/vector";
+import { projectOnPlane } from "@/core/geometry/slice-plane";
 import {
   dragAnnotationPart,
   findAnnotationHit,
@@ -25,10 +20,6 @@ import { startPlacementDrag } from "./placement-drag";
 /** A point that is placed or moved on a thicker slab makes the whole annotation a projection. */
 function applyThickerSlab(annotation: Annotation, slab: Slab): Annotation {
   return slab.thicknessMm > annotation.slab.thicknessMm ? { ...annotation, slab } : annotation;
-}
-
-function projectOnPlane(plane: SlicePlane, pointMm: Vec3): Vec3 {
-  return convertPlaneToPatient(plane, convertPatientToPlane(plane, pointMm));
 }
 
 /** A tap selects the annotation, and a drag moves the part that was hit. */

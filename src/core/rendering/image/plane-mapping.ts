@@ -1,8 +1,8 @@
 import { d, std, tgpu, type TgpuRoot } from "typegpu";
 import {
   convertPatientToPlane,
-  convertPlaneToPatient,
   getPlaneNormal,
+  projectOnPlane,
   type SlicePlane,
 } from "@/core/geometry/slice-plane";
 import { computeDot, computeLength, type Vec2, type Vec3 } from "@/core/geometry/vector";
@@ -54,7 +54,7 @@ export function createPlaneMapper(root: TgpuRoot, grid: VoxelGrid): PlaneMapper 
     mapPlane(plane) {
       const { rightAxis, downAxis } = plane;
       // With the first voxel at the image's origin, the samples of an aligned plane are voxels.
-      const anchorMm = convertPlaneToPatient(plane, convertPatientToPlane(plane, grid.originMm));
+      const anchorMm = projectOnPlane(plane, grid.originMm);
       const imagePlane = { originMm: anchorMm, rightAxis, downAxis };
       uniform.write(imagePlane);
       const [centerX, centerY] = convertPatientToPlane(imagePlane, gridCenterMm);
