@@ -1,4 +1,4 @@
-import { d, std, tgpu } from "typegpu";
+import { d, std, tgpu, type TgpuRoot } from "typegpu";
 import { convertPatientToVoxel, countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
@@ -12,6 +12,7 @@ import { TILE_MARGIN } from "./tiling";
 /** Below this probability in the prior, a prediction is scaled down in proportion. */
 const FULL_SUPPORT_PROBABILITY = 0.2;
 const WORKGROUP_SIZE = 8;
+const VALUES_PER_UPLOAD = 2 ** 19;
 
 interface TilePrediction {
   readonly tile: VoxelGrid;
@@ -46,6 +47,15 @@ const storeCore = tgpu.computeFn({
 
 const getPipeline = cachePerRoot((root) => root.createComputePipeline({ compute: storeCore }));
 
+/** `writeBuffer` copies synchronously, so a whole tile at once would be a long task. */
+function uploadValues(root: TgpuRoot, buffer: GPUBuffer, values: Float32Array): Promise<void> {
+  const batching = { itemCount: values.length, batchSize: VALUES_PER_UPLOAD };
+  return submitInBatches(root, batching, (startIndex, count) => {
+    const batch = values.subarray(startIndex, startIndex + count);
+    root.device.queue.writeBuffer(buffer, startIndex * values.BYTES_PER_ELEMENT, batch);
+  });
+}
+
 /** Writes the core of a tile to `map`, suppressing each channel where `prior` rules it out. */
 export async function storeTile(
   map: ProbabilityMap,
@@ -62,9 +72,9 @@ export async function storeTile(
     root.createBindGroup(layout, { position, values, map: map.texture.createView() }),
   );
   try {
+    await uploadValues(root, root.unwrap(values), probabilities);
     await runWithMapBinding(prior, tile, (priorBindGroup) =>
       submitInBatches(root, { itemCount: 1, batchSize: 1 }, () => {
-        root.device.queue.writeBuffer(root.unwrap(values), 0, probabilities);
         pipeline
           .with(priorBindGroup)
           .dispatchWorkgroups(coreWidth / WORKGROUP_SIZE, coreHeight / WORKGROUP_SIZE, coreDepth);
