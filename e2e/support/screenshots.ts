@@ -1,5 +1,6 @@
 import path from "node:path";
-import { test, type Page } from "@playwright/test";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test, type Page } from "@playwright/test";
 import { openSampleStudy, openStudy } from "./studies";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -13,7 +14,7 @@ export function openScreenshotStudy(page: Page): Promise<void> {
 }
 
 /** Writes `screenshots/<size>-<scheme>/<name>.png` once two captures in a row are the same. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+async function writeScreenshot(page: Page, name: string): Promise<void> {
   const options = { path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`) };
   let previousImage = await page.screenshot(options);
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
@@ -22,4 +23,17 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     if (image.equals(previousImage)) return;
     previousImage = image;
   }
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Writes the screenshot, and fails the script at its end if axe finds a serious violation. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await writeScreenshot(page, name);
+  expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
 }

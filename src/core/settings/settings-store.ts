@@ -24,7 +24,7 @@ const settingsSchema = z.object({
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
 export type SettingsStore = StoreApi<Settings>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** Resolves once the stored settings are loaded. Every later `setState` is persisted. */
 export async function loadSettingsStore(preferences: PreferenceService): Promise<SettingsStore> {
