@@ -13,6 +13,8 @@ import { createFileName, getMimeType } from "./file-name";
 const EXPORTS_DIRECTORY_NAME = "exports";
 /** The app that a file was shared with may read it much later. */
 const RETENTION_MS = 24 * 60 * 60 * 1000;
+/** These can hold patient details, so no clean-up keeps them. */
+const UNRETAINED_TYPES: readonly ExportJob["type"][] = ["dicomSC", "dicomEnhanced"];
 
 interface ExportRequest
   extends Pick<ExportJob, "studyId" | "type">, Partial<Pick<ExportJob, "views" | "overlays">> {
@@ -95,7 +97,8 @@ async function pruneRecord(
   try {
     const job = await readRecord(files, path, exportJobSchema);
     const hasStudy = (await files.getInfo(getStudyDirectory(files, job.studyId))) !== null;
-    if (hasStudy && nowMs - Date.parse(job.createdAt) < RETENTION_MS) return job;
+    const isRecent = nowMs - Date.parse(job.createdAt) < RETENTION_MS;
+    if (hasStudy && isRecent && !UNRETAINED_TYPES.includes(job.type)) return job;
   } catch (error) {
     if (!(error instanceof RecordError)) throw error;
     if (error.reason === "newer-version") return null;

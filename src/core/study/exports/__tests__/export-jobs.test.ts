@@ -105,3 +105,12 @@ test.each([
 
   expect(existsSync(recordPath)).toBe(isKept);
 });
+
+test("clean-up removes even a recent DICOM export, which can hold patient details", async () => {
+  const { files, job, hasOutput } = await setUpJob();
+  await runExportJob(files, { ...job, type: "dicomSC" }, writeOutput);
+
+  await cleanUpExports(files);
+
+  expect(hasOutput()).toBe(false);
+});
