@@ -1,11 +1,10 @@
 /** Packages that ship only ES modules or untransformed React Native source. */
-const ES_MODULE_PACKAGES = ["typegpu", "tsover-runtime", "uuid", "wgpu-matrix"];
+const ES_MODULE_PACKAGES = ["typegpu", "tsover-runtime", "uuid"];
 const REACT_NATIVE_PACKAGES = [
   "@?react-native[^/]*",
   "@react-navigation",
   "lucide-react-native",
   "gifted-charts-core",
-  "immer",
   "standard-navigation",
 ];
 

@@ -15,8 +15,8 @@ export default defineConfig({
   outputDir: path.join(PROJECT_DIRECTORY, "test-results", process.env.E2E_RUN_ID),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  // The software GPU driver already uses every core.
-  workers: 1,
+  // Each worker runs a browser and a software GPU driver.
+  workers: "50%",
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: {

@@ -4,8 +4,9 @@ import { cameraLayout, DEPTH_RANGE_MM } from "./mesh-shaders";
 
 /** The last of these holds every translucent surface that lies behind the others. */
 export const TRANSLUCENT_LAYER_COUNT = 3;
+export const LAYER_COUNT = TRANSLUCENT_LAYER_COUNT + 1;
 /** The opaque layer follows the translucent ones. */
-export const OPAQUE_LAYER_INDEX = TRANSLUCENT_LAYER_COUNT;
+export const OPAQUE_LAYER_INDEX = LAYER_COUNT - 1;
 
 const OCCLUSION_PAIR_COUNT = 8;
 const OCCLUSION_RADIUS_MM = 2;

@@ -2,7 +2,12 @@ import type { TgpuBindGroup, TgpuRoot } from "typegpu";
 import { clampValue } from "@/core/geometry/scalar";
 import { getLinearSampler } from "@/core/gpu/samplers";
 import type { PixelSize } from "../view-renderer";
-import { compositeLayout, OPAQUE_LAYER_INDEX, TRANSLUCENT_LAYER_COUNT } from "./composite-shader";
+import {
+  compositeLayout,
+  LAYER_COUNT,
+  OPAQUE_LAYER_INDEX,
+  TRANSLUCENT_LAYER_COUNT,
+} from "./composite-shader";
 import { peelLayout } from "./mesh-shaders";
 
 export const LAYER_FORMAT = "rgba8unorm";
@@ -38,7 +43,7 @@ export function createLayerTargets(root: TgpuRoot, { widthPx, heightPx }: PixelS
       format,
       usage: GPUTextureUsage.RENDER_ATTACHMENT | GPUTextureUsage.TEXTURE_BINDING,
     });
-  const colors = createTexture(LAYER_FORMAT, OPAQUE_LAYER_INDEX + 1);
+  const colors = createTexture(LAYER_FORMAT, LAYER_COUNT);
   const createColorView = (baseArrayLayer: number): GPUTextureView =>
     colors.createView({ dimension: "2d", baseArrayLayer });
   // Translucent layers take turns to write one of two depth textures and to read the other.
