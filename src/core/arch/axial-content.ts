@@ -8,6 +8,7 @@ import { translatePoint, type Vec2, type Vec3 } from "@/core/geometry/vector";
 import { translatePoint2 } from "@/core/geometry/vector2";
 import { convertPatientToScreen, type Viewport } from "@/core/geometry/viewport";
 import { computeGridExtentMm, getGridCenterMm } from "@/core/geometry/voxel-grid";
+import { getOrientationLabels } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { OverlayShape } from "@/core/overlay/overlay-shape";
 import { PLANE_TITLES } from "@/core/scene/plane-axes";
@@ -118,6 +119,8 @@ export function getArchAxialSlice(scene: Scene, arch: Arch): SliceDefinition {
   return {
     ...slice,
     ...(proposal && framePoints(slice.plane, proposal.pointsMm)),
+    // The anterior label would cover the incisors.
+    edgeLabels: { ...getOrientationLabels(slice.plane), top: undefined },
     buildShapes: (viewport) => [
       ...buildCurveShapes(view.arch, arch, viewport),
       ...(isOverlayVisible(view, "crosshair") ? buildSectionLine(view.arch, arch, viewport) : []),

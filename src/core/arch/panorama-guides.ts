@@ -8,7 +8,7 @@ import type { Jaw } from "@/core/study/records/primitives";
 import { projectSectionLine, type PanoramaProjection } from "./panorama-projection";
 import { listSectionDrawings } from "./section-drawings";
 
-const MARKER_RADIUS_PT = 11;
+export const MARKER_RADIUS_PT = 11;
 const MARKER_INSET_PT = 17;
 const PENCIL_OUTLINE_PT: readonly Vec2[] = [
   [-5, 5],

@@ -8,10 +8,11 @@ import {
 } from "@/core/arch/panorama-content";
 import { getCurrentSection } from "@/core/arch/section";
 import { buildSectionContent, SECTION_PANE_ID } from "@/core/arch/section-content";
+import { formatSectionPosition } from "@/core/arch/section-text";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { Scene } from "@/core/scene/scene";
 import type { SliceContent } from "@/core/scene/slice-content";
-import type { Arch } from "@/core/study/records/arch";
+import type { Arch, SectionLocation } from "@/core/study/records/arch";
 import { useColors } from "@/theme/color-scheme";
 import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
 import { Pane } from "@/workspace/panes/pane";
@@ -26,7 +27,12 @@ import { getArchStore } from "../store/arch-store";
 import { startAxialDrag } from "../store/axial-tool";
 import { OptionsButton } from "./options-button";
 
-const MIN_ONE_LINE_TITLE_WIDTH_PT = 180;
+const MIN_TITLE_WIDTHS_PT = { oneLine: 180, twoLines: 125 };
+
+function fitSectionTitle(title: string, location: SectionLocation, widthPt: number): string {
+  if (widthPt < MIN_TITLE_WIDTHS_PT.twoLines) return formatSectionPosition(location);
+  return widthPt < MIN_TITLE_WIDTHS_PT.oneLine ? title.replace(" · ", "\n") : title;
+}
 
 export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
   const isSeriesShown = useIsSeriesShown();
@@ -78,10 +84,7 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
     return {
       ...content,
       shapes: [...content.shapes, ...buildNerveHandles(points, content.spec.viewport)],
-      title:
-        size.widthPt < MIN_ONE_LINE_TITLE_WIDTH_PT
-          ? content.title.replace(" · ", "\n")
-          : content.title,
+      title: fitSectionTitle(content.title, section.location, size.widthPt),
       color: isCurrent ? content.color : colors.textSecondary,
     };
   };

@@ -3,12 +3,13 @@ import PenTool from "lucide-react-native/icons/pen-tool";
 import Route from "lucide-react-native/icons/route";
 import Ruler from "lucide-react-native/icons/ruler";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SegmentedControl } from "@/components/segmented-control";
 import { ToolButton } from "@/components/tool-button";
 import { findArch } from "@/core/arch/arch-view";
 import { JAW_NAMES } from "@/core/arch/section-text";
 import { isOverlayVisible } from "@/core/scene/scene";
+import { SPACING } from "@/theme/tokens";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { useArch, useArchView } from "../hooks/use-arch";
@@ -45,31 +46,35 @@ export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }):
   return (
     <ToolRow>
       {hasJawControl && <JawControl />}
-      <ToolButton icon={PenTool} label="Draw" onPress={() => selectMode(session, "draw")} />
-      <ToolButton
-        icon={Ruler}
-        label="Measure"
-        isSelected={mode === "measure"}
-        onPress={() => toggleMode("measure")}
-      />
-      <ToolButton
-        icon={Route}
-        label="Nerve"
-        isSelected={mode === "nerve"}
-        isDisabled={!hasLowerArch}
-        onPress={() => toggleMode("nerve")}
-      />
-      <ToolButton
-        icon={Flag}
-        label="Guides"
-        isSelected={areGuidesVisible}
-        isDisabled={!hasArch}
-        onPress={() => setOverlayVisible(session, "guides", !areGuidesVisible)}
-      />
+      <View style={styles.tools}>
+        <ToolButton icon={PenTool} label="Draw" onPress={() => selectMode(session, "draw")} />
+        <ToolButton
+          icon={Ruler}
+          label="Measure"
+          isSelected={mode === "measure"}
+          onPress={() => toggleMode("measure")}
+        />
+        <ToolButton
+          icon={Route}
+          label="Nerve"
+          isSelected={mode === "nerve"}
+          isDisabled={!hasLowerArch}
+          onPress={() => toggleMode("nerve")}
+        />
+        <ToolButton
+          icon={Flag}
+          label="Guides"
+          isSelected={areGuidesVisible}
+          isDisabled={!hasArch}
+          onPress={() => setOverlayVisible(session, "guides", !areGuidesVisible)}
+        />
+      </View>
     </ToolRow>
   );
 }
 
 const styles = StyleSheet.create({
-  jaws: { flexGrow: 4, flexShrink: 1 },
+  jaws: { flexGrow: 1, flexShrink: 1 },
+  // With the row's own gaps, the labels would not fit a width of 320 pt.
+  tools: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: 1, marginRight: -SPACING.xs },
 });

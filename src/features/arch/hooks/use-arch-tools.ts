@@ -1,5 +1,6 @@
 import { useShowToast } from "@/components/toast";
 import type { PanoramaContent } from "@/core/arch/panorama-content";
+import { MARKER_RADIUS_PT } from "@/core/arch/panorama-guides";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { OverlayShape } from "@/core/overlay/overlay-shape";
 import type { SliceContent } from "@/core/scene/slice-content";
@@ -56,7 +57,10 @@ export function usePanoramaTool(arch: Arch): PointerTool<PanoramaContent> {
 
   return (pointer, content) => {
     const drag = startPanoramaDrag(session, arch, content, pointer);
-    if (content.guides.some((guide) => isOnMarker(guide, pointer.positionPt))) return drag;
+    // The canal passes just above the markers, so their touch margin would take its taps.
+    const radiusPt = mode === "nerve" ? MARKER_RADIUS_PT : undefined;
+    if (content.guides.some((guide) => isOnMarker(guide, pointer.positionPt, radiusPt)))
+      return drag;
     if (mode === "nerve")
       return startPanoramaNerveDrag(session, arch, content.spec, pointer) ?? unknownSideDrag;
     return mode === "measure" ? addScaleNotice(drag) : drag;

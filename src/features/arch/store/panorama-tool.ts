@@ -12,8 +12,12 @@ import { captureSection } from "./arch-actions";
 const MARKER_HIT_RADIUS_PT = 22;
 const LINE_HIT_DISTANCE_PT = 5;
 
-export function isOnMarker({ markerPt }: PanoramaGuide, touchPt: Vec2): boolean {
-  return computeDistance2(markerPt, touchPt) <= MARKER_HIT_RADIUS_PT;
+export function isOnMarker(
+  { markerPt }: PanoramaGuide,
+  touchPt: Vec2,
+  radiusPt = MARKER_HIT_RADIUS_PT,
+): boolean {
+  return computeDistance2(markerPt, touchPt) <= radiusPt;
 }
 
 /** The nearest is first. */
