@@ -41,8 +41,9 @@ const sharedConfig = {
 
 module.exports = {
   globalSetup: "<rootDir>/test/jest/global-setup.js",
-  // A software GPU driver takes seconds to compile a shader.
-  testTimeout: 60_000,
+  // A software GPU driver takes seconds to compile a shader, and a first run transforms lazily
+  // required modules inside a test.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

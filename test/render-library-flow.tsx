@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { configure, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { OverlayHost } from "@/components/overlay-host";
 import { SettingsContext } from "@/components/settings-context";
@@ -11,9 +11,6 @@ import { loadSettingsStore } from "@/core/settings/settings-store";
 import { ImportScreen } from "@/features/import/screens/import-screen";
 import { LibraryScreen } from "@/features/library/screens/library-screen";
 import { renderWithServices } from "./render-with-services";
-
-// These screens wait on real files, which a busy machine does not deliver in the default second.
-configure({ asyncUtilTimeout: 30_000 });
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

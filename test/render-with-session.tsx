@@ -1,6 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { configure } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { OverlayHost } from "@/components/overlay-host";
 import { ToastProvider } from "@/components/toast";
@@ -9,9 +8,6 @@ import type { Services } from "@/core/services";
 import { SessionContext } from "@/workspace/session/session-context";
 import { createStudySession, type StudySession } from "@/workspace/session/study-session";
 import { renderWithServices } from "./render-with-services";
-
-// A study's first jobs compile shaders on a software GPU driver.
-configure({ asyncUtilTimeout: 45_000 });
 
 const Stack = createNativeStackNavigator();
 

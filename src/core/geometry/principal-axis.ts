@@ -1,4 +1,4 @@
-import { computeCentroid } from "@/core/inference/anatomy/mask-points";
+import { computeCentroid } from "@/core/geometry/vector";
 import { computeDot, normalizeVector, subtractVectors, translatePoint, type Vec3 } from "./vector";
 
 const ITERATION_COUNT = 40;

@@ -1,7 +1,7 @@
 import { truncateSync } from "node:fs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { configure, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { OverlayHost } from "@/components/overlay-host";
 import { SettingsContext } from "@/components/settings-context";
 import { ToastProvider } from "@/components/toast";
@@ -15,9 +15,6 @@ import { pressButton } from "@test/render-library-flow";
 import { renderWithServices } from "@test/render-with-services";
 import { createNodeServices, type NodeServices } from "@test/services/node-services";
 import { StudyNavigator } from "../study-navigator";
-
-// Opening a study compiles shaders on a software GPU driver.
-configure({ asyncUtilTimeout: 45_000 });
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -65,6 +62,8 @@ async function placeWithScreenReader(toolName: string, actionNames: string[]) {
   const pane = await screen.findByLabelText("Axial view");
   for (const actionName of actionNames) {
     await fireEvent(pane, "accessibilityAction", { nativeEvent: { actionName } });
+    // A touch applies to the frame that is on screen.
+    await act(() => new Promise(requestAnimationFrame));
   }
 }
 

@@ -13,7 +13,7 @@ import {
 import { computeDistance, translatePoint, type Vec3 } from "@/core/geometry/vector";
 import { ARCH_POINT_COUNTS, type Arch } from "@/core/study/records/arch";
 import type { ReviewDocument } from "@/core/study/review-document";
-import { findInsertionIndex, insertItem } from "./insertion-index";
+import { findInsertionIndex, insertItem } from "@/core/geometry/insertion-index";
 
 /** Nearer control points would kink the spline. */
 const MIN_POINT_DISTANCE_MM = 1;

@@ -10,7 +10,7 @@ import {
   type Side,
 } from "@/core/study/records/nerve-trace";
 import { upsertRecord, type ReviewDocument } from "@/core/study/review-document";
-import { findInsertionIndex, insertItem } from "./insertion-index";
+import { findInsertionIndex, insertItem } from "@/core/geometry/insertion-index";
 
 const ON_SECTION_TOLERANCE_MM = 0.5;
 /** A molar's section also cuts the other side of the mandible, farther from its center than this. */

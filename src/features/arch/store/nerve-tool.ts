@@ -34,8 +34,11 @@ function startPlacementDrag(
 ): PointerDrag {
   const restoreSection = captureSection(session);
   const onMove = (pointer: PanePointer): void => {
-    const document = placePoint(pointer);
-    session.previewDocument(() => document);
+    // Only the traces are replaced, because a model run can finish during the drag.
+    const { nerveTraces } = placePoint(pointer);
+    session.previewDocument((current) =>
+      nerveTraces === current.nerveTraces ? current : { ...current, nerveTraces },
+    );
   };
   onMove(start);
   return {

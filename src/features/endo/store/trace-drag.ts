@@ -1,3 +1,4 @@
+import { findInsertionIndex } from "@/core/geometry/insertion-index";
 import { listToothTraces } from "@/core/endo/tooth-records";
 import { isPointOnPlane } from "@/core/endo/trace-shapes";
 import { addVectors, subtractVectors } from "@/core/geometry/vector";
@@ -8,7 +9,7 @@ import type { CanalTrace, EndoTooth } from "@/core/study/records/endo";
 import { upsertRecord } from "@/core/study/review-document";
 import type { PanePointer, PointerDrag } from "@/workspace/gestures/pointer-tool";
 import type { StudySession } from "@/workspace/session/study-session";
-import { createTrace, findInsertionIndex, insertPoint, movePoint } from "../domain/trace-edits";
+import { createTrace, insertPoint, movePoint } from "../domain/trace-edits";
 import {
   getEndoStore,
   getTraceSelection,
