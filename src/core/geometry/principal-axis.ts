@@ -1,5 +1,11 @@
-import { computeCentroid } from "@/core/geometry/vector";
-import { computeDot, normalizeVector, subtractVectors, translatePoint, type Vec3 } from "./vector";
+import {
+  computeCentroid,
+  computeDot,
+  normalizeVector,
+  subtractVectors,
+  translatePoint,
+  type Vec3,
+} from "./vector";
 
 const ITERATION_COUNT = 40;
 

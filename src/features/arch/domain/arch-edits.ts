@@ -5,11 +5,7 @@ import {
   getArchPlane,
   orientArch,
 } from "@/core/arch/arch-curve";
-import {
-  convertPatientToPlane,
-  convertPlaneToPatient,
-  getPlaneNormal,
-} from "@/core/geometry/slice-plane";
+import { projectOnPlane, getPlaneNormal } from "@/core/geometry/slice-plane";
 import { computeDistance, translatePoint, type Vec3 } from "@/core/geometry/vector";
 import { ARCH_POINT_COUNTS, type Arch } from "@/core/study/records/arch";
 import type { ReviewDocument } from "@/core/study/review-document";
@@ -25,8 +21,7 @@ export function saveArch(document: ReviewDocument, arch: Arch): ReviewDocument {
 }
 
 export function projectOnArchPlane(arch: Arch, pointMm: Vec3): Vec3 {
-  const plane = getArchPlane(arch);
-  return convertPlaneToPatient(plane, convertPatientToPlane(plane, pointMm));
+  return projectOnPlane(getArchPlane(arch), pointMm);
 }
 
 export function isClearOfPoints(pointsMm: readonly Vec3[], pointMm: Vec3): boolean {
