@@ -22,22 +22,38 @@ export function pauseSubmissions(root: TgpuRoot): () => void {
 }
 
 /**
- * Splits a long job into short submissions and waits for each, so that the GPU watchdog never
- * fires, frames are drawn in between, and the job can be canceled.
+ * Splits a long job into short batches, so that the GPU watchdog never fires, frames are drawn in
+ * between, and the job can be canceled. `processBatch` waits for the GPU, as a read-back does.
  */
-export async function submitInBatches(
+export async function processInBatches(
   root: TgpuRoot,
   { itemCount, batchSize }: Batching,
-  submitBatch: (startIndex: number, count: number) => void | Promise<void>,
+  processBatch: (startIndex: number, count: number) => Promise<void>,
   { signal, onProgress }: JobOptions = {},
 ): Promise<void> {
   for (let startIndex = 0; startIndex < itemCount; startIndex += batchSize) {
     await pendingResumes.get(root);
     throwIfAborted(signal);
     const count = Math.min(batchSize, itemCount - startIndex);
-    await submitBatch(startIndex, count);
-    await root.device.queue.onSubmittedWorkDone();
+    await processBatch(startIndex, count);
     onProgress?.((startIndex + count) / itemCount);
   }
   throwIfAborted(signal);
+}
+
+/**
+ * Like `processInBatches`, for batches that read nothing back: it waits for the GPU after each.
+ * On a phone, every such wait takes at least one display refresh.
+ */
+export function submitInBatches(
+  root: TgpuRoot,
+  batching: Batching,
+  submitBatch: (startIndex: number, count: number) => void | Promise<void>,
+  options?: JobOptions,
+): Promise<void> {
+  const processBatch = async (startIndex: number, count: number): Promise<void> => {
+    await submitBatch(startIndex, count);
+    await root.device.queue.onSubmittedWorkDone();
+  };
+  return processInBatches(root, batching, processBatch, options);
 }

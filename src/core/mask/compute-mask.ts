@@ -1,8 +1,9 @@
 /** Builds a `Mask` from a shader function that decides each voxel. */
 import { d, std, tgpu, type TgpuComputePipeline, type TgpuRoot } from "typegpu";
+import type { Vec3 } from "@/core/geometry/vector";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import { readBuffer } from "@/core/gpu/read-back";
-import { submitInBatches } from "@/core/gpu/submissions";
+import { processInBatches } from "@/core/gpu/submissions";
 import type { VoxelBox } from "@/core/rendering/view-spec";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { listBlockIndices } from "./block-range";
@@ -17,7 +18,7 @@ import {
 } from "./mask";
 import { cacheMaskStatistics } from "./mask-statistics";
 
-const BLOCKS_PER_BATCH = 64;
+const BLOCKS_PER_BATCH = 128;
 const WORKGROUP_SIZE = 64;
 
 const BlockBatch = d.struct({
@@ -75,6 +76,8 @@ interface MaskRequest {
   readonly grid: VoxelGrid;
   /** Only voxels in this box are tested. It is clamped to `grid`. */
   readonly box: VoxelBox;
+  /** Returns false for a block that is known to be empty, which is then not tested. */
+  readonly isCandidateBlock?: (blockIndex: Vec3) => boolean;
 }
 
 function clampBox({ start, end }: VoxelBox, { dims }: VoxelGrid): VoxelBox {
@@ -86,11 +89,11 @@ function clampBox({ start, end }: VoxelBox, { dims }: VoxelGrid): VoxelBox {
 
 export async function computeMask(
   root: TgpuRoot,
-  { pipeline, grid, box }: MaskRequest,
+  { pipeline, grid, box, isCandidateBlock = () => true }: MaskRequest,
   options: JobOptions = {},
 ): Promise<Mask> {
   const { start, end } = clampBox(box, grid);
-  const blockIndices = listBlockIndices({ start, end });
+  const blockIndices = listBlockIndices({ start, end }).filter(isCandidateBlock);
   const blockCounts = getBlockCounts(grid);
   const blocks = new Map<number, MaskBlock>();
   await pipeline.initAsync();
@@ -119,7 +122,7 @@ export async function computeMask(
 
   try {
     const batching = { itemCount: blockIndices.length, batchSize: BLOCKS_PER_BATCH };
-    await submitInBatches(root, batching, packBatch, options);
+    await processInBatches(root, batching, packBatch, options);
   } finally {
     batch.destroy();
     packedBlocks.destroy();

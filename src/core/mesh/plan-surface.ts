@@ -1,5 +1,5 @@
 import type { TgpuRoot } from "typegpu";
-import { submitInBatches } from "@/core/gpu/submissions";
+import { processInBatches } from "@/core/gpu/submissions";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { createChunkClassifier } from "./chunk-classifier";
 import { listDependentChunks } from "./chunks";
@@ -51,7 +51,7 @@ export async function planChunks(
 
   try {
     const batching = { itemCount: chunkKeys.length, batchSize: MAX_BATCH_CHUNK_COUNT };
-    await submitInBatches(root, batching, countBatch, options);
+    await processInBatches(root, batching, countBatch, options);
   } finally {
     classifier.destroy();
   }

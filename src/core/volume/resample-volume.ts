@@ -2,7 +2,7 @@ import { d, std, tgpu } from "typegpu";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
-import { submitInBatches } from "@/core/gpu/submissions";
+import { processInBatches } from "@/core/gpu/submissions";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { averageOutputVoxel, BoxFilter, planBoxFilter } from "./box-filter";
 import type { GpuVolume } from "./gpu-volume";
@@ -91,7 +91,7 @@ export async function resampleVolume(
     result.set(new Float32Array(bytes), startSlice * sliceLength);
   };
   try {
-    await submitInBatches(root, { itemCount: sliceCount, batchSize }, resampleBatch, jobOptions);
+    await processInBatches(root, { itemCount: sliceCount, batchSize }, resampleBatch, jobOptions);
     return result;
   } finally {
     values.destroy();

@@ -4,9 +4,26 @@ import { submitInBatches } from "@/core/gpu/submissions";
 import { ServiceError, type FileReader } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { processInOrder } from "@/core/tasks/process-in-order";
 
-/** Bounds the copies in flight, and the time for which one `writeTexture` blocks JavaScript. */
+/** Bounds the time for which one `writeTexture` blocks JavaScript. */
 const SLAB_BYTE_LENGTH = 4 * 2 ** 20;
+/** Bounds the copies in flight. */
+const SLABS_PER_BATCH = 4;
+
+interface Slab {
+  readonly startSlice: number;
+  /** In slices. */
+  readonly depth: number;
+}
+
+function listSlabs(sliceCount: number, sliceByteLength: number): Slab[] {
+  const maxDepth = Math.ceil(SLAB_BYTE_LENGTH / sliceByteLength);
+  return Array.from({ length: Math.ceil(sliceCount / maxDepth) }, (_, index) => {
+    const startSlice = index * maxDepth;
+    return { startSlice, depth: Math.min(maxDepth, sliceCount - startSlice) };
+  });
+}
 
 /** Streams a volume file into a new 3D texture, a slab at a time, without decoding it. */
 export async function uploadVoxels(
@@ -37,17 +54,25 @@ export async function uploadVoxels(
         GPUTextureUsage.RENDER_ATTACHMENT,
     }),
   );
-  const uploadSlab = async (startSlice: number, count: number): Promise<void> => {
-    root.device.queue.writeTexture(
-      { texture, origin: [0, 0, startSlice] },
-      await reader.read(startSlice * sliceByteLength, count * sliceByteLength),
-      { bytesPerRow, rowsPerImage: rowCount },
-      [columnCount, rowCount, count],
-    );
-  };
+  const slabs = listSlabs(sliceCount, sliceByteLength);
+  const uploadSlabs = (startIndex: number, count: number): Promise<void> =>
+    processInOrder(slabs.slice(startIndex, startIndex + count), {
+      concurrency: 1,
+      load: ({ startSlice, depth }) =>
+        reader.read(startSlice * sliceByteLength, depth * sliceByteLength),
+      async consume(bytes, index) {
+        const { startSlice, depth } = slabs[startIndex + index];
+        root.device.queue.writeTexture(
+          { texture, origin: [0, 0, startSlice] },
+          bytes,
+          { bytesPerRow, rowsPerImage: rowCount },
+          [columnCount, rowCount, depth],
+        );
+      },
+    });
   try {
-    const batchSize = Math.ceil(SLAB_BYTE_LENGTH / sliceByteLength);
-    await submitInBatches(root, { itemCount: sliceCount, batchSize }, uploadSlab, options);
+    const batching = { itemCount: slabs.length, batchSize: SLABS_PER_BATCH };
+    await submitInBatches(root, batching, uploadSlabs, options);
     return texture;
   } catch (error) {
     texture.destroy();

@@ -3,7 +3,7 @@ import { convertVoxelToPatient, getGridAxes, type VoxelGrid } from "@/core/geome
 import { defineGridKernel, dispatchGrid } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
-import { submitInBatches } from "@/core/gpu/submissions";
+import { processInBatches } from "@/core/gpu/submissions";
 import { loadImageIntensity } from "@/core/rendering/image/intensity-image";
 import { createPlaneMapper } from "@/core/rendering/image/plane-mapping";
 import { createReslicer, type ResliceRequest } from "@/core/rendering/image/reslicer";
@@ -120,7 +120,7 @@ export async function readEnhancedSlices(
   };
   try {
     const batching = { itemCount: sliceCount, batchSize: 1 };
-    await submitInBatches(root, batching, readSlice, createStageOptions(options, metalShare, 1));
+    await processInBatches(root, batching, readSlice, createStageOptions(options, metalShare, 1));
   } finally {
     for (const resource of [planeMapper, reslicer, words, packing.buffer]) resource.destroy();
   }

@@ -7,6 +7,7 @@ import {
   sampleProbabilities,
   type ProbabilityMap,
 } from "@/core/inference/probability-map";
+import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { TILE_MARGIN } from "./tiling";
 
 /** Below this probability in the prior, a prediction is scaled down in proportion. */
@@ -48,12 +49,17 @@ const storeCore = tgpu.computeFn({
 const getPipeline = cachePerRoot((root) => root.createComputePipeline({ compute: storeCore }));
 
 /** `writeBuffer` copies synchronously, so a whole tile at once would be a long task. */
-function uploadValues(root: TgpuRoot, buffer: GPUBuffer, values: Float32Array): Promise<void> {
-  const batching = { itemCount: values.length, batchSize: VALUES_PER_UPLOAD };
-  return submitInBatches(root, batching, (startIndex, count) => {
-    const batch = values.subarray(startIndex, startIndex + count);
-    root.device.queue.writeBuffer(buffer, startIndex * values.BYTES_PER_ELEMENT, batch);
-  });
+async function uploadValues(
+  root: TgpuRoot,
+  buffer: GPUBuffer,
+  values: Float32Array,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  for (let startIndex = 0; startIndex < values.length; startIndex += VALUES_PER_UPLOAD) {
+    const part = values.subarray(startIndex, startIndex + VALUES_PER_UPLOAD);
+    root.device.queue.writeBuffer(buffer, startIndex * values.BYTES_PER_ELEMENT, part);
+    await yieldIfDue();
+  }
 }
 
 /** Writes the core of a tile to `map`, suppressing each channel where `prior` rules it out. */

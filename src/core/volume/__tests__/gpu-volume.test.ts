@@ -1,13 +1,14 @@
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { Study } from "@/core/study/records/study";
 import {
+  createPhantomStudy,
   createPhantomVolume,
   writePhantomStudy,
   type Phantom,
 } from "@test/builders/phantom-volume";
 import { createNodeServices } from "@test/services/node-services";
 import { setUpGpuRoot } from "@test/shared-gpu-root";
-import { loadVolume } from "../gpu-volume";
+import { createVolume, loadVolume } from "../gpu-volume";
 import { resizeGrid } from "../reduce-grid";
 import { resampleVolume } from "../resample-volume";
 import { PATIENT_GRID } from "../voxel-transform";
@@ -87,4 +88,19 @@ describe("resampling", () => {
 
     expect([...values]).toEqual([volume.levels.air, volume.levels.air]);
   });
+});
+
+test("a volume that uploads in several batches keeps its slices in order", async () => {
+  const sliceLength = 1024 * 1024;
+  const sliceValues = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+  const study = createPhantomStudy({ dims: [1024, 1024, 11], originMm: [0, 0, 0] });
+  const voxels = new Int16Array(sliceLength * sliceValues.length);
+  sliceValues.forEach((value, index) => voxels.fill(value, index * sliceLength));
+  const read = async (byteOffset: number, byteLength: number) =>
+    voxels.buffer.slice(byteOffset, byteOffset + byteLength);
+
+  const volume = await createVolume(getRoot(), { byteLength: voxels.byteLength, read }, study);
+
+  const firstColumn = await resampleVolume(volume, { ...PATIENT_GRID, dims: [1, 1, 11] });
+  expect([...firstColumn]).toEqual(sliceValues);
 });
