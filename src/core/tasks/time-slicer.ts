@@ -7,6 +7,10 @@ type TaskScheduler = (task: () => void) => void;
 
 let scheduleTask: TaskScheduler = (task) => setTimeout(task, 0);
 
+// Shared by all slicers, so that short loops in succession do not add up to one long task.
+let sliceStartMs = 0;
+let lastStepEndMs = 0;
+
 /** Replaces the timer with which `yieldToEventLoop` resumes. */
 export function setTaskScheduler(scheduler: TaskScheduler): void {
   scheduleTask = scheduler;
@@ -21,12 +25,13 @@ export function yieldToEventLoop(): Promise<void> {
  * time slice has elapsed, and rejects with `CanceledError` once `signal` has aborted.
  */
 export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
-  let sliceStartMs = Date.now();
+  if (Date.now() - lastStepEndMs >= TIME_SLICE_MS) sliceStartMs = Date.now();
   return async () => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
       await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
+    lastStepEndMs = Date.now();
     throwIfAborted(signal);
   };
 }

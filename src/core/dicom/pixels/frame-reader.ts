@@ -1,6 +1,7 @@
 import type { TgpuRoot } from "typegpu";
 import { createGpuRoot } from "@/core/gpu/gpu-root";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { createTimeSlicer, yieldToEventLoop } from "@/core/tasks/time-slicer";
 import type { Frame } from "../scanning/frame";
 import { isEncapsulated, type ImageInstance } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
@@ -15,6 +16,7 @@ interface FrameReader {
 
 async function createRleRoot(gpu: GPU | null): Promise<TgpuRoot> {
   const root = await createGpuRoot(gpu);
+  await yieldToEventLoop();
   await getRlePipeline(root).initAsync();
   return root;
 }
@@ -24,6 +26,8 @@ export function createFrameReader(services: ImportServices, options: JobOptions)
   const { signal } = options;
   const multiFrameReaders = new Map<ImageInstance, Promise<InstanceReader>>();
   let rleRoot: Promise<TgpuRoot> | undefined;
+  const yieldIfDue = createTimeSlicer();
+  let decodeQueue = Promise.resolve();
 
   async function readFrame({ instance, frameIndex }: Frame): Promise<Uint8Array> {
     if (instance.frameCount === 1) {
@@ -42,7 +46,11 @@ export function createFrameReader(services: ImportServices, options: JobOptions)
       const bytes = await readFrame(frame);
       if (!isEncapsulated(frame.instance)) return bytes;
       rleRoot ??= createRleRoot(services.gpu);
-      return decodeRleFrame(await rleRoot, bytes, frame.instance.format);
+      const root = await rleRoot;
+      // Frames that waited for the device would otherwise all be decoded in one task.
+      decodeQueue = decodeQueue.then(yieldIfDue);
+      await decodeQueue;
+      return decodeRleFrame(root, bytes, frame.instance.format);
     },
     async close() {
       await Promise.allSettled([
