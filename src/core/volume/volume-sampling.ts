@@ -89,6 +89,23 @@ export const sampleIntensity = tgpu.fn(
   );
 });
 
+/** Equals `sampleIntensity` where at most one component of `voxelIndex` is fractional. */
+export const sampleIntensityOnAxis = tgpu.fn(
+  [d.vec3f],
+  d.f32,
+)((voxelIndex) => {
+  "use gpu";
+  const nearestCenter = std.round(voxelIndex);
+  const offset = voxelIndex.sub(nearestCenter);
+  const distance = std.max(std.length(offset), CENTER_TOLERANCE);
+  const nextCenter = nearestCenter.add(std.round(offset.div(distance)));
+  return std.mix(
+    loadTissueIntensity(d.vec3i(nearestCenter)),
+    loadTissueIntensity(d.vec3i(nextCenter)),
+    std.select(0, distance, distance > CENTER_TOLERANCE),
+  );
+});
+
 /** True up to the outer faces of the outermost voxels. */
 export const isInsideVolume = tgpu.fn(
   [d.vec3f],

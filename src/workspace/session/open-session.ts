@@ -1,13 +1,12 @@
 import type { TgpuRoot } from "typegpu";
-import { createGpuRoot, subscribeToDeviceLoss } from "@/core/gpu/gpu-root";
+import { createGpuRoot, GpuUnavailableError, subscribeToDeviceLoss } from "@/core/gpu/gpu-root";
 import { pauseSubmissions } from "@/core/gpu/submissions";
-import { createRenderer, type Renderer } from "@/core/rendering/renderer";
+import { loadRenderer } from "@/core/rendering/load-renderer";
+import type { Renderer } from "@/core/rendering/renderer";
 import type { Services } from "@/core/services";
 import { readStudy } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
-import { throwIfAborted } from "@/core/tasks/cancellation";
 import type { JobOptions } from "@/core/tasks/job-options";
-import { loadVolume } from "@/core/volume/gpu-volume";
 import { isAppInForeground, subscribeToAppState, waitForForeground } from "./app-visibility";
 import { createStudySession, type StudySession } from "./study-session";
 
@@ -24,18 +23,18 @@ function pauseJobsInBackground(root: TgpuRoot): void {
   });
 }
 
-async function loadRenderer(
+async function openRenderer(
   { gpu, files }: Services,
   study: Study,
   jobOptions: JobOptions,
 ): Promise<Renderer> {
+  if (!gpu) throw new GpuUnavailableError();
   await waitForForeground();
   const root = await createGpuRoot(gpu);
   pauseJobsInBackground(root);
   try {
-    const volume = await loadVolume(root, files, study, jobOptions);
-    throwIfAborted(jobOptions.signal);
-    return createRenderer(volume);
+    const format = gpu.getPreferredCanvasFormat();
+    return await loadRenderer(root, files, study, { ...jobOptions, format });
   } catch (error) {
     root.device.destroy();
     throw error;
@@ -65,7 +64,7 @@ export async function recoverDevice(services: Services, session: StudySession): 
   const { store, study, signal } = session;
   store.setState({ gpuStatus: "recovering" });
   try {
-    const renderer = await loadRenderer(services, study, { signal });
+    const renderer = await openRenderer(services, study, { signal });
     store.setState({ renderer, gpuStatus: "ready" });
     superviseDevice(services, session);
   } catch {
@@ -80,7 +79,7 @@ export async function openSession(
   jobOptions: Required<JobOptions>,
 ): Promise<StudySession> {
   const study = await readStudy(services.files, studyId);
-  const renderer = await loadRenderer(services, study, jobOptions);
+  const renderer = await openRenderer(services, study, jobOptions);
   const session = createStudySession(renderer, decimalCount, jobOptions.signal);
   superviseDevice(services, session);
   return session;

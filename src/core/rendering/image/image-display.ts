@@ -73,7 +73,7 @@ const shadeImage = tgpu.fragmentFn({ in: { uv: d.vec2f }, out: d.vec4f })(({ uv 
   return d.vec4f(std.select(d.vec3f(), color, isInImage && isInsideVolume(voxelIndex)), 1);
 });
 
-const getPipeline = cachePerKey((computeRay: RayFunction) =>
+export const getDisplayPipeline = cachePerKey((computeRay: RayFunction) =>
   cachePerFormat((root, format) =>
     root.with(imageRaySlot, computeRay).createRenderPipeline({
       vertex: common.fullScreenTriangle,
@@ -109,7 +109,7 @@ export function createImageDisplay(volume: GpuVolume): ImageDisplay {
         whiteIntensity: window.center + halfWidth,
         sharpening: mapping.sharpening,
       });
-      const pipeline = getPipeline(mapping.computeRay)(root, target.format);
+      const pipeline = getDisplayPipeline(mapping.computeRay)(root, target.format);
       const bindGroups = [volume.bindGroup, mapping.bindGroup, image.bindGroup, bindGroup];
       drawFullScreen(encoder, pipeline, bindGroups, { view: target.view });
     },

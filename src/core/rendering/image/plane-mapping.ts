@@ -29,7 +29,7 @@ const Plane = d.struct({ originMm: d.vec3f, rightAxis: d.vec3f, downAxis: d.vec3
 
 const layout = tgpu.bindGroupLayout({ plane: { uniform: Plane } });
 
-const computePlaneRay = tgpu.fn(
+export const computePlaneRay = tgpu.fn(
   [d.vec2f],
   ImageRay,
 )((pointMm) => {

@@ -1,7 +1,12 @@
 import { d, std, tgpu } from "typegpu";
 import { applyMetalCorrection } from "@/core/enhancement/metal/metal-correction";
 import { defineGridKernel } from "@/core/gpu/passes";
-import { loadTissueIntensity, sampleIntensity, volumeLayout } from "@/core/volume/volume-sampling";
+import {
+  loadTissueIntensity,
+  sampleIntensity,
+  sampleIntensityOnAxis,
+  volumeLayout,
+} from "@/core/volume/volume-sampling";
 import { transformPoint, transformVector } from "@/core/volume/voxel-transform";
 import { intersectBox } from "../ray-box";
 import { sampleIntensityCubic } from "./cubic-filter";
@@ -10,9 +15,10 @@ import { INTENSITY_OUTPUT } from "./intensity-image";
 
 /**
  * "dithered" reads one voxel a sample, at an offset that varies along the ray. Over a thick slab it
- * averages out to "linear" at an eighth of the cost.
+ * averages out to "linear" at an eighth of the cost. "aligned" is "linear" for rays that run along
+ * voxel columns, at a quarter of the cost.
  */
-export type VoxelFilter = "linear" | "cubic" | "dithered";
+export type VoxelFilter = "aligned" | "linear" | "cubic" | "dithered";
 
 export const voxelFilterSlot = tgpu.slot<VoxelFilter>();
 
@@ -49,6 +55,9 @@ const sampleRay = tgpu.fn(
   }
   if (voxelFilterSlot.$ === "cubic") {
     return sampleIntensityCubic(voxelIndex);
+  }
+  if (voxelFilterSlot.$ === "aligned") {
+    return sampleIntensityOnAxis(voxelIndex);
   }
   return sampleIntensity(voxelIndex);
 });

@@ -33,7 +33,7 @@ interface Reslicer {
 const MIN_DITHERED_STEP_COUNT = 24;
 const NO_ENHANCEMENT: Enhancement = { superResolutionStrength: 0, metalReductionStrength: 0 };
 
-const getPipelines = cachePerKey((computeRay: RayFunction) =>
+export const getReslicePipelines = cachePerKey((computeRay: RayFunction) =>
   cachePerRoot((root) => {
     const createPipeline = (filter: VoxelFilter): TgpuComputePipeline =>
       root
@@ -41,6 +41,7 @@ const getPipelines = cachePerKey((computeRay: RayFunction) =>
         .with(voxelFilterSlot, filter)
         .createComputePipeline({ compute: resliceVolume });
     return {
+      aligned: createPipeline("aligned"),
       linear: createPipeline("linear"),
       cubic: createPipeline("cubic"),
       dithered: createPipeline("dithered"),
@@ -57,7 +58,8 @@ function selectFilter({ mapping, slab }: ResliceRequest): VoxelFilter {
   const stepCount = countSlabSteps(mapping, slab);
   if (stepCount < 2 && !mapping.isVoxelAligned) return "cubic";
   const canDither = slab.mode === "average" || mapping.isVoxelAligned;
-  return canDither && stepCount >= MIN_DITHERED_STEP_COUNT ? "dithered" : "linear";
+  if (canDither && stepCount >= MIN_DITHERED_STEP_COUNT) return "dithered";
+  return mapping.isVoxelAligned ? "aligned" : "linear";
 }
 
 export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): Reslicer {
@@ -73,7 +75,7 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
   });
   const superResolver = createSuperResolver(volume);
   const getPipeline = (request: ResliceRequest): TgpuComputePipeline =>
-    getPipelines(request.mapping.computeRay)(root)[selectFilter(request)];
+    getReslicePipelines(request.mapping.computeRay)(root)[selectFilter(request)];
 
   return {
     async prepare(request) {

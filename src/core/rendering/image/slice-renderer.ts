@@ -1,8 +1,20 @@
+import type { TgpuRoot } from "typegpu";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { ViewRenderer } from "../view-renderer";
 import type { SliceViewSpec } from "../view-spec";
+import { getDisplayPipeline } from "./image-display";
 import type { ImageView } from "./image-mapping";
-import { createPlaneMapper } from "./plane-mapping";
+import { computePlaneRay, createPlaneMapper } from "./plane-mapping";
+import { getReslicePipelines } from "./reslicer";
+
+/** Compiles what an orthogonal slice needs. No slice may be drawn until this resolves. */
+export function compileSlicePipelines(root: TgpuRoot, format: GPUTextureFormat): Promise<void> {
+  return compilePipelines([
+    getReslicePipelines(computePlaneRay)(root).aligned,
+    getDisplayPipeline(computePlaneRay)(root, format),
+  ]);
+}
 
 /** `imageRenderer` is borrowed: destroying the slice renderer leaves it intact. */
 export function createSliceRenderer(
