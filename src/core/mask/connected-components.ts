@@ -18,11 +18,18 @@ const RUNS_PER_STEP = 16384;
 const LABELING_FRACTION = 0.6;
 
 interface Row {
-  readonly y: number;
-  readonly z: number;
   readonly runBounds: readonly number[];
   /** The number of runs in the rows before this one. */
   readonly firstRunIndex: number;
+}
+
+interface LabeledRuns {
+  readonly mask: Mask;
+  readonly bounds: VoxelBox;
+  /** One element for each run. */
+  readonly sets: DisjointSets;
+  /** For each row of `bounds`. */
+  readonly runCounts: Uint16Array;
 }
 
 interface ComponentFilter {
@@ -33,22 +40,18 @@ interface ComponentFilter {
 }
 
 async function visitRows(
-  mask: Mask,
-  bounds: VoxelBox,
-  visitRow: (row: Row) => void,
+  { start, end }: VoxelBox,
+  visitRow: (y: number, z: number, rowIndex: number) => void,
   { signal, onProgress }: JobOptions,
 ): Promise<void> {
-  const readRuns = createRunReader(mask);
   const yieldIfDue = createTimeSlicer(signal);
-  let firstRunIndex = 0;
-  for (let z = bounds.start[2]; z < bounds.end[2]; z++) {
-    for (let y = bounds.start[1]; y < bounds.end[1]; y++) {
-      if ((y - bounds.start[1]) % ROWS_PER_STEP === 0) await yieldIfDue();
-      const runBounds = readRuns(y, z);
-      visitRow({ y, z, runBounds, firstRunIndex });
-      firstRunIndex += runBounds.length / 2;
+  let rowIndex = 0;
+  for (let z = start[2]; z < end[2]; z++) {
+    for (let y = start[1]; y < end[1]; y++, rowIndex++) {
+      if (rowIndex % ROWS_PER_STEP === 0) await yieldIfDue();
+      visitRow(y, z, rowIndex);
     }
-    onProgress?.((z + 1 - bounds.start[2]) / (bounds.end[2] - bounds.start[2]));
+    onProgress?.((z + 1 - start[2]) / (end[2] - start[2]));
   }
 }
 
@@ -70,16 +73,21 @@ function mergeRows(sets: DisjointSets, row: Row, neighbor: Row | undefined, marg
   }
 }
 
-async function labelRuns(mask: Mask, bounds: VoxelBox, options: JobOptions): Promise<DisjointSets> {
+async function labelRuns(mask: Mask, bounds: VoxelBox, options: JobOptions): Promise<LabeledRuns> {
+  const { start, end } = bounds;
+  const readRuns = createRunReader(mask);
   const sets = new DisjointSets();
+  const runCounts = new Uint16Array((end[1] - start[1]) * (end[2] - start[2]));
   // The rows of the current and the previous slice, by the parity of z, then by y.
   const slices: Row[][] = [[], []];
-  function labelRow(row: Row): void {
-    const { y, z, runBounds } = row;
+  function labelRow(y: number, z: number, rowIndex: number): void {
+    const runBounds = readRuns(y, z);
+    const row = { runBounds, firstRunIndex: sets.elementCount };
     const currentRows = slices[z % 2];
     const previousRows = slices[(z + 1) % 2];
     currentRows[y] = row;
     if (runBounds.length === 0) return;
+    runCounts[rowIndex] = runBounds.length / 2;
     for (let index = 0; index < runBounds.length; index += 2) {
       sets.addElement(runBounds[index + 1] - runBounds[index]);
     }
@@ -88,8 +96,8 @@ async function labelRuns(mask: Mask, bounds: VoxelBox, options: JobOptions): Pro
     mergeRows(sets, row, previousRows[y - 1], 0);
     mergeRows(sets, row, previousRows[y + 1], 0);
   }
-  await visitRows(mask, bounds, labelRow, options);
-  return sets;
+  await visitRows(bounds, labelRow, createStageOptions(options, 0, LABELING_FRACTION));
+  return { mask, bounds, sets, runCounts };
 }
 
 /** Returns the root run of each component that `filter` keeps, largest first. */
@@ -110,16 +118,24 @@ async function selectComponents(
     .slice(0, maxComponentCount);
 }
 
-/** Passes each run of `row` to the editor of its component, if that component has one. */
+/** Passes each run to the editor of its component, if that component has one. */
 function editRuns(
-  sets: DisjointSets,
-  { y, z, runBounds, firstRunIndex }: Row,
+  { mask, bounds, sets, runCounts }: LabeledRuns,
   getEditor: (rootRunIndex: number) => MaskEditor | undefined,
-): void {
-  for (let index = 0; index < runBounds.length; index += 2) {
-    const editor = getEditor(sets.findRoot(firstRunIndex + index / 2));
-    editor?.editSpan(y, z, runBounds[index], runBounds[index + 1]);
+  options: JobOptions,
+): Promise<void> {
+  const readRuns = createRunReader(mask);
+  let runIndex = 0;
+  function editRow(y: number, z: number, rowIndex: number): void {
+    let runBounds: number[] | undefined;
+    for (let index = 0; index < runCounts[rowIndex]; index++, runIndex++) {
+      const editor = getEditor(sets.findRoot(runIndex));
+      if (!editor) continue;
+      runBounds ??= readRuns(y, z);
+      editor.editSpan(y, z, runBounds[2 * index], runBounds[2 * index + 1]);
+    }
   }
+  return visitRows(bounds, editRow, createStageOptions(options, LABELING_FRACTION, 1));
 }
 
 /** Returns `mask` itself when `filter` removes nothing. */
@@ -130,12 +146,10 @@ export async function filterComponents(
 ): Promise<Mask> {
   const bounds = computeMaskBounds(mask);
   if (!bounds) return mask;
-  const sets = await labelRuns(mask, bounds, createStageOptions(options, 0, LABELING_FRACTION));
-  const keptRoots = new Set(await selectComponents(sets, mask.grid, filter));
+  const runs = await labelRuns(mask, bounds, options);
+  const keptRoots = new Set(await selectComponents(runs.sets, mask.grid, filter));
   const editor = createMaskEditor(mask, { operation: "erase" });
-  const eraseRow = (row: Row): void =>
-    editRuns(sets, row, (root) => (keptRoots.has(root) ? undefined : editor));
-  await visitRows(mask, bounds, eraseRow, createStageOptions(options, LABELING_FRACTION, 1));
+  await editRuns(runs, (root) => (keptRoots.has(root) ? undefined : editor), options);
   return cacheMaskStatistics(editor.getMask(), options.signal);
 }
 
@@ -147,13 +161,12 @@ export async function splitComponents(
 ): Promise<Mask[]> {
   const bounds = computeMaskBounds(mask);
   if (!bounds) return [];
-  const sets = await labelRuns(mask, bounds, createStageOptions(options, 0, LABELING_FRACTION));
-  const keptRoots = await selectComponents(sets, mask.grid, filter);
+  const runs = await labelRuns(mask, bounds, options);
+  const keptRoots = await selectComponents(runs.sets, mask.grid, filter);
   const emptyMask = createEmptyMask(mask.grid);
   const editors = new Map(
     keptRoots.map((root) => [root, createMaskEditor(emptyMask, { operation: "paint" })]),
   );
-  const copyRow = (row: Row): void => editRuns(sets, row, (root) => editors.get(root));
-  await visitRows(mask, bounds, copyRow, createStageOptions(options, LABELING_FRACTION, 1));
+  await editRuns(runs, (root) => editors.get(root), options);
   return [...editors.values()].map((editor) => editor.getMask());
 }

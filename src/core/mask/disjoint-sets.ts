@@ -25,6 +25,8 @@ export class DisjointSets {
 
   mergeSets(firstElement: number, secondElement: number): void {
     const { entries } = this;
+    // Most merges are of siblings, and without a JIT the two calls below are most of their cost.
+    if (entries[firstElement] >= 0 && entries[firstElement] === entries[secondElement]) return;
     const firstRoot = this.findRoot(firstElement);
     const secondRoot = this.findRoot(secondElement);
     if (firstRoot === secondRoot) return;

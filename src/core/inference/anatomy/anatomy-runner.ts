@@ -7,6 +7,7 @@ import { filterComponents } from "@/core/mask/connected-components";
 import { createEmptyMask, type Mask } from "@/core/mask/mask";
 import { subtractMasks } from "@/core/mask/mask-operations";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
+import { processInOrder } from "@/core/tasks/process-in-order";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { AnatomyProposal } from "./anatomy-proposal";
 import { assembleCanals } from "./assemble-canals";
@@ -49,14 +50,17 @@ async function extractStructures(
   { signal, onProgress }: JobOptions,
 ): Promise<Mask[]> {
   const masks: Mask[] = [];
-  for (const [channelIndex, bounds] of channelBounds.entries()) {
-    const mask = bounds
-      ? await extractMask(map, { channelIndex, grid, bounds }, { signal })
-      : createEmptyMask(grid);
-    const minVolumeMm3 = MIN_PART_VOLUMES_MM3[channelIndex];
-    masks.push(await filterComponents(mask, { minVolumeMm3 }, { signal }));
-    onProgress?.(masks.length / channelBounds.length);
-  }
+  // The GPU extracts the next channel while JavaScript filters the last.
+  await processInOrder([...channelBounds.entries()], {
+    concurrency: 1,
+    load: async ([channelIndex, bounds]) =>
+      bounds ? extractMask(map, { channelIndex, grid, bounds }, { signal }) : createEmptyMask(grid),
+    async consume(mask, channelIndex) {
+      const minVolumeMm3 = MIN_PART_VOLUMES_MM3[channelIndex];
+      masks.push(await filterComponents(mask, { minVolumeMm3 }, { signal }));
+      onProgress?.(masks.length / channelBounds.length);
+    },
+  });
   return masks;
 }
 

@@ -10,8 +10,11 @@ import {
   sampleProbabilities,
   type ProbabilityMap,
 } from "@/core/inference/probability-map";
+import { findCandidateBlocks } from "./candidate-blocks";
 
 const MIN_FOREGROUND_PROBABILITY = 0.5;
+/** The most probable of the four channels has at least a quarter of their sum. */
+const MIN_BEST_PROBABILITY = MIN_FOREGROUND_PROBABILITY / 4;
 
 interface MaskSelection {
   readonly channelIndex: number;
@@ -51,12 +54,18 @@ export async function extractMask(
   options?: JobOptions,
 ): Promise<Mask> {
   const { root } = map;
+  const search = { grid, channelIndex, minProbability: MIN_BEST_PROBABILITY };
+  const isCandidateBlock = await findCandidateBlocks(map, search);
   const channel = root.createUniform(d.u32, channelIndex);
   const pipeline = getPipeline(root).with(root.createBindGroup(layout, { channel }));
   const box = convertBoundsToVoxelBox(grid, bounds);
   try {
     return await runWithMapBinding(map, grid, (bindGroup) =>
-      computeMask(root, { pipeline: pipeline.with(bindGroup), grid, box }, options),
+      computeMask(
+        root,
+        { pipeline: pipeline.with(bindGroup), grid, box, isCandidateBlock },
+        options,
+      ),
     );
   } finally {
     channel.buffer.destroy();
