@@ -13,6 +13,7 @@ import { SourceUnavailableError } from "../data/study-source";
 import type { ExportType } from "../domain/export-options";
 import { findPrerequisite } from "../domain/prerequisite";
 import type { Delivery } from "../hooks/use-delivery";
+import type { StlSheet } from "../hooks/use-stl-sheet";
 import { DeliveryNotice } from "./delivery-notice";
 import { StlAction } from "./stl-action";
 
@@ -27,15 +28,20 @@ const STAGES: Readonly<Record<Exclude<ExportType, "stl">, string>> = {
 interface DeliveryActionsProps {
   readonly request: ExportRequest;
   readonly delivery: Delivery;
+  readonly stlSheet: StlSheet;
 }
 
-export function DeliveryActions({ request, delivery }: DeliveryActionsProps): ReactElement {
+export function DeliveryActions({
+  request,
+  delivery,
+  stlSheet,
+}: DeliveryActionsProps): ReactElement {
   const { job, readyFile } = delivery;
   const { state } = job;
   const { scene, options } = request;
   const { openSourceSheet, sourceSheet } = useOpenSource(delivery.changeSource);
 
-  if (options.type === "stl") return <StlAction request={request} job={job} />;
+  if (options.type === "stl") return <StlAction sheet={stlSheet} job={job} />;
   if (state.status === "running" && !readyFile) {
     const stage = delivery.isCheckingSource ? "Checking the source" : STAGES[options.type];
     return (

@@ -9,6 +9,7 @@ import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useDelivery } from "../hooks/use-delivery";
 import { useExportForm } from "../hooks/use-export-form";
 import { usePreview } from "../hooks/use-preview";
+import { useStlSheet } from "../hooks/use-stl-sheet";
 import { DeliveryActions } from "./delivery-actions";
 import { LockableView } from "./lockable-view";
 import { OptionFields } from "./option-fields";
@@ -33,6 +34,7 @@ export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
   const { request } = form;
   const preview = usePreview(request);
   const delivery = useDelivery(request);
+  const stlSheet = useStlSheet(request, delivery.job);
   const isLocked = delivery.job.state.status === "running";
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
@@ -49,22 +51,20 @@ export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
       <OptionFields {...form} />
     </LockableView>
   );
-  const actions = <DeliveryActions request={request} delivery={delivery} />;
+  const actions = <DeliveryActions request={request} delivery={delivery} stlSheet={stlSheet} />;
 
-  if (!hasSidePanel) {
-    return (
-      <Page header={header} footer={actions}>
-        {typeControl}
-        <PreviewPanel
-          request={request}
-          preview={preview}
-          style={{ minHeight: windowHeightPt * PREVIEW_HEIGHT_FRACTION }}
-        />
-        {optionFields}
-      </Page>
-    );
-  }
-  return (
+  const portraitPage = (
+    <Page header={header} footer={actions}>
+      {typeControl}
+      <PreviewPanel
+        request={request}
+        preview={preview}
+        style={{ minHeight: windowHeightPt * PREVIEW_HEIGHT_FRACTION }}
+      />
+      {optionFields}
+    </Page>
+  );
+  const landscapePage = (
     <Page header={header} isScrollable={false}>
       <View style={styles.columns}>
         <PreviewPanel request={request} preview={preview} style={styles.fill} />
@@ -81,6 +81,13 @@ export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
         </View>
       </View>
     </Page>
+  );
+  // Rotation remounts a page's content, so the sheet is outside both pages.
+  return (
+    <>
+      {hasSidePanel ? landscapePage : portraitPage}
+      {stlSheet.element}
+    </>
   );
 }
 
