@@ -1,47 +1,20 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View, type LayoutRectangle, type ViewStyle } from "react-native";
+import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import type { AnchorView } from "@/components/tip-anchor";
-import { clampValue } from "@/core/geometry/scalar";
 import { ColorSchemeContext } from "@/theme/color-scheme";
 import { COLORS, RADII, SPACING } from "@/theme/tokens";
+import { ARROW_SIZE_PT, CARD_WIDTH_PT, computeTipPlacement } from "../domain/tip-placement";
 import type { Tip } from "../domain/tips";
 import { useAnchorFrame } from "../hooks/use-anchor-frame";
-
-const CARD_WIDTH_PT = 288;
-const ARROW_SIZE_PT = 14;
-const ANCHOR_GAP_PT = 14;
 
 interface TipCalloutProps {
   readonly tip: Tip;
   readonly anchor: AnchorView;
   readonly onDismiss: () => void;
   readonly onDisableTips: () => void;
-}
-
-/** Puts the card on the side of the anchor that has more room. */
-function computePlacement(
-  { x, y, width, height }: LayoutRectangle,
-  layer: LayoutRectangle,
-): Record<"ring" | "card" | "arrow", ViewStyle> {
-  const centerX = x + width / 2;
-  const isAbove = y + height / 2 > layer.height / 2;
-  const edge = isAbove ? "bottom" : "top";
-  const edgeOffsetPt = ANCHOR_GAP_PT + (isAbove ? layer.height - y : y + height);
-  return {
-    ring: { left: x, top: y, width, height },
-    card: {
-      [edge]: edgeOffsetPt,
-      left: clampValue(
-        centerX - CARD_WIDTH_PT / 2,
-        SPACING.sm,
-        layer.width - CARD_WIDTH_PT - SPACING.sm,
-      ),
-    },
-    arrow: { [edge]: edgeOffsetPt - ARROW_SIZE_PT / 2, left: centerX - ARROW_SIZE_PT / 2 },
-  };
 }
 
 /** A light card over the dark study screen. The screen under it stays usable. */
@@ -60,7 +33,7 @@ export function TipCallout({
     anchorFrame.width > 0 &&
     anchorFrame.y >= 0 &&
     anchorFrame.y < layerFrame.height;
-  const placement = isAnchorInView ? computePlacement(anchorFrame, layerFrame) : null;
+  const placement = isAnchorInView ? computeTipPlacement(anchorFrame, layerFrame) : null;
   return (
     <View
       ref={setLayer}
@@ -90,7 +63,7 @@ const styles = StyleSheet.create({
   ring: {
     position: "absolute",
     borderWidth: 2,
-    borderRadius: RADII.field,
+    borderRadius: RADII.card,
     borderColor: COLORS.light.surface,
     pointerEvents: "none",
   },
