@@ -13,6 +13,8 @@ const MAX_BOTTOM_PANEL_FRACTION = 0.42;
 
 export interface ControlPanelProps {
   readonly controls: ReactNode;
+  /** Stays at the fixed end of the panel while `controls` scroll or change height. */
+  readonly modeControl?: ReactNode;
   /** Plain rows, which the frame scrolls: in a draggable sheet, or in the side panel. */
   readonly list?: ReactNode;
   /** At the top of the side panel, edge to edge. Not shown in portrait. */
@@ -20,7 +22,12 @@ export interface ControlPanelProps {
 }
 
 /** Both layouts share one element tree, so that `controls` keep their state when the device turns. */
-export function ControlPanel({ controls, list, panelHeader }: ControlPanelProps): ReactElement {
+export function ControlPanel({
+  controls,
+  modeControl,
+  list,
+  panelHeader,
+}: ControlPanelProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -39,14 +46,24 @@ export function ControlPanel({ controls, list, panelHeader }: ControlPanelProps)
       {list && !hasSidePanel ? <ListSheet>{list}</ListSheet> : null}
       <View style={[hasSidePanel ? sideStyle : bottomStyle, { backgroundColor }]}>
         {hasSidePanel && panelHeader}
+        {modeControl && hasSidePanel ? (
+          <View style={[panelColumnStyle, styles.sideMode]}>{modeControl}</View>
+        ) : null}
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[panelColumnStyle, hasSidePanel ? styles.side : styles.bottom]}
+          contentContainerStyle={[
+            panelColumnStyle,
+            hasSidePanel ? styles.side : styles.bottom,
+            Boolean(modeControl) && styles.besideMode,
+          ]}
         >
           {controls}
           {list && hasSidePanel ? <View>{list}</View> : null}
         </ScrollView>
+        {modeControl && !hasSidePanel ? (
+          <View style={[panelColumnStyle, styles.bottomMode]}>{modeControl}</View>
+        ) : null}
       </View>
     </>
   );
@@ -55,4 +72,7 @@ export function ControlPanel({ controls, list, panelHeader }: ControlPanelProps)
 const styles = StyleSheet.create({
   side: { gap: SPACING.sm, paddingVertical: SPACING.md },
   bottom: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  besideMode: { paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  sideMode: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  bottomMode: { paddingBottom: SPACING.sm },
 });

@@ -1,14 +1,22 @@
 import { useWindowDimensions } from "react-native";
 
 const MIN_TABLET_SIDE_PT = 600;
+const MIN_TALL_HEIGHT_PT = 700;
 
 interface StudyLayout {
   /** In landscape the toolbar is a rail, and the controls are a panel beside the panes. */
   readonly hasSidePanel: boolean;
   readonly isTablet: boolean;
+  /** A small phone in portrait, where panes and controls compete for height. */
+  readonly isShortPortrait: boolean;
 }
 
 export function useStudyLayout(): StudyLayout {
   const { width, height } = useWindowDimensions();
-  return { hasSidePanel: width > height, isTablet: Math.min(width, height) >= MIN_TABLET_SIDE_PT };
+  const hasSidePanel = width > height;
+  return {
+    hasSidePanel,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE_PT,
+    isShortPortrait: !hasSidePanel && height < MIN_TALL_HEIGHT_PT,
+  };
 }

@@ -1,4 +1,4 @@
-import Download from "lucide-react-native/icons/download";
+import Box from "lucide-react-native/icons/box";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -24,7 +24,7 @@ function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
     <>
       <Button
         label="Export STL"
-        icon={Download}
+        icon={Box}
         variant="secondary"
         size="medium"
         onPress={() => setIsExporting(true)}

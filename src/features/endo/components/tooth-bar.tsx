@@ -87,7 +87,13 @@ function ToothListButton({ title }: { readonly title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: 2, padding: 2, paddingLeft: SPACING.md },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
   listButton: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   title: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Box from "lucide-react-native/icons/box";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { buildToothSurface, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
@@ -22,8 +22,6 @@ const PANE_ROWS = [
   [TOOTH_PANE_IDS.sagittal, TOOTH_PANE_IDS.coronal],
   [TOOTH_PANE_IDS.axial, TOOTH_PANE_IDS.surface],
 ];
-/** A shorter portrait window shows one row at a time. */
-const MIN_TWO_ROW_WINDOW_HEIGHT_PT = 700;
 
 function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const session = useSession();
@@ -52,8 +50,7 @@ function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElemen
 
 export function ToothPanes({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const session = useSession();
-  const { hasSidePanel } = useStudyLayout();
-  const isSingleRow = useWindowDimensions().height < MIN_TWO_ROW_WINDOW_HEIGHT_PT && !hasSidePanel;
+  const isSingleRow = useStudyLayout().isShortPortrait;
   const isSecondRowActive = useStudyStore(({ view }) => view.endo.activePlane === "axial");
   const rowButton = isSingleRow && (
     <PaneButton

@@ -12,6 +12,7 @@ import { TargetControls } from "../components/target-controls";
 import { TargetPanes } from "../components/target-panes";
 import { ToothBar } from "../components/tooth-bar";
 import { ToothControls } from "../components/tooth-controls";
+import { ToothModeControl } from "../components/tooth-mode-control";
 import { ToothPanes } from "../components/tooth-panes";
 import { useToothModel } from "../hooks/use-tooth-model";
 
@@ -45,6 +46,7 @@ export function EndoScreen(): ReactElement {
         </>
       }
       panelHeader={toothBar}
+      modeControl={tooth && <ToothModeControl />}
       controls={
         tooth ? <ToothControls tooth={tooth} model={model} /> : <TargetControls model={model} />
       }

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import type { Vec3 } from "@/core/geometry/vector";
 import { moveCrosshair } from "@/core/scene/crosshair";
 import {
@@ -20,7 +19,6 @@ const STACKED_ROWS = [["segments-3d"], ["segments-slice"]] as const;
 const SIDE_BY_SIDE_ROWS = [["segments-3d", "segments-slice"]] as const;
 /** The slice is the pane that is drawn on, so it gets more height. */
 const STACKED_ROW_FLEXES = [4, 5];
-const MIN_STACKED_WINDOW_HEIGHT_PT = 700;
 
 interface SegmentPanesProps {
   /** Until there is a segment, the 3D pane shows the scan itself. */
@@ -30,8 +28,8 @@ interface SegmentPanesProps {
 
 export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactElement {
   const { updateView } = useSession();
-  const { hasSidePanel } = useStudyLayout();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_WINDOW_HEIGHT_PT && !hasSidePanel;
+  const { hasSidePanel, isShortPortrait } = useStudyLayout();
+  const isStacked = !hasSidePanel && !isShortPortrait;
   const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
   const showPoint = (pointMm: Vec3): void => updateView((scene) => moveCrosshair(scene, pointMm));
 
