@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
-  large: { minHeight: SIZES.largeButton },
+  large: { minHeight: SIZES.largeButton, paddingVertical: SPACING.sm },
   label: { flexShrink: 1 },
 });

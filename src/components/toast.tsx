@@ -12,7 +12,7 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ColorSchemeContext } from "@/theme/color-scheme";
-import { SIZES, SPACING } from "@/theme/tokens";
+import { COLORS, SIZES, SPACING, TONES } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Card } from "./card";
@@ -73,6 +73,10 @@ function ToastCard({
 }): ReactElement {
   const insets = useSafeAreaInsets();
   const { message, tone = "accent", action } = toast;
+  const toneStyle = {
+    backgroundColor: COLORS.dark[TONES[tone].background],
+    borderColor: COLORS.dark[TONES[tone].foreground],
+  };
   return (
     <ColorSchemeContext value="dark">
       <View
@@ -82,7 +86,7 @@ function ToastCard({
           { top: insets.top + TOP_OFFSET_PT },
         ]}
       >
-        <Card role="status" style={styles.card}>
+        <Card role="status" style={[styles.card, toneStyle]}>
           <Icon icon={TONE_ICONS[tone]} color={tone} />
           <AppText style={styles.message}>{message}</AppText>
           {action && (

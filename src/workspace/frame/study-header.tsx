@@ -15,13 +15,13 @@ import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { SaveStateButton } from "@/workspace/states/save-state-button";
 import { SavedStatus } from "@/workspace/states/saved-status";
 
-/** On a narrower screen, Help is only in the Overlays sheet. */
-const MIN_HELP_BUTTON_WIDTH_PT = 375;
+/** A narrower header has no side padding, and Help is only in the Overlays sheet. */
+const MIN_WIDE_WIDTH_PT = 375;
 
 export function StudyHeader(): ReactElement {
   const colors = useColors();
   const navigation = useAppNavigation();
-  const { width } = useWindowDimensions();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH_PT;
   const { study, undo, redo } = useSession();
   const sourceScreen = useStudyStore(({ view }) => view.screen);
   const canUndo = useStudyStore(({ undoStack }) => undoStack.length > 0);
@@ -29,7 +29,7 @@ export function StudyHeader(): ReactElement {
   return (
     <SafeAreaView
       edges={["top", "left", "right"]}
-      style={[styles.header, { backgroundColor: colors.background }]}
+      style={[styles.header, isWide && styles.wide, { backgroundColor: colors.background }]}
     >
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.title}>
@@ -46,7 +46,7 @@ export function StudyHeader(): ReactElement {
         label="Export"
         onPress={() => navigation.navigate("Export", { sourceScreen })}
       />
-      {width >= MIN_HELP_BUTTON_WIDTH_PT && (
+      {isWide && (
         <IconButton
           icon={CircleQuestionMark}
           label="Help"
@@ -59,6 +59,7 @@ export function StudyHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+  header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.xs },
+  wide: { paddingHorizontal: SPACING.xs },
   title: { flex: 1 },
 });

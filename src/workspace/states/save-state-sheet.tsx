@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { Divider } from "@/components/divider";
 import { SectionHeading } from "@/components/section-heading";
 import { Sheet } from "@/components/sheet";
 import { EMPTY_DOCUMENT } from "@/core/study/review-document";
+import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { OpenStateFileRow } from "./open-state-file-row";
 import { SaveFormFields } from "./save-form-fields";
@@ -48,7 +49,9 @@ export function SaveStateSheet({ onRestore, onClose }: SaveStateSheetProps): Rea
         isBusy={isBusy}
         onPress={() => form.requestSave(null)}
       />
-      <SectionHeading title="Restore" />
+      <View style={styles.restoreHeading}>
+        <SectionHeading title="Restore" />
+      </View>
       <View>
         <SavedStateRows
           study={session.study}
@@ -62,3 +65,7 @@ export function SaveStateSheet({ onRestore, onClose }: SaveStateSheetProps): Rea
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreHeading: { marginTop: SPACING.md },
+});

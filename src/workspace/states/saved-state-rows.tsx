@@ -8,6 +8,7 @@ import { IconButton } from "@/components/icon-button";
 import { ListRow } from "@/components/list-row";
 import type { Study } from "@/core/study/records/study";
 import type { StateManifest } from "@/core/study/states/state-files";
+import { SPACING } from "@/theme/tokens";
 import { StateMenu, type StateChangeListener } from "./state-menu";
 import { describeState } from "./state-text";
 import { UnreadableStateRow } from "./unreadable-state-row";
@@ -90,6 +91,6 @@ export function SavedStateRows({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm },
   summary: { flex: 1 },
 });

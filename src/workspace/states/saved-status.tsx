@@ -11,7 +11,7 @@ export function SavedStatus(): ReactElement {
   const currentState = useStore(getStatesStore(useSession()), (state) => state.currentState);
   const savedText = currentState ? `Saved ${formatTimeOrDate(currentState.savedAt)}` : "No changes";
   return (
-    <AppText variant="caption" color="textSecondary" isCompact>
+    <AppText variant="caption" color="textSecondary" isCompact adjustsFontSizeToFit>
       {isUnsaved ? "Unsaved changes" : savedText}
     </AppText>
   );
