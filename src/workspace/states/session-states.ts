@@ -2,10 +2,11 @@ import type { Services } from "@/core/services";
 import { selectAcceptedWork } from "@/core/study/states/accepted-work";
 import type { DecodedState } from "@/core/study/states/decode-state";
 import type { StateIdentity } from "@/core/study/states/encode-state";
-import { loadDraft } from "@/core/study/states/recovery-draft";
+import { loadDraft, removeDraft } from "@/core/study/states/recovery-draft";
 import { loadState, saveState } from "@/core/study/states/state-repository";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import type { StudySession } from "@/workspace/session/study-session";
+import { hasUnsavedEdits } from "@/workspace/session/study-store";
 import { getStatesStore } from "./states-store";
 
 /** Segments that are not accepted stay in the session, which then still has unsaved edits. */
@@ -21,6 +22,10 @@ export async function saveSession(
     view,
   });
   session.markSaved(acceptedDocument);
+  if (!hasUnsavedEdits(session.store.getState())) {
+    // Otherwise a kill right after the save would offer an older draft. Autosave retries a failure.
+    await Promise.allSettled([removeDraft(services.files, session.study)]);
+  }
   getStatesStore(session).setState({ currentState: manifest });
 }
 
