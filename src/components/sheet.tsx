@@ -102,7 +102,11 @@ function SheetPanel({
       ) : (
         <View style={[styles.body, styles.content]}>{children}</View>
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.content, styles.footer, { borderColor: colors.border }]}>
+          {footer}
+        </View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -140,4 +144,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });

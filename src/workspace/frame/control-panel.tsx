@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   side: { gap: SPACING.sm, paddingVertical: SPACING.md },
   bottom: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   besideMode: { paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
-  sideMode: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  sideMode: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   bottomMode: { paddingBottom: SPACING.sm },
 });

@@ -1,17 +1,13 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import Box from "lucide-react-native/icons/box";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/app-text";
-import { Icon } from "@/components/icon";
 import { buildToothSurface, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
 import { listToothSegments, listToothTraces } from "@/core/endo/tooth-records";
 import { isMaskEmpty } from "@/core/mask/mask";
 import { PLANE_KINDS } from "@/core/scene/plane-axes";
 import type { EndoTooth } from "@/core/study/records/endo";
-import { SPACING } from "@/theme/tokens";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { EmptyMeshNotice } from "@/workspace/mesh/empty-mesh-notice";
 import { MeshPane } from "@/workspace/mesh/mesh-pane";
 import { PaneButton } from "@/workspace/panes/pane-button";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
@@ -36,14 +32,7 @@ function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElemen
       buildContent={(scene, size) => buildToothSurface(scene, tooth, size)}
       onPick={(pointMm) => moveFocus(session, tooth, pointMm)}
     >
-      {isEmpty && (
-        <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
-          <Icon icon={Box} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" align="center">
-            Masks and traces appear here.
-          </AppText>
-        </View>
-      )}
+      {isEmpty && <EmptyMeshNotice message="Masks and traces appear here." />}
     </MeshPane>
   );
 }
@@ -75,13 +64,3 @@ export function ToothPanes({ tooth }: { readonly tooth: EndoTooth }): ReactEleme
   const rows = isSingleRow ? [PANE_ROWS[isSecondRowActive ? 1 : 0]] : PANE_ROWS;
   return <PaneGrid rows={rows} renderPane={renderPane} />;
 }
-
-const styles = StyleSheet.create({
-  placeholder: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.xs,
-    padding: SPACING.xxl,
-    pointerEvents: "none",
-  },
-});

@@ -1,15 +1,18 @@
 import type { ReactElement } from "react";
 import type { Vec3 } from "@/core/geometry/vector";
+import { isMaskEmpty } from "@/core/mask/mask";
 import { moveCrosshair } from "@/core/scene/crosshair";
 import {
   buildSegmentSurfaces,
   getSegmentsSlice,
+  listAnatomySegments,
   SEGMENT_SURFACES_PANE_ID,
 } from "@/core/scene/segments-content";
 import { buildVolumeContent } from "@/core/scene/volume-content";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import type { PointerTool } from "@/workspace/gestures/pointer-tool";
+import { EmptyMeshNotice } from "@/workspace/mesh/empty-mesh-notice";
 import { MeshPane } from "@/workspace/mesh/mesh-pane";
 import { OrbitPane } from "@/workspace/panes/orbit-pane";
 import { OrthogonalPane } from "@/workspace/panes/orthogonal-pane";
@@ -31,6 +34,9 @@ export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactEle
   const { hasSidePanel, isShortPortrait } = useStudyLayout();
   const isStacked = !hasSidePanel && !isShortPortrait;
   const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
+  const isEmpty = useStudyStore(({ document }) =>
+    listAnatomySegments(document).every(({ mask }) => isMaskEmpty(mask)),
+  );
   const showPoint = (pointMm: Vec3): void => updateView((scene) => moveCrosshair(scene, pointMm));
 
   const slicePane = (
@@ -45,7 +51,9 @@ export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactEle
       paneId={SEGMENT_SURFACES_PANE_ID}
       buildContent={buildSegmentSurfaces}
       onPick={showPoint}
-    />
+    >
+      {isEmpty && <EmptyMeshNotice message="What you paint appears here." />}
+    </MeshPane>
   ) : (
     <OrbitPane paneId="volume" buildContent={buildVolumeContent} onPick={showPoint} />
   );
