@@ -8,6 +8,7 @@ import { expect, test } from "./support/fixtures";
 import { getPane } from "./support/panes";
 import { openStudy } from "./support/studies";
 import { pressButton, selectOption, waitForPanes } from "./support/study-controls";
+import { VIEWPORTS } from "./support/viewports";
 
 test.use({ actionTimeout: 180_000 });
 
@@ -84,4 +85,16 @@ test("a report has the comments typed on an earlier visit", async ({ page }) => 
   expect(execFileSync("pdftotext", [path, "-"], { encoding: "utf8" })).toContain(
     "Please review the lower right molar.",
   );
+});
+
+test("the STL sheet stays open when the phone rotates", async ({ page }) => {
+  await openExport(page);
+  await selectOption(page, "STL");
+  await pressButton(page, "Export STL");
+  await page.getByText("File size").waitFor();
+
+  await page.setViewportSize(VIEWPORTS.landscape);
+
+  const { fileName } = await catchDownload(page, () => pressButton(page, "Save"));
+  expect(fileName).toBe("Study 1 Surface.stl");
 });

@@ -1,7 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
+import { writeIsotropicPhantom } from "../support/box-phantom";
 import { test } from "../support/fixtures";
 import { getPane, waitForPaneImage } from "../support/panes";
 import { captureScreen, openScreenshotStudy } from "../support/screenshots";
+import { openStudy } from "../support/studies";
 import { pressButton, selectOption, toggleTool, waitForPanes } from "../support/study-controls";
 import { getPoint, type Point } from "../support/touch-driver";
 
@@ -76,4 +78,35 @@ test("endo", async ({ page, touch }) => {
   await capturePanes(page, "endo-acquired");
   await selectOption(page, "Notes");
   await capturePanes(page, "endo-notes");
+});
+
+test("endo without the model", async ({ page, touch }) => {
+  const dragAcross = async (paneId: string): Promise<void> => {
+    const pane = getPane(page, paneId);
+    await waitForPanes(page);
+    await touch.drag([await getPoint(pane, 0.4), await getPoint(pane, 0.6)], { stepCount: 2 });
+  };
+  await openStudy(page, writeIsotropicPhantom());
+  await page.getByRole("tab", { name: "Endo" }).click();
+  await waitForPaneImage(getPane(page, "volume"));
+  await touch.tap(await getPoint(getPane(page, "volume"), 0.65, 0.48));
+  await capturePanes(page, "endo-target-3d");
+
+  await pressButton(page, "Skip model");
+  await selectOption(page, "Measure");
+  await dragAcross("tooth-sagittal");
+  await capturePanes(page, "endo-measure");
+
+  await selectOption(page, "Brush");
+  await capturePanes(page, "endo-no-masks");
+  await pressButton(page, "Paint by hand");
+  await dragAcross("tooth-sagittal");
+  await selectOption(page, "Tooth");
+  await dragAcross("tooth-coronal");
+  await capturePanes(page, "endo-painted");
+
+  await pressButton(page, "Accept");
+  await pressButton(page, "Export STL");
+  await page.getByText("File size").waitFor();
+  await captureScreen(page, "endo-export");
 });

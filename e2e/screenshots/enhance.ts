@@ -1,5 +1,7 @@
+import { writeIsotropicPhantom } from "../support/box-phantom";
 import { expect, test } from "../support/fixtures";
 import { captureScreen, openScreenshotStudy } from "../support/screenshots";
+import { openStudy } from "../support/studies";
 import { selectOption, toggleTool, waitForPanes } from "../support/study-controls";
 
 const CORRECTION_TIMEOUT_MS = 200_000;
@@ -19,4 +21,13 @@ test("enhance", async ({ page }) => {
   await toggleTool(page, "Super Resolution");
   await waitForPanes(page);
   await captureScreen(page, "enhance");
+});
+
+test("no metal", async ({ page }) => {
+  await openStudy(page, writeIsotropicPhantom());
+  await selectOption(page, "Enhance");
+  await toggleTool(page, "Metal Artifact Reduction");
+  await page.getByText(/^No metal found/).waitFor();
+  await waitForPanes(page);
+  await captureScreen(page, "enhance-no-metal");
 });

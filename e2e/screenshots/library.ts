@@ -2,6 +2,7 @@ import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { writeDicomSeries } from "@test/builders/dicom-series";
 import { test } from "../support/fixtures";
+import { stallGpu } from "../support/gpu-device";
 import { captureScreen } from "../support/screenshots";
 import { openSource, pickSource, waitForStudy } from "../support/studies";
 
@@ -31,6 +32,25 @@ test("import and library", async ({ page }) => {
   await pressButton(page, "Show patient details");
   await page.getByText("Birth date").waitFor();
   await captureScreen(page, "library-details");
+});
+
+test("import progress", async ({ page }) => {
+  await openSource(page, writeDicomSeries(test.info().outputPath("series")));
+  await page.getByRole("button", { name: "Open series" }).waitFor();
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
+  });
+  await pressButton(page, "Open series");
+  await page.getByText("Copying the scan").waitFor();
+  await captureScreen(page, "import-progress");
+});
+
+test("opening progress", async ({ page }) => {
+  await stallGpu(page);
+  await openSource(page, writeDicomSeries(test.info().outputPath("series")));
+  await pressButton(page, "Open series");
+  await page.getByText("Opening study").waitFor();
+  await captureScreen(page, "study-opening");
 });
 
 test("import refusals", async ({ page }) => {

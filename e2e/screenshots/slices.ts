@@ -23,7 +23,7 @@ test("slices and measure", async ({ page, touch }) => {
   await touch.drag([await getPoint(rotateSlider, 0.55), await getPoint(rotateSlider, 0.4)]);
   if (hasSliderTools) await toggleTool(page, "Slab");
   await capturePanes(page, "slices-oblique");
-  await pressButton(page, "Reset rotation");
+  await getPane(page, "axial").getByRole("button", { name: "Reset rotation" }).click();
 
   await selectOption(page, "Window");
   await capturePanes(page, "slices-window");

@@ -15,6 +15,30 @@ export async function trackGpuConnections(page: Page): Promise<void> {
   }, DISCONNECT_EVENT_NAME);
 }
 
+/** Makes every later adapter request fail, until the page reloads. */
+export async function disableGpu(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.SharedWorker = class extends SharedWorker {
+      constructor(...args: ConstructorParameters<typeof SharedWorker>) {
+        super(...args);
+        queueMicrotask(() => this.dispatchEvent(new Event("error")));
+      }
+    };
+  });
+}
+
+/** Leaves the requests of every later connection unanswered, until the page reloads. */
+export async function stallGpu(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.SharedWorker = class extends SharedWorker {
+      constructor(...args: ConstructorParameters<typeof SharedWorker>) {
+        super(...args);
+        this.port.postMessage = () => undefined;
+      }
+    };
+  });
+}
+
 /** Ends the page's GPU process: every device is lost, with everything that was uploaded to it. */
 export async function loseGpuDevice(page: Page): Promise<void> {
   await page.evaluate(

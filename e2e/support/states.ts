@@ -35,6 +35,17 @@ function listStoredFiles(page: Page): Promise<string[]> {
   });
 }
 
+/** Deletes the first file in the preview's storage whose path matches `pattern`. */
+export async function removeStoredFile(page: Page, pattern: RegExp): Promise<void> {
+  const path = (await listStoredFiles(page)).find((storedPath) => pattern.test(storedPath));
+  if (!path) throw new Error(`No stored file matches ${pattern}`);
+  await page.evaluate(async (names) => {
+    let directory = await navigator.storage.getDirectory();
+    for (const name of names.slice(1, -1)) directory = await directory.getDirectoryHandle(name);
+    await directory.removeEntry(names[names.length - 1]);
+  }, path.split("/"));
+}
+
 export async function waitForRecoveryDraft(page: Page): Promise<void> {
   await expect
     .poll(() => listStoredFiles(page))
