@@ -31,7 +31,7 @@ export function PaneHeader({
         </View>
         <View style={styles.badges}>
           {badges.map((badge) => (
-            <View key={badge} style={styles.pill}>
+            <View key={badge} style={[styles.pill, styles.badge]}>
               <AppText variant="smallLabel" color="warning" isCompact style={styles.badgeText}>
                 {badge}
               </AppText>
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: OVERLAY_COLORS.labelBackground,
   },
   badges: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: 2 },
+  // Two badges fit in one row of a 160 pt pane; a second row would cover its orientation label.
+  badge: { paddingHorizontal: SPACING.xs },
   badgeText: { fontSize: 10, lineHeight: 12 },
 });
