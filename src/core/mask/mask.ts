@@ -46,7 +46,7 @@ export function getBlockIndex([countX, countY]: Vec3, blockKey: number): Vec3 {
 }
 
 /** Returns the index, within its block, of the word that holds row (`y`, `z`) of the grid. */
-export function getWordIndex(y: number, z: number): number {
+function getWordIndex(y: number, z: number): number {
   return (y % MASK_BLOCK_SIZE) + MASK_BLOCK_SIZE * (z % MASK_BLOCK_SIZE);
 }
 
