@@ -17,5 +17,6 @@ async function copyAsset(assetName: string): Promise<string> {
 export function getAssetPath(assetName: string): Promise<string> {
   const path = pathByAssetName.get(assetName) ?? copyAsset(assetName);
   pathByAssetName.set(assetName, path);
+  path.catch(() => pathByAssetName.delete(assetName));
   return path;
 }
