@@ -88,10 +88,12 @@ void BinaryFileModule::closeInflater(jsi::Runtime&, int inflaterHandle) {
 }
 
 AsyncPromise<NativeBuffer> BinaryFileModule::deflate(jsi::Runtime& runtime, jsi::ArrayBuffer buffer,
-                                                     double byteOffset, double byteLength) {
+                                                     double byteOffset, double byteLength,
+                                                     bool hasZlibWrapper) {
+  const DeflateFormat format = hasZlibWrapper ? DeflateFormat::Zlib : DeflateFormat::Raw;
   return codecExecutor_.submit<NativeBuffer>(
-      runtime, [input = copyRange(runtime, buffer, byteOffset, byteLength)] {
-        return NativeBuffer(deflateBytes(input));
+      runtime, [format, input = copyRange(runtime, buffer, byteOffset, byteLength)] {
+        return NativeBuffer(deflateBytes(input, format));
       });
 }
 

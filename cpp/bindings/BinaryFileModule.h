@@ -32,7 +32,7 @@ class BinaryFileModule : public facebook::react::NativeBinaryFileCxxCxxSpec<Bina
                                      double maxByteLength);
   void closeInflater(jsi::Runtime& runtime, int inflaterHandle);
   AsyncPromise<NativeBuffer> deflate(jsi::Runtime& runtime, jsi::ArrayBuffer buffer,
-                                     double byteOffset, double byteLength);
+                                     double byteOffset, double byteLength, bool hasZlibWrapper);
   AsyncPromise<double> computeCrc32(jsi::Runtime& runtime, jsi::ArrayBuffer buffer,
                                     double byteOffset, double byteLength, double previousCrc32);
 

@@ -57,10 +57,11 @@ Bytes Inflater::inflate(const Bytes& input, size_t maxByteLength) {
   return output;
 }
 
-Bytes deflateBytes(const Bytes& input) {
+Bytes deflateBytes(const Bytes& input, DeflateFormat format) {
+  const int windowBits = format == DeflateFormat::Zlib ? MAX_WBITS : kRawWindowBits;
   z_stream stream{};
-  throwIfFailed("deflateInit2", deflateInit2(&stream, Z_DEFAULT_COMPRESSION, Z_DEFLATED,
-                                             kRawWindowBits, kMemoryLevel, Z_DEFAULT_STRATEGY));
+  throwIfFailed("deflateInit2", deflateInit2(&stream, Z_DEFAULT_COMPRESSION, Z_DEFLATED, windowBits,
+                                             kMemoryLevel, Z_DEFAULT_STRATEGY));
   const std::unique_ptr<z_stream, int (*)(z_streamp)> streamGuard(&stream, deflateEnd);
 
   Bytes output(deflateBound(&stream, input.size()));

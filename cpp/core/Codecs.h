@@ -26,8 +26,10 @@ class Inflater {
   bool isFinished_ = false;
 };
 
-/// Returns a raw deflate stream (RFC 1951).
-Bytes deflateBytes(const Bytes& input);
+/// `Raw` is RFC 1951. `Zlib` adds the header and checksum of RFC 1950.
+enum class DeflateFormat { Raw, Zlib };
+
+Bytes deflateBytes(const Bytes& input, DeflateFormat format);
 
 uint32_t computeCrc32(const Bytes& input, uint32_t previousCrc32);
 

@@ -45,14 +45,21 @@ TEST(InflaterTest, ReportsAReservedBlockTypeAsInvalidData) {
 TEST(DeflateTest, CompressesToAStreamThatInflatesToTheInput) {
   const Bytes input(100000, 7);
 
-  const Bytes deflated = deflateBytes(input);
+  const Bytes deflated = deflateBytes(input, DeflateFormat::Raw);
 
   EXPECT_LT(deflated.size(), 1000U);
   EXPECT_EQ(Inflater().inflate(deflated, input.size() + 1), input);
 }
 
 TEST(DeflateTest, EncodesEmptyInputAsOneFinalBlock) {
-  EXPECT_EQ(deflateBytes({}), (Bytes{0x03, 0x00}));
+  EXPECT_EQ(deflateBytes({}, DeflateFormat::Raw), (Bytes{0x03, 0x00}));
+}
+
+TEST(DeflateTest, AddsTheZlibHeaderAndChecksum) {
+  // Python's zlib.compress(b"abc").
+  const Bytes expected = {0x78, 0x9c, 0x4b, 0x4c, 0x4a, 0x06, 0x00, 0x02, 0x4d, 0x01, 0x27};
+
+  EXPECT_EQ(deflateBytes(toBytes("abc"), DeflateFormat::Zlib), expected);
 }
 
 TEST(Crc32Test, MatchesTheStandardCheckValueAcrossCalls) {

@@ -17,12 +17,15 @@ function createInflateStream(): InflateStream {
   };
 }
 
+function compressBytes(bytes: Uint8Array, format: CompressionFormat): Promise<ArrayBuffer> {
+  const input = new Blob([bytes as Uint8Array<ArrayBuffer>]).stream();
+  return new Response(input.pipeThrough(new CompressionStream(format))).arrayBuffer();
+}
+
 export const codecs: CodecService = {
   createInflater: () => createBoundedInflater(createInflateStream()),
-  deflate(bytes) {
-    const input = new Blob([bytes as Uint8Array<ArrayBuffer>]).stream();
-    return new Response(input.pipeThrough(new CompressionStream("deflate-raw"))).arrayBuffer();
-  },
+  deflate: (bytes) => compressBytes(bytes, "deflate-raw"),
+  deflateZlib: (bytes) => compressBytes(bytes, "deflate"),
   computeCrc32: async (bytes, previousCrc32) => computeSignedCrc32(bytes, previousCrc32) >>> 0,
   createSha256() {
     const hash = sha256.create();

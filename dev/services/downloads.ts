@@ -1,7 +1,7 @@
-import type { SharedFile, ShareOutcome, ShareService } from "@/core/services";
+import type { SharedFile, ShareService } from "@/core/services";
 import { getFile } from "./files";
 
-async function downloadFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
+async function downloadFile({ path, mimeType }: SharedFile): Promise<void> {
   const file = await getFile(path);
   // The download reads a copy, because the app may delete the file as soon as this resolves.
   const copy = await new Response(file.stream(), { headers: { "Content-Type": mimeType } }).blob();
@@ -10,7 +10,9 @@ async function downloadFile({ path, mimeType }: SharedFile): Promise<ShareOutcom
   link.download = file.name;
   link.click();
   URL.revokeObjectURL(link.href);
-  return "completed";
 }
 
-export const share: ShareService = { shareFile: downloadFile, saveFile: downloadFile };
+export const share: ShareService = {
+  shareFile: downloadFile,
+  saveFile: (file) => downloadFile(file).then(() => "completed"),
+};

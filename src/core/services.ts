@@ -106,10 +106,12 @@ export interface Sha256Hash {
   digestHex(): string;
 }
 
-/** Deflate streams are raw (RFC 1951), as in DICOM and ZIP. */
 export interface CodecService {
+  /** This and `deflate` use raw streams (RFC 1951), as in DICOM and ZIP. */
   createInflater(): Inflater;
   deflate(bytes: Uint8Array): Promise<ArrayBuffer>;
+  /** Returns a stream with zlib's header and checksum (RFC 1950), as in PNG and PDF. */
+  deflateZlib(bytes: Uint8Array): Promise<ArrayBuffer>;
   computeCrc32(bytes: Uint8Array, previousCrc32: number): Promise<number>;
   createSha256(): Sha256Hash;
 }
@@ -149,12 +151,16 @@ export interface SharedFile {
   readonly mimeType: string;
 }
 
-export type ShareOutcome = "completed" | "canceled";
+export type SaveOutcome = "completed" | "canceled";
 
 export interface ShareService {
-  /** Can resolve before the receiving app has read the file, so the file must stay in place. */
-  shareFile(file: SharedFile): Promise<ShareOutcome>;
-  saveFile(file: SharedFile): Promise<ShareOutcome>;
+  /**
+   * Resolves when the sheet opens on iOS, and when it closes on Android. Neither tells whether or
+   * when another app reads the file, so it must stay in place until the user moves on in this app.
+   */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Resolves once the file has been copied, or the user has canceled. */
+  saveFile(file: SharedFile): Promise<SaveOutcome>;
 }
 
 export interface PreferenceService {

@@ -16,7 +16,9 @@ export const codecService: CodecService = {
     };
   },
   deflate: (bytes) =>
-    callNative("deflate", () => NativeBinaryFile.deflate(...getBufferRange(bytes))),
+    callNative("deflate", () => NativeBinaryFile.deflate(...getBufferRange(bytes), false)),
+  deflateZlib: (bytes) =>
+    callNative("deflateZlib", () => NativeBinaryFile.deflate(...getBufferRange(bytes), true)),
   computeCrc32: (bytes, previousCrc32) =>
     callNative("computeCrc32", () =>
       NativeBinaryFile.computeCrc32(...getBufferRange(bytes), previousCrc32),

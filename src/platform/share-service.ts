@@ -2,7 +2,7 @@ import { saveDocuments } from "@react-native-documents/picker";
 import { Platform } from "react-native";
 import type BlobUtil from "react-native-blob-util";
 import Share from "react-native-share";
-import type { SharedFile, ShareOutcome, ShareService } from "@/core/services";
+import type { SaveOutcome, SharedFile, ShareService } from "@/core/services";
 import { callNative } from "./call-native";
 import { getFileName, toFileUri } from "./file-paths";
 import { catchPickerCancellation } from "./picker-cancellation";
@@ -13,17 +13,16 @@ function loadBlobUtil(): typeof BlobUtil {
   return (require("react-native-blob-util") as { default: typeof BlobUtil }).default;
 }
 
-async function shareFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
+async function shareFile({ path, mimeType }: SharedFile): Promise<void> {
   if (Platform.OS === "ios") {
     // Its promise, which the library's types omit, settles when the sheet appears.
     await Promise.resolve(loadBlobUtil().ios.presentOptionsMenu(path));
-    return "completed";
+  } else {
+    await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
   }
-  const result = await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
-  return result.success ? "completed" : "canceled";
 }
 
-async function saveFile({ path, mimeType }: SharedFile): Promise<ShareOutcome> {
+async function saveFile({ path, mimeType }: SharedFile): Promise<SaveOutcome> {
   // Without `copy`, iOS moves the file.
   const results = await catchPickerCancellation(
     saveDocuments({

@@ -37,7 +37,12 @@ export interface Spec extends TurboModule {
     maxByteLength: number,
   ): Promise<ArrayBuffer>;
   closeInflater(inflaterHandle: number): void;
-  deflate(buffer: ArrayBuffer, byteOffset: number, byteLength: number): Promise<ArrayBuffer>;
+  deflate(
+    buffer: ArrayBuffer,
+    byteOffset: number,
+    byteLength: number,
+    hasZlibWrapper: boolean,
+  ): Promise<ArrayBuffer>;
   computeCrc32(
     buffer: ArrayBuffer,
     byteOffset: number,

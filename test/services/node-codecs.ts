@@ -5,6 +5,7 @@ import type { CodecService } from "@/core/services";
 import { createBoundedInflater, type InflateStream } from "./bounded-inflater";
 
 const deflateRaw = promisify(zlib.deflateRaw);
+const deflateZlib = promisify(zlib.deflate);
 
 function createInflateStream(): InflateStream {
   const chunks: Uint8Array[] = [];
@@ -27,6 +28,7 @@ function createInflateStream(): InflateStream {
 export const nodeCodecs: CodecService = {
   createInflater: () => createBoundedInflater(createInflateStream()),
   deflate: async (bytes) => new Uint8Array(await deflateRaw(bytes)).buffer,
+  deflateZlib: async (bytes) => new Uint8Array(await deflateZlib(bytes)).buffer,
   computeCrc32: async (bytes, previousCrc32) => zlib.crc32(bytes, previousCrc32),
   createSha256() {
     const hash = createHash("sha256");

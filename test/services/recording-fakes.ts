@@ -4,7 +4,6 @@ import type {
   PreferenceService,
   Services,
   SharedFile,
-  ShareOutcome,
   VideoOptions,
   VideoWriter,
 } from "@/core/services";
@@ -34,9 +33,8 @@ type RecordingFakes = Pick<
   "share" | "createVideoWriter" | "openMailDraft" | "copyText" | "indexHelpArticles"
 > & { readonly recorded: RecordedCalls };
 
-async function recordFile(recordedFiles: RecordedFile[], file: SharedFile): Promise<ShareOutcome> {
+async function recordFile(recordedFiles: RecordedFile[], file: SharedFile): Promise<void> {
   recordedFiles.push({ ...file, bytes: new Uint8Array(await fs.readFile(file.path)) });
-  return "completed";
 }
 
 function recordVideo(videos: RecordedVideo[], options: VideoOptions): VideoWriter {
@@ -67,7 +65,7 @@ export function createRecordingFakes(): RecordingFakes {
     recorded,
     share: {
       shareFile: (file) => recordFile(recorded.sharedFiles, file),
-      saveFile: (file) => recordFile(recorded.savedFiles, file),
+      saveFile: (file) => recordFile(recorded.savedFiles, file).then(() => "completed"),
     },
     createVideoWriter: async (options) => recordVideo(recorded.videos, options),
     async openMailDraft(mailtoUrl) {
