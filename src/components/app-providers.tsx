@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { SettingsStore } from "@/core/settings/settings-store";
 import { ColorSchemeContext } from "@/theme/color-scheme";
+import { DoubleTapGuard } from "./double-tap-guard";
 import { ServicesContext, type AppServices } from "./services-context";
 import { SettingsContext } from "./settings-context";
 import { ToastProvider } from "./toast";
@@ -26,7 +27,9 @@ export function AppProviders({
         <ServicesContext value={services}>
           <SettingsContext value={settingsStore}>
             <ColorSchemeContext value={colorScheme}>
-              <ToastProvider>{children}</ToastProvider>
+              <DoubleTapGuard>
+                <ToastProvider>{children}</ToastProvider>
+              </DoubleTapGuard>
             </ColorSchemeContext>
           </SettingsContext>
         </ServicesContext>

@@ -15,6 +15,8 @@ interface IconButtonProps {
   /** When defined, the button is a switch. */
   readonly isSelected?: boolean;
   readonly isDisabled?: boolean;
+  /** For a button that is tapped in quick succession, such as Undo. */
+  readonly isRepeatable?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function IconButton({
   iconSize = 22,
   isSelected,
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
@@ -35,6 +38,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isSelected}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, isSelected && { backgroundColor: colors.accentSurface }, style]}
     >

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
+import { useGuardedPress } from "./double-tap-guard";
 import { OverlayPortal } from "./overlay-host";
 
 interface ModalLayerProps {
@@ -31,6 +32,7 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const handleScrimPress = useGuardedPress(onScrimPress);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -48,7 +50,7 @@ export function ModalLayer({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onScrimPress}
+          onPress={handleScrimPress}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>

@@ -36,6 +36,7 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
         <IconButton
           icon={Axis3d}
           label={`Show the ${nextPlane} slice`}
+          isRepeatable
           onPress={() => updateSurface(session, { plane: nextPlane })}
         />
       </View>

@@ -52,7 +52,12 @@ export function ThresholdControls(): ReactElement {
         </AppText>
       </View>
       <View style={styles.sliderRow}>
-        <IconButton icon={Minus} label="Lower the threshold" onPress={() => stepThreshold(-1)} />
+        <IconButton
+          icon={Minus}
+          label="Lower the threshold"
+          isRepeatable
+          onPress={() => stepThreshold(-1)}
+        />
         <HistogramSlider
           histogram={histogram}
           intensity={intensity}
@@ -62,7 +67,12 @@ export function ThresholdControls(): ReactElement {
           onSettle={() => finishAdjustment(session)}
           onStep={stepThreshold}
         />
-        <IconButton icon={Plus} label="Raise the threshold" onPress={() => stepThreshold(1)} />
+        <IconButton
+          icon={Plus}
+          label="Raise the threshold"
+          isRepeatable
+          onPress={() => stepThreshold(1)}
+        />
       </View>
       <SegmentedControl
         label="Suggested threshold"
