@@ -3,8 +3,10 @@ import "./webgpu-proxy/client/install-constants";
 import { createRoot } from "react-dom/client";
 import { App } from "@/app";
 import { createPreviewServices } from "./services/preview-services";
+import { installTextScale } from "./text-scale";
 
 async function startPreview(): Promise<void> {
+  installTextScale();
   const fontLoads = [...document.fonts].map((font) => font.load());
   const [services] = await Promise.all([createPreviewServices(), ...fontLoads]);
   createRoot(document.getElementById("root") as HTMLElement).render(<App services={services} />);

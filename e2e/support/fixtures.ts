@@ -1,11 +1,14 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { SETTINGS_STORAGE_KEY, type Settings } from "@/core/settings/settings-store";
+import { emulateDisplay, type Display } from "./display";
 import { trackGpuConnections } from "./gpu-device";
 import { createTouchDriver, type TouchDriver } from "./touch-driver";
 
 export { expect };
 
-interface Fixtures {
+export interface Fixtures {
+  /** The display to emulate from launch. The default has no safe-area insets. */
+  readonly display: Display | null;
   /** What is stored before the first launch. The default has finished onboarding and tips. */
   readonly storedSettings: Partial<Settings>;
   readonly touch: TouchDriver;
@@ -42,12 +45,14 @@ function collectViolations(page: Page): string[] {
 }
 
 export const test = base.extend<Fixtures>({
+  display: [null, { option: true }],
   storedSettings: [ONBOARDED_SETTINGS, { option: true }],
-  async page({ page, storedSettings }, runTest) {
+  async page({ page, display, storedSettings }, runTest) {
     const violations = collectViolations(page);
     await seedSettings(page.context(), storedSettings);
     await trackGpuConnections(page);
     await page.goto("/");
+    if (display) await emulateDisplay(page, display);
     expect(violations, "errors at launch").toEqual([]);
     await runTest(page);
     expect(violations, "uncaught errors and external requests").toEqual([]);

@@ -1,39 +1,91 @@
 import path from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, test, type Page } from "@playwright/test";
+import { emulateDisplay, getDisplayName, listRequestedDisplays } from "./display";
+import { listLayoutFaults } from "./layout-checks";
 import { openSampleStudy, openStudy } from "./studies";
 
+interface CaptureOptions {
+  /**
+   * For a state that ends by itself or with a change of layout, such as a running job or a finger
+   * on the screen. It is captured at the first size only, without waiting for the panes.
+   */
+  readonly isTransient?: boolean;
+}
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
-const SETTLE_INTERVAL_MS = 300;
-/** A screen with a spinner never settles, and is captured after this many attempts. */
-const MAX_ATTEMPT_COUNT = 4;
+const DISPLAYS = listRequestedDisplays();
+/** The page is idle after this many frames in which nothing changed and no pane was drawing. */
+const IDLE_FRAME_COUNT = 8;
+/** A screen with a spinner never becomes idle, and is captured after this many frames. */
+const MAX_ANIMATED_FRAME_COUNT = 40;
+const PANE_TIMEOUT_MS = 8_000;
+/** Added to the script's timeout for each image. */
+const IMAGE_TIMEOUT_MS = 5_000;
 
 /** Opens the directory or ZIP named in SCAN, or else the sample study. */
 export function openScreenshotStudy(page: Page): Promise<void> {
   return process.env.SCAN ? openStudy(page, process.env.SCAN) : openSampleStudy(page);
 }
 
-/** Writes `screenshots/<size>-<scheme>/<name>.png` once two captures in a row are the same. */
-async function writeScreenshot(page: Page, name: string): Promise<void> {
-  const options = { path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`) };
-  let previousImage = await page.screenshot(options);
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-    await page.waitForTimeout(SETTLE_INTERVAL_MS);
-    const image = await page.screenshot(options);
-    if (image.equals(previousImage)) return;
-    previousImage = image;
-  }
+async function waitUntilIdle(page: Page, paneTimeoutMs: number): Promise<void> {
+  await page.evaluate(
+    async ([requiredIdleFrameCount, maxFrameCount, timeoutMs]) => {
+      const deadlineMs = performance.now() + timeoutMs;
+      const busySelector = "[data-testid^=pane-] [aria-busy=true]:not([aria-hidden=true] *)";
+      let frameCount = 0;
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      while (idleFrameCount++ < requiredIdleFrameCount && frameCount++ < maxFrameCount) {
+        await new Promise(requestAnimationFrame);
+        if (performance.now() < deadlineMs && document.querySelector(busySelector)) {
+          frameCount = idleFrameCount = 0;
+        }
+      }
+      observer.disconnect();
+    },
+    [IDLE_FRAME_COUNT, MAX_ANIMATED_FRAME_COUNT, paneTimeoutMs],
+  );
 }
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
+  const { violations } = await axe.setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-/** Writes the screenshot, and fails the script at its end if axe finds a serious violation. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  await writeScreenshot(page, name);
-  expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
+/** Runs all of axe on the first display, and its contrast rule in each further color scheme. */
+async function listFaults(page: Page, displayIndex: number): Promise<string[]> {
+  const faults = await listLayoutFaults(page);
+  const axe = new AxeBuilder({ page });
+  if (displayIndex === 0) return [...faults, ...(await listSeriousViolations(axe))];
+  if (DISPLAYS[displayIndex].colorScheme === DISPLAYS[0].colorScheme) return faults;
+  return [...faults, ...(await listSeriousViolations(axe.withRules("color-contrast")))];
+}
+
+/**
+ * Writes `screenshots/<display>/<name>.png` for each requested display, then restores the first.
+ * A layout fault or a serious axe violation fails the script at its end.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { isTransient = false }: CaptureOptions = {},
+): Promise<void> {
+  test.setTimeout(test.info().timeout + DISPLAYS.length * IMAGE_TIMEOUT_MS);
+  const paneTimeoutMs = isTransient ? 0 : PANE_TIMEOUT_MS;
+  const faults: string[] = [];
+  for (const [index, display] of DISPLAYS.entries()) {
+    if (isTransient && display.size !== DISPLAYS[0].size) break;
+    const displayName = getDisplayName(display);
+    await emulateDisplay(page, display);
+    await waitUntilIdle(page, paneTimeoutMs);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, displayName, `${name}.png`) });
+    faults.push(...(await listFaults(page, index)).map((fault) => `${displayName}: ${fault}`));
+  }
+  await emulateDisplay(page, DISPLAYS[0]);
+  await waitUntilIdle(page, 0);
+  expect.soft(faults, `faults on ${name}`).toEqual([]);
 }
