@@ -4,6 +4,7 @@ import { ErrorBoundary } from "@/components/error-boundary";
 import type { AppServices } from "@/components/services-context";
 import { loadSettingsStore, type SettingsStore } from "@/core/settings/settings-store";
 import { RootNavigator } from "@/navigation/root-navigator";
+import { pauseGpuJobsInBackground } from "@/workspace/session/app-visibility";
 
 export function App({ services }: { readonly services: AppServices }): ReactElement | null {
   const [settingsStore, setSettingsStore] = useState<SettingsStore | null>(null);
@@ -11,6 +12,7 @@ export function App({ services }: { readonly services: AppServices }): ReactElem
   useEffect(() => {
     void loadSettingsStore(services.preferences).then(setSettingsStore);
   }, [services]);
+  useEffect(() => pauseGpuJobsInBackground(), []);
 
   if (!settingsStore) return null;
   return (

@@ -7,18 +7,23 @@ interface Batching {
   readonly batchSize: number;
 }
 
-const pendingResumes = new WeakMap<TgpuRoot, Promise<void>>();
+let pendingResume: Promise<void> | null = null;
 
-/** Holds every batched job before its next batch, until the returned function is called. */
-export function pauseSubmissions(root: TgpuRoot): () => void {
+/** Holds the jobs of every device before their next submission, until the result is called. */
+export function pauseSubmissions(): () => void {
   let resolveResume: (() => void) | undefined;
-  pendingResumes.set(
-    root,
-    new Promise((resolve) => {
-      resolveResume = resolve;
-    }),
-  );
-  return () => resolveResume?.();
+  pendingResume = new Promise((resolve) => {
+    resolveResume = resolve;
+  });
+  return () => {
+    pendingResume = null;
+    resolveResume?.();
+  };
+}
+
+/** A job on a lost device is not held, so that it fails and frees its memory. */
+export async function waitUntilResumed({ device }: TgpuRoot): Promise<void> {
+  if (pendingResume) await Promise.race([pendingResume, device.lost]);
 }
 
 /**
@@ -32,12 +37,14 @@ export async function processInBatches(
   { signal, onProgress }: JobOptions = {},
 ): Promise<void> {
   for (let startIndex = 0; startIndex < itemCount; startIndex += batchSize) {
-    await pendingResumes.get(root);
+    await waitUntilResumed(root);
     throwIfAborted(signal);
     const count = Math.min(batchSize, itemCount - startIndex);
     await processBatch(startIndex, count);
     onProgress?.((startIndex + count) / itemCount);
   }
+  // The caller's next step may submit outside a batch.
+  await waitUntilResumed(root);
   throwIfAborted(signal);
 }
 

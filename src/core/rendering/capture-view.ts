@@ -1,5 +1,6 @@
 import type { SkImage } from "@shopify/react-native-skia";
 import { readPixels } from "@/core/gpu/read-back";
+import { waitUntilResumed } from "@/core/gpu/submissions";
 import type { SkiaApi } from "@/core/services";
 import type { Renderer } from "./renderer";
 import { createSkiaImage } from "./skia-image";
@@ -16,6 +17,7 @@ export async function renderToPixels(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { root } = renderer.volume;
   await renderer.prepareView(spec);
+  await waitUntilResumed(root);
   const texture = root.device.createTexture({
     size: [widthPx, heightPx],
     format: CAPTURE_FORMAT,

@@ -1,12 +1,13 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import { pauseSubmissions } from "@/core/gpu/submissions";
 
 /** iOS fails GPU work that an app submits in the background. */
-export function isAppInForeground(): boolean {
+function isAppInForeground(): boolean {
   return AppState.currentState !== "background";
 }
 
-export function subscribeToAppState(listener: () => void): () => void {
+function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }
@@ -24,4 +25,21 @@ export function waitForForeground(): Promise<void> {
       resolve();
     });
   });
+}
+
+/** Holds every GPU job while the app is in the background. Returns unsubscribe. */
+export function pauseGpuJobsInBackground(): () => void {
+  let resumeJobs: (() => void) | undefined;
+  const unsubscribe = subscribeToAppState(() => {
+    if (isAppInForeground()) {
+      resumeJobs?.();
+      resumeJobs = undefined;
+    } else {
+      resumeJobs ??= pauseSubmissions();
+    }
+  });
+  return () => {
+    unsubscribe();
+    resumeJobs?.();
+  };
 }

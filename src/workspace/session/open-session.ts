@@ -1,27 +1,12 @@
-import type { TgpuRoot } from "typegpu";
 import { createGpuRoot, GpuUnavailableError, subscribeToDeviceLoss } from "@/core/gpu/gpu-root";
-import { pauseSubmissions } from "@/core/gpu/submissions";
 import { loadRenderer } from "@/core/rendering/load-renderer";
 import type { Renderer } from "@/core/rendering/renderer";
 import type { Services } from "@/core/services";
 import { readStudy } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
-import { isAppInForeground, subscribeToAppState, waitForForeground } from "./app-visibility";
+import { waitForForeground } from "./app-visibility";
 import { createStudySession, type StudySession } from "./study-session";
-
-/** Holds batched jobs while the app is in the background, for as long as the device lives. */
-function pauseJobsInBackground(root: TgpuRoot): void {
-  let resumeJobs: (() => void) | undefined;
-  const unsubscribe = subscribeToAppState(() => {
-    resumeJobs?.();
-    resumeJobs = isAppInForeground() ? undefined : pauseSubmissions(root);
-  });
-  subscribeToDeviceLoss(root, () => {
-    unsubscribe();
-    resumeJobs?.();
-  });
-}
 
 async function openRenderer(
   { gpu, files }: Services,
@@ -31,7 +16,6 @@ async function openRenderer(
   if (!gpu) throw new GpuUnavailableError();
   await waitForForeground();
   const root = await createGpuRoot(gpu);
-  pauseJobsInBackground(root);
   try {
     const format = gpu.getPreferredCanvasFormat();
     return await loadRenderer(root, files, study, { ...jobOptions, format });
@@ -62,6 +46,7 @@ function superviseDevice(services: Services, session: StudySession): void {
 /** Loads the study onto a new device. The document and the view are CPU values and are kept. */
 export async function recoverDevice(services: Services, session: StudySession): Promise<void> {
   const { store, study, signal } = session;
+  if (store.getState().gpuStatus === "recovering") return;
   store.setState({ gpuStatus: "recovering" });
   try {
     const renderer = await openRenderer(services, study, { signal });

@@ -48,7 +48,7 @@ test("a canceled job submits no further batch", async () => {
 });
 
 test("a paused job submits nothing until it is resumed", async () => {
-  const resume = pauseSubmissions(getRoot());
+  const resume = pauseSubmissions();
   const submitBatch = jest.fn();
   const job = submitInBatches(getRoot(), BATCHING, submitBatch);
   await getRoot().device.queue.onSubmittedWorkDone();

@@ -73,7 +73,7 @@ test("a scan without metal says so and is not enhanced", async () => {
 
 test("Cancel turns Metal Artifact Reduction off", async () => {
   await renderControls();
-  const resume = pauseSubmissions(getRoot());
+  const resume = pauseSubmissions();
   await fireEvent.press(getSwitch("Metal Artifact Reduction"));
 
   await fireEvent.press(screen.getByRole("button", { name: "Cancel" }));

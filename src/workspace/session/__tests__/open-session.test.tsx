@@ -2,9 +2,10 @@ import { saveStudy } from "@/core/study/library/study-repository";
 import { upsertRecord } from "@/core/study/review-document";
 import { writePhantomStudy } from "@test/builders/phantom-volume";
 import { createDistanceRecord } from "@test/builders/review";
+import { trackGpu } from "@test/services/gpu-tracker";
 import { createNodeServices } from "@test/services/node-services";
 import { waitForState } from "@test/wait-for-state";
-import { openSession } from "../open-session";
+import { openSession, recoverDevice } from "../open-session";
 import { hasUnsavedEdits } from "../study-store";
 
 let controller: AbortController;
@@ -42,6 +43,19 @@ test("a failed recovery keeps the unsaved edits", async () => {
   const state = await waitForState(session.store, ({ gpuStatus }) => gpuStatus === "failed");
 
   expect(hasUnsavedEdits(state)).toBe(true);
+});
+
+test("two retries of a failed recovery request one device", async () => {
+  const { services, session, device } = await openPhantomSession();
+  services.files.injectFault({ operation: "openReader", code: "failed" });
+  device.destroy();
+  await waitForState(session.store, ({ gpuStatus }) => gpuStatus === "failed");
+  services.files.clearFaults();
+  const { gpu, countResources } = trackGpu(services.gpu);
+
+  await Promise.all([1, 2].map(() => recoverDevice({ ...services, gpu }, session)));
+
+  expect(countResources().deviceCount).toBe(1);
 });
 
 test("closing the session frees its device", async () => {
