@@ -1,7 +1,7 @@
 /** The recovery draft is a state that holds all unsaved work, unaccepted segments included. */
 import type { FileService, Services } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
-import { getStudyDirectory } from "@/core/study/study-paths";
+import { DRAFT_DIRECTORY_NAME, getStudyDirectory } from "@/core/study/study-paths";
 import { decodeState, type DecodedState } from "./decode-state";
 import { encodeState } from "./encode-state";
 import {
@@ -11,39 +11,32 @@ import {
   writeStateDirectory,
 } from "./state-directory";
 import type { Review } from "./state-files";
+import { enqueueStateOperation } from "./state-queue";
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs draft operations in call order, also when a study closes and reopens during a write. */
-function enqueueOperation<Result>(
-  files: FileService,
-  study: Study,
-  runOperation: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const operation = lastOperation.then(() =>
-    runOperation(`${getStudyDirectory(files, study.id)}/draft`),
-  );
-  lastOperation = Promise.allSettled([operation]);
-  return operation;
+export function getDraftDirectory(files: FileService, studyId: string): string {
+  return `${getStudyDirectory(files, studyId)}/${DRAFT_DIRECTORY_NAME}`;
 }
 
 export function hasDraft(files: FileService, study: Study): Promise<boolean> {
-  return enqueueOperation(files, study, (directory) => hasManifest(files, directory));
+  return enqueueStateOperation(() => hasManifest(files, getDraftDirectory(files, study.id)));
 }
 
 export function saveDraft(services: Services, study: Study, review: Review): Promise<void> {
-  return enqueueOperation(services.files, study, async (directory) => {
+  const { files } = services;
+  return enqueueStateOperation(async () => {
     const stateFiles = await encodeState(services, study, { id: study.id, name: "" }, review);
-    await writeStateDirectory(services.files, directory, stateFiles);
+    await writeStateDirectory(files, getDraftDirectory(files, study.id), stateFiles);
   });
 }
 
 export function loadDraft({ files, codecs }: Services, study: Study): Promise<DecodedState> {
-  return enqueueOperation(files, study, async (directory) =>
-    decodeState(codecs, study, await readStateDirectory(files, directory)),
+  return enqueueStateOperation(async () =>
+    decodeState(codecs, study, await readStateDirectory(files, getDraftDirectory(files, study.id))),
   );
 }
 
 export function removeDraft(files: FileService, study: Study): Promise<void> {
-  return enqueueOperation(files, study, (directory) => removeStateDirectory(files, directory));
+  return enqueueStateOperation(() =>
+    removeStateDirectory(files, getDraftDirectory(files, study.id)),
+  );
 }

@@ -16,6 +16,8 @@ import {
   stateManifestSchema,
   type StateFiles,
 } from "./state-files";
+import { assertDocumentFits } from "./state-limits";
+import { enqueueStateOperation } from "./state-queue";
 import { getStateDirectory } from "./state-repository";
 
 const MEBIBYTE = 1024 * 1024;
@@ -23,15 +25,11 @@ const ARCHIVE_LIMITS: ZipLimits = { maxEntryCount: 20_000, maxUnpackedByteLength
 const MAX_RECORD_BYTE_LENGTH = 2 * MEBIBYTE;
 
 /** The file is named by date, because a state's name may identify a patient. */
-export async function exportStateArchive(
+async function writeStateArchive(
   { files, codecs }: Services,
-  studyId: string,
-  stateId: string,
+  stateDirectory: string,
 ): Promise<SharedFile> {
-  const { manifest, readEntityFile } = await readStateDirectory(
-    files,
-    getStateDirectory(files, studyId, stateId),
-  );
+  const { manifest, readEntityFile } = await readStateDirectory(files, stateDirectory);
   const outputDirectory = `${files.cacheDirectory}/state-file`;
   const path = `${outputDirectory}/Lamina state ${dayjs(manifest.savedAt).format("YYYY-MM-DD HHmm")}.lamina`;
   await files.remove(outputDirectory);
@@ -45,6 +43,15 @@ export async function exportStateArchive(
     await zipWriter.finish();
   });
   return { path, mimeType: "application/octet-stream" };
+}
+
+export function exportStateArchive(
+  services: Services,
+  studyId: string,
+  stateId: string,
+): Promise<SharedFile> {
+  const stateDirectory = getStateDirectory(services.files, studyId, stateId);
+  return enqueueStateOperation(() => writeStateArchive(services, stateDirectory));
 }
 
 async function readStateArchive(codecs: CodecService, archive: FileReader): Promise<StateFiles> {
@@ -88,7 +95,8 @@ export async function importStateArchive(
   const archive = await sources.openReader(sourceFile);
   try {
     const stateFiles = await readStateArchive(codecs, archive);
-    await decodeState(codecs, study, stateFiles);
+    const { document } = await decodeState(codecs, study, stateFiles);
+    assertDocumentFits(study, document);
     const manifest = { ...stateFiles.manifest, id: createUuid() };
     await writeStateDirectory(files, getStateDirectory(files, study.id, manifest.id), {
       ...stateFiles,

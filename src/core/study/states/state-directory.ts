@@ -43,22 +43,26 @@ export async function writeStateDirectory(
   await files.createDirectory(directory);
   const existingNames = new Set((await files.listDirectory(directory)).map(({ name }) => name));
   const requiredNames = listEntityFileNames(manifest);
+  const addedNames = [...requiredNames].filter((name) => !existingNames.has(name));
+  // A file that cannot be removed now is removed by the next save.
+  const removeFiles = (names: readonly string[]): Promise<unknown> =>
+    Promise.allSettled(names.map((name) => files.remove(`${directory}/${name}`)));
 
-  await processInOrder(
-    [...requiredNames].filter((name) => !existingNames.has(name)),
-    {
+  try {
+    await processInOrder(addedNames, {
       concurrency: WRITE_CONCURRENCY,
       load: async (name) => writeBytes(files, `${directory}/${name}`, await readEntityFile(name)),
       consume: () => Promise.resolve(),
-    },
-  );
+    });
+  } catch (error) {
+    // On a full disk, these files would take the space that the next attempt needs.
+    await removeFiles(addedNames);
+    throw error;
+  }
   await writeRecord(files, getManifestPath(directory), manifest);
-
-  // The save has succeeded. A file that cannot be removed now is removed by the next save.
-  const unusedNames = [...existingNames].filter(
-    (name) => name !== MANIFEST_FILE_NAME && !requiredNames.has(name),
+  await removeFiles(
+    [...existingNames].filter((name) => name !== MANIFEST_FILE_NAME && !requiredNames.has(name)),
   );
-  await Promise.allSettled(unusedNames.map((name) => files.remove(`${directory}/${name}`)));
 }
 
 /** Removes the manifest first, so that an interrupted removal leaves no partial state. */

@@ -1,7 +1,7 @@
 import type { FileService, Services } from "@/core/services";
 import { RecordError } from "@/core/study/records/record-file";
 import type { Study } from "@/core/study/records/study";
-import { getStudyDirectory } from "@/core/study/study-paths";
+import { getStudyDirectory, STATES_DIRECTORY_NAME } from "@/core/study/study-paths";
 import { decodeState, type DecodedState } from "./decode-state";
 import { encodeState, type StateIdentity } from "./encode-state";
 import {
@@ -11,6 +11,7 @@ import {
   writeStateDirectory,
 } from "./state-directory";
 import type { Review, StateManifest } from "./state-files";
+import { enqueueStateOperation } from "./state-queue";
 
 export interface UnreadableState {
   readonly id: string;
@@ -24,7 +25,7 @@ export interface StateListing {
 }
 
 function getStatesDirectory(files: FileService, studyId: string): string {
-  return `${getStudyDirectory(files, studyId)}/states`;
+  return `${getStudyDirectory(files, studyId)}/${STATES_DIRECTORY_NAME}`;
 }
 
 export function getStateDirectory(files: FileService, studyId: string, stateId: string): string {
@@ -32,30 +33,28 @@ export function getStateDirectory(files: FileService, studyId: string, stateId: 
 }
 
 /** Creates the state `identity.id`, or replaces it atomically. */
-export async function saveState(
+export function saveState(
   services: Services,
   study: Study,
   identity: StateIdentity,
   review: Review,
 ): Promise<StateManifest> {
-  const stateFiles = await encodeState(services, study, identity, review);
-  await writeStateDirectory(
-    services.files,
-    getStateDirectory(services.files, study.id, identity.id),
-    stateFiles,
-  );
-  return stateFiles.manifest;
+  const directory = getStateDirectory(services.files, study.id, identity.id);
+  return enqueueStateOperation(async () => {
+    const stateFiles = await encodeState(services, study, identity, review);
+    await writeStateDirectory(services.files, directory, stateFiles);
+    return stateFiles.manifest;
+  });
 }
 
-export async function loadState(
+export function loadState(
   { files, codecs }: Services,
   study: Study,
   stateId: string,
 ): Promise<DecodedState> {
-  return decodeState(
-    codecs,
-    study,
-    await readStateDirectory(files, getStateDirectory(files, study.id, stateId)),
+  const directory = getStateDirectory(files, study.id, stateId);
+  return enqueueStateOperation(async () =>
+    decodeState(codecs, study, await readStateDirectory(files, directory)),
   );
 }
 
@@ -80,16 +79,22 @@ export async function listStates(files: FileService, studyId: string): Promise<S
   return { states, unreadableStates };
 }
 
-export async function renameState(
+export function renameState(
   files: FileService,
   studyId: string,
   { id, name }: StateIdentity,
 ): Promise<void> {
   const directory = getStateDirectory(files, studyId, id);
-  const { manifest, readEntityFile } = await readStateDirectory(files, directory);
-  await writeStateDirectory(files, directory, { manifest: { ...manifest, name }, readEntityFile });
+  return enqueueStateOperation(async () => {
+    const { manifest, readEntityFile } = await readStateDirectory(files, directory);
+    await writeStateDirectory(files, directory, {
+      manifest: { ...manifest, name },
+      readEntityFile,
+    });
+  });
 }
 
 export function removeState(files: FileService, studyId: string, stateId: string): Promise<void> {
-  return removeStateDirectory(files, getStateDirectory(files, studyId, stateId));
+  const directory = getStateDirectory(files, studyId, stateId);
+  return enqueueStateOperation(() => removeStateDirectory(files, directory));
 }
