@@ -4,7 +4,12 @@ import { processInOrder } from "@/core/tasks/process-in-order";
 import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { readRecord, RecordError, writeRecord } from "../records/record-file";
 import { studySchema, type Study } from "../records/study";
-import { getStudyDirectory, STUDIES_DIRECTORY_NAME } from "../study-paths";
+import {
+  DRAFT_DIRECTORY_NAME,
+  getStudyDirectory,
+  STATES_DIRECTORY_NAME,
+  STUDIES_DIRECTORY_NAME,
+} from "../study-paths";
 
 export interface UnreadableStudy {
   readonly id: string;
@@ -73,6 +78,17 @@ async function listStudyIds(files: FileService): Promise<string[]> {
   return entries.filter((entry) => entry.isDirectory).map((entry) => entry.name);
 }
 
+/** An import writes its record last, and states and the draft come later still. */
+async function isImportIncomplete(files: FileService, studyId: string): Promise<boolean> {
+  const directory = getStudyDirectory(files, studyId);
+  const entries = await Promise.all(
+    [RECORD_FILE_NAME, STATES_DIRECTORY_NAME, DRAFT_DIRECTORY_NAME].map((name) =>
+      files.getInfo(`${directory}/${name}`),
+    ),
+  );
+  return entries.every((entry) => entry === null);
+}
+
 /** Lists every study. A record that cannot be read is reported and hides no other. */
 export async function listStudies(files: FileService): Promise<StudyListing> {
   const studies: Study[] = [];
@@ -83,8 +99,8 @@ export async function listStudies(files: FileService): Promise<StudyListing> {
       try {
         studies.push(await readStudy(files, id));
       } catch (error) {
-        // An import writes its record last, so a directory without one is not a study yet.
-        if (error instanceof ServiceError && error.code === "not-found") return;
+        const isRecordMissing = error instanceof ServiceError && error.code === "not-found";
+        if (isRecordMissing && (await isImportIncomplete(files, id))) return;
         const reason = error instanceof RecordError ? error.reason : "damaged";
         unreadableStudies.push({ id, reason });
       }
@@ -98,8 +114,6 @@ export async function listStudies(files: FileService): Promise<StudyListing> {
 /** Deletes the directories of imports that a crash interrupted. Call it while none is running. */
 export async function removeIncompleteStudies(files: FileService): Promise<void> {
   for (const studyId of await listStudyIds(files)) {
-    const entries = await files.listDirectory(getStudyDirectory(files, studyId));
-    const hasSavedWork = entries.some((entry) => entry.isDirectory || entry.name.endsWith(".json"));
-    if (!hasSavedWork) await removeStudy(files, studyId);
+    if (await isImportIncomplete(files, studyId)) await removeStudy(files, studyId);
   }
 }

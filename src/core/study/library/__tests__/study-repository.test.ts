@@ -1,7 +1,9 @@
 import { rmSync, writeFileSync } from "node:fs";
+import { createDistanceRecord, createReview } from "@test/builders/review";
 import { createSeriesDirectory } from "@test/import-fixtures";
 import { importPath } from "@test/import-path";
 import { createNodeServices } from "@test/services/node-services";
+import { loadDraft, saveDraft } from "../../states/recovery-draft";
 import { getStudyDirectory } from "../../study-paths";
 import { releaseUnusedSources } from "../source-grants";
 import { createStudyLabel } from "../study-label";
@@ -37,6 +39,20 @@ test("crash cleanup keeps the states of a study that lost its record", async () 
   await removeIncompleteStudies(files);
 
   expect(await files.getInfo(`${firstDirectory}/states`)).not.toBeNull();
+});
+
+test.each([
+  ["damaged", (path) => writeFileSync(path, "{ not json")],
+  ["missing", (path) => rmSync(path)],
+])("importing again recovers the draft of a study whose record is %s", async (_, damageFile) => {
+  const { services, firstStudy, firstDirectory } = await createLibrary();
+  const annotations = [createDistanceRecord(1)];
+  await saveDraft(services, firstStudy, createReview({ annotations }));
+  damageFile(`${firstDirectory}/study.json`);
+
+  const study = await importPath(services, createSeriesDirectory());
+
+  expect((await loadDraft(services, study)).document.annotations).toEqual(annotations);
 });
 
 test("does not reuse the label of a remaining study", async () => {
