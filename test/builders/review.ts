@@ -104,5 +104,6 @@ export function createCompleteReview(study: Study): Review {
         note: "",
       },
     ],
+    reportComments: "Please review the lower right molar.",
   });
 }

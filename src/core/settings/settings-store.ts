@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   decimalCount: z.literal([1, 2]).catch(1),
   /** The share of device memory that an open study may take. */
   memoryPercent: z.int().min(MIN_MEMORY_PERCENT).max(MAX_MEMORY_PERCENT).catch(30),
+  /** That of the latest report. */
+  paperSize: z.enum(["A4", "Letter"]).catch("A4"),
   hasAcknowledgedDisclaimer: z.boolean().catch(false),
   hasSeenTutorial: z.boolean().catch(false),
   areTipsEnabled: z.boolean().catch(true),

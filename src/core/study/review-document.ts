@@ -12,7 +12,10 @@ export interface ReviewDocument {
   readonly segments: readonly Segment[];
   readonly teeth: readonly EndoTooth[];
   readonly canalTraces: readonly CanalTrace[];
+  readonly reportComments: string;
 }
+
+export type CollectionName = Exclude<keyof ReviewDocument, "reportComments">;
 
 export const EMPTY_DOCUMENT: ReviewDocument = {
   annotations: [],
@@ -21,10 +24,11 @@ export const EMPTY_DOCUMENT: ReviewDocument = {
   segments: [],
   teeth: [],
   canalTraces: [],
+  reportComments: "",
 };
 
 /** Replaces the record that has the same id in `collectionName`, or appends `record`. */
-export function upsertRecord<Name extends keyof ReviewDocument>(
+export function upsertRecord<Name extends CollectionName>(
   document: ReviewDocument,
   collectionName: Name,
   record: ReviewDocument[Name][number],
@@ -38,7 +42,7 @@ export function upsertRecord<Name extends keyof ReviewDocument>(
 
 export function removeRecord(
   document: ReviewDocument,
-  collectionName: keyof ReviewDocument,
+  collectionName: CollectionName,
   recordId: string,
 ): ReviewDocument {
   return {

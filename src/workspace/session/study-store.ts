@@ -29,6 +29,8 @@ export type StudyStore = StoreApi<StudyStoreState>;
 export interface StudyActions {
   /** Makes one undo step. */
   readonly editDocument: (update: DocumentUpdate) => void;
+  /** Extends the latest undo step, so that typing makes one step and not one a character. */
+  readonly amendDocument: (update: DocumentUpdate) => void;
   /** Applies a part of a drag or stroke, which ends with `commitPreview` or `cancelPreview`. */
   readonly previewDocument: (update: DocumentUpdate) => void;
   readonly commitPreview: () => void;
@@ -56,6 +58,7 @@ export function createStudyActions({ setState }: StudyStore): StudyActions {
     // A job can finish during a drag. Committing first keeps `cancelPreview` from reverting it.
     editDocument: (update) =>
       setState((state) => commitEdit(previewEdit(commitEdit(state), update(state.document)))),
+    amendDocument: (update) => setState((state) => ({ document: update(state.document) })),
     previewDocument: (update) => setState((state) => previewEdit(state, update(state.document))),
     commitPreview: () => setState(commitEdit),
     cancelPreview: () => setState(cancelEdit),

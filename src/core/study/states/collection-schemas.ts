@@ -3,10 +3,8 @@ import { annotationSchema } from "@/core/study/records/annotation";
 import { archSchema } from "@/core/study/records/arch";
 import { canalTraceSchema, endoToothSchema } from "@/core/study/records/endo";
 import { nerveTraceSchema } from "@/core/study/records/nerve-trace";
-import type { ReviewDocument } from "@/core/study/review-document";
+import type { CollectionName } from "@/core/study/review-document";
 import { storedSegmentSchema } from "./stored-segment";
-
-export type CollectionName = keyof ReviewDocument;
 
 /** The schema of one record file in each collection of the review document. */
 export const COLLECTION_SCHEMAS = {

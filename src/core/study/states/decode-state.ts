@@ -79,6 +79,7 @@ export async function decodeState(
     canalTraces: canReadEndo
       ? await readRecords(files.canalTraces, COLLECTION_SCHEMAS.canalTraces)
       : [],
+    reportComments: manifest.reportComments,
   };
   return {
     manifest,

@@ -3,8 +3,9 @@ import { encodeMask } from "@/core/mask/mask-encoding";
 import type { Services } from "@/core/services";
 import { encodeRecord } from "@/core/study/records/record-file";
 import type { Study } from "@/core/study/records/study";
+import type { CollectionName } from "@/core/study/review-document";
 import { mapInSlices } from "@/core/tasks/map-in-slices";
-import { COLLECTION_SCHEMAS, type CollectionName } from "./collection-schemas";
+import { COLLECTION_SCHEMAS } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
 import { getSourceMask } from "./source-masks";
 import {
@@ -65,6 +66,7 @@ export async function encodeState(
     seriesInstanceUid: study.seriesInstanceUid,
     checksum: study.checksum,
     view,
+    reportComments: document.reportComments,
     files: {
       annotations: await addCollection("annotations", document.annotations),
       arches: await addCollection("arches", document.arches),

@@ -25,6 +25,7 @@ export const stateManifestSchema = z.object({
   seriesInstanceUid: z.string(),
   checksum: z.string(),
   view: viewStateSchema,
+  reportComments: z.string().default(""),
   files: z.object({
     annotations: fileNamesSchema,
     arches: fileNamesSchema,

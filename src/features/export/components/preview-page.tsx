@@ -50,6 +50,7 @@ export function PreviewPage({
             icon={ChevronLeft}
             color="accent"
             label={`Previous ${pageName}`}
+            isRepeatable
             isDisabled={pageIndex === 0}
             onPress={() => onChangePage(pageIndex - 1)}
           />
@@ -63,6 +64,7 @@ export function PreviewPage({
             icon={ChevronRight}
             color="accent"
             label={`Next ${pageName}`}
+            isRepeatable
             isDisabled={pageIndex === pageCount - 1}
             onPress={() => onChangePage(pageIndex + 1)}
           />

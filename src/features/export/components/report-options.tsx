@@ -25,7 +25,7 @@ export function ReportOptions({ request: { options }, changeOptions }: ExportFor
           isLabelHidden
           multiline
           maxLength={MAX_COMMENTS_LENGTH}
-          placeholder="What should your colleague know? Kept until you close the study."
+          placeholder="What should your colleague know?"
           value={options.comments}
           onChangeText={(comments) => changeOptions({ comments })}
         />

@@ -3,6 +3,7 @@ import type { Vec2 } from "@/core/geometry/vector";
 import type { RootStackParamList, StudyScreenName } from "@/core/routes";
 import { isOverlayVisible, type Scene } from "@/core/scene/scene";
 import { listAnatomySegments } from "@/core/scene/segments-content";
+import type { Settings } from "@/core/settings/settings-store";
 import type { ExportJob } from "@/core/study/records/export-job";
 import type { OverlayName } from "@/core/study/records/view-state";
 
@@ -32,7 +33,7 @@ export type ViewName = keyof typeof VIEW_LABELS;
 export type VideoViewName = Exclude<ViewName, "panorama">;
 export type OrbitViewName = "volume" | "segments" | "tooth" | "surface";
 export type StlViewName = Exclude<OrbitViewName, "volume">;
-export type PaperSize = "A4" | "Letter";
+export type PaperSize = Settings["paperSize"];
 
 export const VIEW_NAMES = Object.keys(VIEW_LABELS) as readonly ViewName[];
 export const OVERLAY_NAMES = Object.keys(OVERLAY_LABELS) as readonly OverlayName[];
@@ -104,7 +105,7 @@ export function createDefaultOptions(
     paperSize: "A4",
     sectionCount: 10,
     sectionIntervalMm: scene.view.arch.intervalMm,
-    comments: "",
+    comments: scene.document.reportComments,
     includesPatientDetails: false,
     stlView: STL_VIEW_NAMES.find((name) => views.includes(name)) ?? "surface",
   };

@@ -33,6 +33,13 @@ export function useDelivery(request: ExportRequest): Delivery {
   const resetJob = job.reset;
   useEffect(() => resetJob(), [resetJob, request.options]);
 
+  // The receiving app reads a shared file after the share sheet closes, and so before this cleanup.
+  useEffect(() => {
+    if (!written?.request.options.includesPatientDetails) return undefined;
+    // After a failed removal, `cleanUpExports` removes the file at the next launch.
+    return () => void services.files.remove(written.file.path).catch(() => undefined);
+  }, [services, written]);
+
   async function prepareFile(options: JobOptions): Promise<SharedFile> {
     // The system may have cleared the cache since the file was written.
     if (readyFile && (await services.files.getInfo(readyFile.path))) return readyFile;

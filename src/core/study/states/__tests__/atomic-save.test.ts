@@ -3,6 +3,7 @@ import { ServiceError } from "@/core/services";
 import { writePhantomStudy } from "@test/builders/phantom-volume";
 import { createAcceptedSegment, createDistanceRecord, createReview } from "@test/builders/review";
 import { createNodeServices } from "@test/services/node-services";
+import { COLLECTION_SCHEMAS } from "../collection-schemas";
 import { loadState, saveState } from "../state-repository";
 
 /** Wraps every method of `files` and of its writers; the operation at `faultIndex` fails. */
@@ -25,7 +26,7 @@ function createFailingFiles(files, faultIndex, isCrash) {
 }
 
 const listRecordIds = ({ document }) =>
-  Object.values(document).flatMap((records) => records.map(({ id }) => id));
+  Object.keys(COLLECTION_SCHEMAS).flatMap((name) => document[name].map(({ id }) => id));
 
 test.each([
   ["a single failure", false],

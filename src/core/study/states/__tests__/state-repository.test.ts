@@ -39,15 +39,15 @@ function editManifest(fields) {
 }
 
 describe("restoring", () => {
-  test.each(["annotations", "arches", "nerveTraces", "teeth", "canalTraces"])(
+  test.each(["annotations", "arches", "nerveTraces", "teeth", "canalTraces", "reportComments"])(
     "returns the saved %s",
-    async (collectionName) => {
+    async (fieldName) => {
       const review = createCompleteReview(study);
       await saveState(services, study, identity, review);
 
       const { document } = await loadState(services, study, identity.id);
 
-      expect(document[collectionName]).toEqual(review.document[collectionName]);
+      expect(document[fieldName]).toEqual(review.document[fieldName]);
     },
   );
 

@@ -17,15 +17,20 @@ const pressControl = (role: string, name: string | RegExp) =>
 async function openPage() {
   const phantom = await openExportPhantom(getRoot());
   const page = <ExportPage params={{ sourceScreen: "Slices" }} onClose={() => undefined} />;
-  await renderWithSession(page, phantom.renderer, phantom.services);
+  const session = await renderWithSession(page, phantom.renderer, phantom.services);
   await pressControl("checkbox", "3D");
-  return phantom;
+  return { ...phantom, session };
 }
 
-async function saveIdentifiedCapture() {
+async function typeComments(text: string) {
+  await pressControl("radio", "PDF");
+  await userEvent.type(screen.getByLabelText("Comments"), text);
+}
+
+async function exportIdentifiedCapture(buttonName: string) {
   await pressControl("radio", "DICOM");
   await pressControl("switch", /Include patient details/);
-  await pressControl("button", "Save");
+  await pressControl("button", buttonName);
 }
 
 test("cannot share an image of no views", async () => {
@@ -55,11 +60,40 @@ test("an export that failed for lack of storage can be retried", async () => {
 test("keeps no copy of a saved capture that names the patient", async () => {
   const { services } = await openPage();
 
-  await saveIdentifiedCapture();
+  await exportIdentifiedCapture("Save");
 
   await screen.findByText("Export saved");
   expect(Buffer.from(services.recorded.savedFiles[0].bytes).includes("CANARY")).toBe(true);
   await waitFor(() => expect(findCanaryLeaks(services.files)).toEqual([]));
+});
+
+test("removes a shared capture that names the patient when the page closes", async () => {
+  const { services } = await openPage();
+  await exportIdentifiedCapture("Share");
+  await screen.findByText(/^Ready/);
+
+  await screen.unmount();
+
+  await waitFor(() => expect(findCanaryLeaks(services.files)).toEqual([]));
+});
+
+test("typed comments are unsaved work of the study", async () => {
+  const { session } = await openPage();
+
+  await typeComments("Review");
+
+  expect(session.store.getState()).toMatchObject({
+    document: { reportComments: "Review" },
+    savedDocument: { reportComments: "" },
+  });
+});
+
+test("typed comments are one undo step", async () => {
+  const { session } = await openPage();
+
+  await typeComments("Review");
+
+  expect(session.store.getState().undoStack).toHaveLength(1);
 });
 
 test("reselects a moved source without leaving the page", async () => {
@@ -68,7 +102,7 @@ test("reselects a moved source without leaving the page", async () => {
   cpSync(sourceDirectory, movedDirectory, { recursive: true });
   rmSync(sourceDirectory, { recursive: true });
   services.sources.setPickedPaths([movedDirectory]);
-  await saveIdentifiedCapture();
+  await exportIdentifiedCapture("Save");
 
   await userEvent.press(await screen.findByRole("button", { name: "Reselect source" }));
   await pressControl("button", /Choose a folder/);
