@@ -1,78 +1,68 @@
-/** Runs a kernel that turns one array of bytes into another. */
+/** Runs a kernel that computes an array of bytes from an image. */
 import { d, tgpu, type TgpuComputePipeline, type TgpuRoot } from "typegpu";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { readBuffer } from "@/core/gpu/read-back";
 import { submitInBatches } from "@/core/gpu/submissions";
+import type { RgbaImage } from "../drawing/canvas-pixels";
 
 const WORKGROUP_SIZE = 128;
-export const BYTES_PER_WORD = 4;
+const BYTES_PER_WORD = 4;
 
 export const byteLayout = tgpu.bindGroupLayout({
-  /** Its meaning is the kernel's own. */
-  parameter: { uniform: d.u32 },
-  inputWords: { storage: d.arrayOf(d.u32) },
+  widthPx: { uniform: d.u32 },
+  pixels: { storage: d.arrayOf(d.u32) },
   outputWords: { storage: d.arrayOf(d.u32), access: "mutable" },
 });
 
-const outputWordSlot = tgpu.slot<(wordIndex: number) => number>();
+const computeByteSlot = tgpu.slot<(byteIndex: number) => number>();
 
 const writeWords = tgpu.computeFn({
   workgroupSize: [WORKGROUP_SIZE],
   in: { id: d.builtin.globalInvocationId },
 })(({ id }) => {
   "use gpu";
-  if (id.x < byteLayout.$.outputWords.length) {
-    byteLayout.$.outputWords[id.x] = outputWordSlot.$(id.x);
+  if (id.x >= byteLayout.$.outputWords.length) {
+    return;
   }
+  let word = d.u32(0);
+  for (let offset = d.u32(0); offset < BYTES_PER_WORD; offset++) {
+    word |= computeByteSlot.$(id.x * BYTES_PER_WORD + offset) << (offset * 8);
+  }
+  byteLayout.$.outputWords[id.x] = word;
 });
 
-/** `computeWord` is a shader function that returns one word of the output. */
+/** `computeByte` is a shader function that returns one byte of the output. */
 export function createBytePipeline(
   root: TgpuRoot,
-  computeWord: (wordIndex: number) => number,
+  computeByte: (byteIndex: number) => number,
 ): TgpuComputePipeline {
-  return root.with(outputWordSlot, computeWord).createComputePipeline({ compute: writeWords });
-}
-
-interface ByteKernelRun {
-  readonly pipeline: TgpuComputePipeline;
-  readonly input: Uint8Array<ArrayBuffer>;
-  readonly parameter: number;
-  readonly outputByteLength: number;
-}
-
-/** WebGPU copies whole words, so a last, partial word is padded with zeros. */
-function uploadBytes(
-  { device }: TgpuRoot,
-  buffer: GPUBuffer,
-  bytes: Uint8Array<ArrayBuffer>,
-): void {
-  const alignedByteLength = bytes.length - (bytes.length % BYTES_PER_WORD);
-  device.queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedByteLength);
-  if (alignedByteLength === bytes.length) return;
-  const lastWord = new Uint8Array(BYTES_PER_WORD);
-  lastWord.set(bytes.subarray(alignedByteLength));
-  device.queue.writeBuffer(buffer, alignedByteLength, lastWord);
+  return root.with(computeByteSlot, computeByte).createComputePipeline({ compute: writeWords });
 }
 
 export async function runByteKernel(
   root: TgpuRoot,
-  { pipeline, input, parameter, outputByteLength }: ByteKernelRun,
+  pipeline: TgpuComputePipeline,
+  { pixels, widthPx }: RgbaImage,
+  outputByteLength: number,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  await pipeline.initAsync();
+  await compilePipelines([pipeline]);
   const usage = GPUBufferUsage.STORAGE | GPUBufferUsage.COPY_SRC | GPUBufferUsage.COPY_DST;
   const outputWordCount = Math.ceil(outputByteLength / BYTES_PER_WORD);
   const buffers = {
-    parameter: root.createBuffer(d.u32, parameter).$usage("uniform"),
-    inputWords: root.device.createBuffer({
-      size: Math.ceil(input.length / BYTES_PER_WORD) * BYTES_PER_WORD,
-      usage,
-    }),
+    widthPx: root.createBuffer(d.u32, widthPx).$usage("uniform"),
+    pixels: root.device.createBuffer({ size: pixels.length, usage }),
     outputWords: root.device.createBuffer({ size: outputWordCount * BYTES_PER_WORD, usage }),
   };
   try {
     // As a batch, the kernel waits while the app is in the background.
     await submitInBatches(root, { itemCount: 1, batchSize: 1 }, () => {
-      uploadBytes(root, buffers.inputWords, input);
+      root.device.queue.writeBuffer(
+        buffers.pixels,
+        0,
+        pixels.buffer,
+        pixels.byteOffset,
+        pixels.length,
+      );
       pipeline
         .with(root.createBindGroup(byteLayout, buffers))
         .dispatchWorkgroups(Math.ceil(outputWordCount / WORKGROUP_SIZE));

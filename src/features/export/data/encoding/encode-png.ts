@@ -3,7 +3,6 @@ import { concatenateBytes, createDataView } from "@/core/files/byte-arrays";
 import type { CodecService } from "@/core/services";
 import type { RgbaImage } from "../drawing/canvas-pixels";
 import { packPngScanlines } from "./rgb-samples";
-import { compressZlib } from "./zlib";
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 /** 8 bits a sample, RGB, deflate, standard filters, not interlaced. */
@@ -39,11 +38,11 @@ export async function encodePng(
     encodeUint32(image.heightPx),
     HEADER_FORMAT_FIELDS,
   ]);
-  const compressedRows = await compressZlib(root, codecs, await packPngScanlines(root, image));
+  const compressedRows = await codecs.deflateZlib(await packPngScanlines(root, image));
   return concatenateBytes([
     SIGNATURE,
     ...(await encodeChunk(codecs, "IHDR", header)),
-    ...(await encodeChunk(codecs, "IDAT", compressedRows)),
+    ...(await encodeChunk(codecs, "IDAT", new Uint8Array(compressedRows))),
     ...(await encodeChunk(codecs, "IEND", new Uint8Array(0))),
   ]);
 }

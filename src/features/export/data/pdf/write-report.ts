@@ -5,7 +5,6 @@ import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { FONT_FAMILIES } from "@/theme/tokens";
 import type { FontName } from "../../domain/page";
 import { layOutReport, REPORT_TITLE } from "../../domain/report/report-layout";
-import { compressZlib } from "../encoding/zlib";
 import type { ExportContext } from "../export-context";
 import { addElement } from "./pdf-elements";
 import { createPdfFont, type PdfFont } from "./pdf-font";
@@ -55,10 +54,7 @@ export async function writeReport(
 
   for (const [fontName, font] of pdfFonts) {
     const { fileBytes } = fonts.faces[fontName];
-    font.embedFile(
-      await compressZlib(renderer.volume.root, services.codecs, fileBytes),
-      fileBytes.length,
-    );
+    font.embedFile(new Uint8Array(await services.codecs.deflateZlib(fileBytes)), fileBytes.length);
   }
   await writeBytes(services.files, outputPath, await pdf.save(SAVE_OPTIONS));
 }
