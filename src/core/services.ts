@@ -136,7 +136,15 @@ export interface VideoOptions {
   readonly framesPerSecond: number;
 }
 
-/** Writes a silent H.264 MP4. */
+/** The system took the encoder away when the app left the screen. A new writer can start over. */
+export class VideoInterruptedError extends ServiceError {
+  constructor(message: string) {
+    super("failed", message);
+    this.name = "VideoInterruptedError";
+  }
+}
+
+/** Writes a silent H.264 MP4. Create it in the foreground. */
 export interface VideoWriter {
   /** Takes tightly packed RGBA rows; resolves when the encoder can take the next frame. */
   appendFrame(rgbaPixels: Uint8Array): Promise<void>;

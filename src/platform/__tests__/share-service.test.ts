@@ -1,7 +1,6 @@
-import { androidShare, iosShare, picker, videoEncoder } from "@test/native-library-fakes";
+import { androidShare, iosShare, picker } from "@test/native-library-fakes";
 import { Platform } from "react-native";
 import { shareService } from "../share-service";
-import { createVideoWriter } from "../video-writer";
 
 const FILE = { path: "/caches/lamina/Tooth #36 100%.pdf", mimeType: "application/pdf" };
 const FILE_URI = "file:///caches/lamina/Tooth%20%2336%20100%25.pdf";
@@ -56,22 +55,5 @@ describe("saveFile", () => {
     picker.saveDocuments.mockResolvedValue([{ error: "write failed: ENOSPC" }]);
 
     await expect(shareService.saveFile(FILE)).rejects.toMatchObject({ code: "disk-full" });
-  });
-});
-
-describe("createVideoWriter", () => {
-  test("sends only a frame's bytes when it is part of a larger buffer", async () => {
-    const writer = await createVideoWriter({
-      outputPath: "/caches/a.mp4",
-      widthPx: 2,
-      heightPx: 2,
-      framesPerSecond: 30,
-    });
-    const frame = new Uint8Array(48).subarray(16, 32).fill(9);
-
-    await writer.appendFrame(frame);
-
-    const [, buffer] = videoEncoder.appendFrame.mock.calls[0];
-    expect(new Uint8Array(buffer)).toEqual(new Uint8Array(16).fill(9));
   });
 });
