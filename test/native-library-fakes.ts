@@ -45,7 +45,6 @@ export const helpIndex = createFunctions("replaceArticles");
 export const fileSystem = createFunctions(
   "copyFileAssets",
   "exists",
-  "getFSInfo",
   "mkdir",
   "moveFile",
   "readDir",
@@ -101,6 +100,7 @@ jest.doMock("@react-native-clipboard/clipboard", () => createFunctions("setStrin
 jest.doMock("@shopify/react-native-skia", () => ({ Skia: {} }));
 jest.doMock("react-native-blob-util", () => ({ default: { ios: iosShare } }));
 jest.doMock("react-native-device-info", () => ({
+  getFreeDiskStorage: async () => 64 * 2 ** 30,
   getSystemName: () => "iOS",
   getSystemVersion: () => "18.0",
   getTotalMemorySync: () => 8 * 2 ** 30,

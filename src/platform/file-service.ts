@@ -2,12 +2,12 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
-  getFSInfo,
   mkdir,
   readDir,
   stat,
   unlink,
 } from "@dr.pogodin/react-native-fs";
+import { getFreeDiskStorage } from "react-native-device-info";
 import type { FileInfo, FileService, FileWriter } from "@/core/services";
 import { NativeBinaryFile } from "@/specs/NativeBinaryFileCxx";
 import { getBufferRange } from "./buffer-range";
@@ -81,6 +81,7 @@ export const fileService: FileService = {
     callNative("remove", async () => {
       if (await exists(path)) await unlink(path);
     }),
-  getFreeByteCount: () => callNative("getFreeByteCount", async () => (await getFSInfo()).freeSpace),
+  // Unlike react-native-fs, this counts the space that iOS frees on demand by purging caches.
+  getFreeByteCount: () => callNative("getFreeByteCount", () => getFreeDiskStorage("important")),
   getImageUri: (path) => Promise.resolve(toFileUri(path)),
 };
