@@ -8,8 +8,10 @@ include(${REACT_ANDROID_DIR}/cmake-utils/ReactNative-application.cmake)
 file(TO_CMAKE_PATH "${ONNXRUNTIME_DIR}" ONNXRUNTIME_DIR)
 add_library(onnxruntime SHARED IMPORTED)
 set_target_properties(onnxruntime PROPERTIES
-  IMPORTED_LOCATION "${ONNXRUNTIME_DIR}/jni/${ANDROID_ABI}/libonnxruntime.so"
-  INTERFACE_INCLUDE_DIRECTORIES "${ONNXRUNTIME_DIR}/headers")
+  IMPORTED_LOCATION "${ONNXRUNTIME_DIR}/jni/${ANDROID_ABI}/libonnxruntime.so")
+# Android Studio's sync runs CMake before Gradle extracts the archive. CMake would then reject the
+# missing directory as a property of the imported target.
+target_include_directories(${CMAKE_PROJECT_NAME} SYSTEM PRIVATE "${ONNXRUNTIME_DIR}/headers")
 
 set(LAMINA_CPP_DIR "${CMAKE_CURRENT_SOURCE_DIR}/../../../../../cpp")
 file(GLOB LAMINA_SOURCES CONFIGURE_DEPENDS
