@@ -54,7 +54,10 @@ async function computeVolumeSha256(
     await streamFrames(
       services,
       frames,
-      (pixels) => void hash.update(decodeStoredValues(pixels, format)),
+      {
+        transform: (pixels) => decodeStoredValues(pixels, format),
+        consume: (values) => void hash.update(values),
+      },
       {},
     );
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdirSync } from "node:fs";
+import { fstatSync, mkdirSync } from "node:fs";
 import fs from "node:fs/promises";
 import { basename, join } from "node:path";
 import { pathToFileURL } from "node:url";
@@ -8,11 +8,12 @@ import { throwServiceError } from "./service-errors";
 
 export async function openNodeReader(path: string): Promise<FileReader> {
   const handle = await fs.open(path).catch(throwServiceError);
-  const { size } = await handle.stat();
+  const { size } = fstatSync(handle.fd);
   return {
     byteLength: size,
     async read(byteOffset, byteLength) {
-      const bytes = new Uint8Array(Math.max(0, Math.min(byteLength, size - byteOffset)));
+      // Not zeroed here, because a phone allocates the buffer on the thread that reads into it.
+      const bytes = Buffer.allocUnsafeSlow(Math.max(0, Math.min(byteLength, size - byteOffset)));
       const { bytesRead } = await handle
         .read(bytes, 0, bytes.length, byteOffset)
         .catch(throwServiceError);

@@ -1,13 +1,10 @@
 import { existsSync, statSync } from "node:fs";
 import fs from "node:fs/promises";
-import { basename, join } from "node:path";
+import { basename } from "node:path";
 import { ServiceError, type Source, type SourceFile, type SourceService } from "@/core/services";
-import { processInOrder } from "@/core/tasks/process-in-order";
+import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { openNodeReader } from "./node-files";
 import { throwServiceError } from "./service-errors";
-
-/** Starting every call at once would block the event loop, which a phone's listing does not. */
-const CONCURRENT_STAT_COUNT = 32;
 
 /** A source's `uri` is its path. */
 export interface NodeSourceService extends SourceService {
@@ -24,19 +21,21 @@ export function createSource(path: string): Source {
   return { uri: path, isDirectory: statSync(path).isDirectory() };
 }
 
+/** Yields between files, because a phone lists them on another thread. */
 async function listFiles({ uri, isDirectory }: Source): Promise<SourceFile[]> {
-  const relativePaths = isDirectory ? await fs.readdir(uri, { recursive: true }) : [basename(uri)];
+  if (!isDirectory) return [{ uri, relativePath: basename(uri), byteLength: statSync(uri).size }];
+  const yieldIfDue = createTimeSlicer();
   const files: SourceFile[] = [];
-  const getPath = (relativePath: string): string => (isDirectory ? join(uri, relativePath) : uri);
-  await processInOrder(relativePaths, {
-    concurrency: CONCURRENT_STAT_COUNT,
-    load: (relativePath) => fs.stat(getPath(relativePath)),
-    async consume(stats, index) {
-      const relativePath = relativePaths[index];
-      if (!stats.isFile()) return;
-      files.push({ uri: getPath(relativePath), relativePath, byteLength: stats.size });
-    },
-  });
+  const relativePaths = await fs.readdir(uri);
+  for (const relativePath of relativePaths) {
+    const path = `${uri}/${relativePath}`;
+    const stats = statSync(path);
+    if (stats.isFile()) files.push({ uri: path, relativePath, byteLength: stats.size });
+    if (stats.isDirectory()) {
+      relativePaths.push(...(await fs.readdir(path)).map((name) => `${relativePath}/${name}`));
+    }
+    await yieldIfDue();
+  }
   return files;
 }
 

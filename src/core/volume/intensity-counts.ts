@@ -1,8 +1,10 @@
 import { d, std, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
 import type { Vec3 } from "@/core/geometry/vector";
 import { countVoxels } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
+import { waitUntilResumed } from "@/core/gpu/submissions";
 import { loadIntensity } from "./volume-sampling";
 
 export interface IntensityCount {
@@ -56,6 +58,8 @@ export async function countIntensities(
   dims: Vec3,
   minIntensity: number,
 ): Promise<IntensityCount[]> {
+  await compilePipelines([getCountingPipeline(root)]);
+  await waitUntilResumed(root);
   const stride = Math.max(1, Math.cbrt(countVoxels({ dims }) / MAX_SAMPLE_COUNT));
   const [x, y, z] = dims.map((length) => Math.ceil(length / stride));
   const [stepX, stepY, stepZ] = [x, y, z].map(

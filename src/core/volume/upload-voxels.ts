@@ -1,52 +1,28 @@
 import type { TgpuRoot } from "typegpu";
 import { allocateChecked } from "@/core/gpu/allocation";
-import { submitInBatches } from "@/core/gpu/submissions";
-import { ServiceError, type FileReader } from "@/core/services";
+import { waitUntilResumed } from "@/core/gpu/submissions";
 import type { Study } from "@/core/study/records/study";
-import type { JobOptions } from "@/core/tasks/job-options";
-import { processInOrder } from "@/core/tasks/process-in-order";
+import { createBackgroundQueue } from "@/core/tasks/background-queue";
 
-/** Bounds the time for which one `writeTexture` blocks JavaScript. */
-const SLAB_BYTE_LENGTH = 4 * 2 ** 20;
-/** Bounds the copies in flight. */
-const SLABS_PER_BATCH = 4;
+/** What it takes to read the bytes of a volume file. */
+export type VoxelFormat = Pick<
+  Study,
+  "dims" | "bitsAllocated" | "bitsStored" | "signed" | "hasInvertedPolarity" | "paddingValue"
+>;
 
-interface Slab {
-  readonly startSlice: number;
-  /** In slices. */
-  readonly depth: number;
+/** The GPU copies one batch while the next is queued, so two of them bound the staging memory. */
+const BATCH_BYTE_LENGTH = 12 * 2 ** 20;
+
+export function getSliceByteLength({ dims, bitsAllocated }: VoxelFormat): number {
+  return (dims[0] * dims[1] * bitsAllocated) / 8;
 }
 
-function listSlabs(sliceCount: number, sliceByteLength: number): Slab[] {
-  const maxDepth = Math.ceil(SLAB_BYTE_LENGTH / sliceByteLength);
-  return Array.from({ length: Math.ceil(sliceCount / maxDepth) }, (_, index) => {
-    const startSlice = index * maxDepth;
-    return { startSlice, depth: Math.min(maxDepth, sliceCount - startSlice) };
-  });
-}
-
-/** Streams a volume file into a new 3D texture, a slab at a time, without decoding it. */
-export async function uploadVoxels(
-  root: TgpuRoot,
-  reader: Omit<FileReader, "close">,
-  { dims, bitsAllocated }: Study,
-  options: JobOptions,
-): Promise<GPUTexture> {
-  const [columnCount, rowCount, sliceCount] = dims;
-  const bytesPerRow = (columnCount * bitsAllocated) / 8;
-  const sliceByteLength = bytesPerRow * rowCount;
-  if (reader.byteLength !== sliceByteLength * sliceCount) {
-    throw new ServiceError(
-      "invalid-data",
-      `The volume's byteLength is ${reader.byteLength}; expected ${sliceByteLength * sliceCount}`,
-    );
-  }
-
-  const texture = await allocateChecked(root, () =>
+export function createVoxelTexture(root: TgpuRoot, format: VoxelFormat): Promise<GPUTexture> {
+  return allocateChecked(root, () =>
     root.device.createTexture({
       dimension: "3d",
-      size: [columnCount, rowCount, sliceCount],
-      format: bitsAllocated === 8 ? "r8uint" : "r16uint",
+      size: [...format.dims],
+      format: format.bitsAllocated === 8 ? "r8uint" : "r16uint",
       // Dawn zeroes a texture that is not renderable through one buffer, which fails over 256 MiB.
       usage:
         GPUTextureUsage.TEXTURE_BINDING |
@@ -54,28 +30,30 @@ export async function uploadVoxels(
         GPUTextureUsage.RENDER_ATTACHMENT,
     }),
   );
-  const slabs = listSlabs(sliceCount, sliceByteLength);
-  const uploadSlabs = (startIndex: number, count: number): Promise<void> =>
-    processInOrder(slabs.slice(startIndex, startIndex + count), {
-      concurrency: 1,
-      load: ({ startSlice, depth }) =>
-        reader.read(startSlice * sliceByteLength, depth * sliceByteLength),
-      async consume(bytes, index) {
-        const { startSlice, depth } = slabs[startIndex + index];
-        root.device.queue.writeTexture(
-          { texture, origin: [0, 0, startSlice] },
-          bytes,
-          { bytesPerRow, rowsPerImage: rowCount },
-          [columnCount, rowCount, depth],
-        );
-      },
-    });
-  try {
-    const batching = { itemCount: slabs.length, batchSize: SLABS_PER_BATCH };
-    await submitInBatches(root, batching, uploadSlabs, options);
-    return texture;
-  } catch (error) {
-    texture.destroy();
-    throw error;
-  }
+}
+
+/** Returns a function that copies the next whole slices into `texture`, without decoding them. */
+export function createSliceUploader(
+  root: TgpuRoot,
+  texture: GPUTexture,
+  format: VoxelFormat,
+): (voxels: Uint8Array) => Promise<void> {
+  const { queue } = root.device;
+  const [columnCount, rowCount] = format.dims;
+  const sliceByteLength = getSliceByteLength(format);
+  const dataLayout = { bytesPerRow: sliceByteLength / rowCount, rowsPerImage: rowCount };
+  const submittedBatches = createBackgroundQueue(1);
+  let startSlice = 0;
+  let batchByteLength = 0;
+
+  return async (voxels) => {
+    await waitUntilResumed(root);
+    const size = [columnCount, rowCount, voxels.length / sliceByteLength];
+    queue.writeTexture({ texture, origin: [0, 0, startSlice] }, voxels, dataLayout, size);
+    startSlice += size[2];
+    batchByteLength += voxels.length;
+    if (batchByteLength < BATCH_BYTE_LENGTH) return;
+    batchByteLength = 0;
+    await submittedBatches.addStep(() => queue.onSubmittedWorkDone());
+  };
 }

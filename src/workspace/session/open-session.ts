@@ -6,19 +6,21 @@ import { readStudy } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { waitForForeground } from "./app-visibility";
+import { takeImportedRenderer } from "./imported-renderer";
 import { createStudySession, type StudySession } from "./study-session";
 
 async function openRenderer(
-  { gpu, files }: Services,
+  services: Services,
   study: Study,
   jobOptions: JobOptions,
 ): Promise<Renderer> {
+  const { gpu } = services;
   if (!gpu) throw new GpuUnavailableError();
   await waitForForeground();
   const root = await createGpuRoot(gpu);
   try {
     const format = gpu.getPreferredCanvasFormat();
-    return await loadRenderer(root, files, study, { ...jobOptions, format });
+    return await loadRenderer(root, services, study, { ...jobOptions, format });
   } catch (error) {
     root.device.destroy();
     throw error;
@@ -63,8 +65,9 @@ export async function openSession(
   { studyId, decimalCount }: { readonly studyId: string; readonly decimalCount: number },
   jobOptions: Required<JobOptions>,
 ): Promise<StudySession> {
-  const study = await readStudy(services.files, studyId);
-  const renderer = await openRenderer(services, study, jobOptions);
+  const renderer =
+    takeImportedRenderer(studyId) ??
+    (await openRenderer(services, await readStudy(services.files, studyId), jobOptions));
   const session = createStudySession(renderer, decimalCount, jobOptions.signal);
   superviseDevice(services, session);
   return session;

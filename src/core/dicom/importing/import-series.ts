@@ -3,27 +3,19 @@ import type { Source } from "@/core/services";
 import { listOrphanedStates } from "@/core/study/library/orphaned-states";
 import { releaseUnusedSources } from "@/core/study/library/source-grants";
 import { createStudyLabel } from "@/core/study/library/study-label";
-import {
-  hasIntactVolume,
-  listStudies,
-  removeStudy,
-  saveStudy,
-} from "@/core/study/library/study-repository";
+import { listStudies, removeStudy, saveStudy } from "@/core/study/library/study-repository";
+import { hasVerifiedVolume } from "@/core/study/library/volume-integrity";
 import type { Study } from "@/core/study/records/study";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import { DicomError } from "../dicom-error";
 import type { ImportServices } from "../scanning/input-file";
-import type { AcceptedSeries } from "../scanning/series";
 import { computeSeriesChecksum } from "./series-checksum";
 import { hasSameUids, isSourceOfStudy } from "./study-source";
-import { writeVolume } from "./write-volume";
+import { writeVolume, type VolumeRequest } from "./write-volume";
 
-export interface ImportRequest {
-  readonly series: AcceptedSeries;
+export interface ImportRequest extends VolumeRequest {
   readonly sources: readonly Source[];
-  /** 1 for full resolution. */
-  readonly downsampleFactor: number;
   /** When set, the import fails with "different-study" unless `series` is that study's. */
   readonly reselectedStudyId?: string;
 }
@@ -31,14 +23,15 @@ export interface ImportRequest {
 /** Writes the volume, then the record. */
 async function writeStudy(
   services: ImportServices,
-  { series, sources, downsampleFactor, studyId }: ImportRequest & { readonly studyId: string },
+  { studyId, ...request }: ImportRequest & { readonly studyId: string },
   existingStudies: readonly Study[],
   options: JobOptions,
 ): Promise<Study> {
+  const { series, sources } = request;
   const { dataSet } = series.frames[0].instance;
   const isSynthetic = dataSet.SyntheticData === "YES";
   const study: Study = {
-    ...(await writeVolume(services, { studyId, series, downsampleFactor }, options)),
+    ...(await writeVolume(services, studyId, request, options)),
     id: studyId,
     studyInstanceUid: series.studyInstanceUid,
     seriesInstanceUid: series.seriesInstanceUid,
@@ -74,20 +67,27 @@ async function createStudy(
 /** Relinks `study` to its source, and rewrites a copy that is damaged or has another resolution. */
 async function refreshStudy(
   services: ImportServices,
-  { series, sources, downsampleFactor }: ImportRequest,
+  request: ImportRequest,
   study: Study,
   options: JobOptions,
 ): Promise<Study> {
   const { files } = services;
   const isCopyCurrent =
-    study.downsampleFactor === downsampleFactor && (await hasIntactVolume(files, study));
+    study.downsampleFactor === request.downsampleFactor &&
+    (await hasVerifiedVolume(services, study, options));
   const volumeFields = isCopyCurrent
     ? null
-    : await writeVolume(services, { studyId: study.id, series, downsampleFactor }, options);
-  const refreshedStudy = { ...study, ...volumeFields, sources };
-  await saveStudy(files, refreshedStudy);
-  if (refreshedStudy.volumePath !== study.volumePath) {
-    await files.remove(`${files.dataDirectory}/${study.volumePath}`);
+    : await writeVolume(services, study.id, request, options);
+  const refreshedStudy = { ...study, ...volumeFields, sources: request.sources };
+  let unusedVolumePath = refreshedStudy.volumePath;
+  try {
+    throwIfAborted(options.signal);
+    await saveStudy(files, refreshedStudy);
+    unusedVolumePath = study.volumePath;
+  } finally {
+    if (refreshedStudy.volumePath !== study.volumePath) {
+      await files.remove(`${files.dataDirectory}/${unusedVolumePath}`);
+    }
   }
   await releaseUnusedSources(services, study.sources);
   return refreshedStudy;

@@ -1,25 +1,23 @@
-import { writeFile } from "@/core/files/file-io";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import type { FileWriter } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import { getStudyDirectory, STUDIES_DIRECTORY_NAME } from "@/core/study/study-paths";
+import { createBackgroundQueue } from "@/core/tasks/background-queue";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
+import type { VoxelFormat } from "@/core/volume/upload-voxels";
 import { parseNumber } from "../parsing/data-set";
-import { downsampleFrame, downsampleGrid } from "../pixels/downsample";
-import {
-  computeCommonRescale,
-  hasUniformRescale,
-  REQUANTIZED_FORMAT,
-  requantizeFrame,
-} from "../pixels/requantize";
+import type { FrameConversion } from "../pixels/convert-kernel";
+import { downsampleGrid } from "../pixels/downsample";
+import { computeCommonRescale, hasUniformRescale, REQUANTIZED_FORMAT } from "../pixels/requantize";
 import { decodeStoredValue } from "../pixels/stored-values";
-import type { FrameConsumer } from "../pixels/stream-frames";
 import { requireFreeSpace } from "../pixels/unpack-input";
 import type { Frame, Rescale } from "../scanning/frame";
 import { hasInvertedPolarity } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
 import type { AcceptedSeries } from "../scanning/series";
-import { computeSeriesChecksum } from "./series-checksum";
+import { createSeriesHash } from "./series-checksum";
+import { streamVoxels, type ConvertedFrame } from "./voxel-stream";
 
 type ValueFields = Pick<
   Study,
@@ -32,16 +30,31 @@ type ValueFields = Pick<
   | "paddingValue"
 >;
 
-/** The fields of a `Study` that describe its volume file. */
-export type VolumeFields = VoxelGrid &
-  ValueFields &
-  Pick<Study, "checksum" | "volumePath" | "downsampleFactor">;
+type Checksums = Pick<Study, "checksum" | "volumeCrc32">;
 
-interface VolumeRequest {
-  readonly studyId: string;
-  readonly series: AcceptedSeries;
-  readonly downsampleFactor: number;
+/** The fields of a `Study` that describe its volume file. */
+type VolumeFields = VoxelGrid &
+  ValueFields &
+  Checksums &
+  Pick<Study, "volumePath" | "downsampleFactor">;
+
+/** Receives the volume file's slices as they are written. No method may reject. */
+export interface VoxelSink {
+  open(format: VoxelFormat): Promise<void>;
+  appendSlice(voxels: Uint8Array): Promise<void>;
+  finish(): Promise<void>;
 }
+
+export interface VolumeRequest {
+  readonly series: AcceptedSeries;
+  /** 1 for full resolution. */
+  readonly downsampleFactor: number;
+  readonly voxelSink?: VoxelSink;
+}
+
+const MAX_PENDING_WRITE_COUNT = 2;
+/** So much is hashed after the last write, while storage flushes the file. */
+const DEFERRED_HASH_BYTE_LENGTH = 40 * 2 ** 20;
 
 function describeValues({ instance, rescale }: Frame, commonRescale: Rescale | null): ValueFields {
   const format = commonRescale ? REQUANTIZED_FORMAT : instance.format;
@@ -58,48 +71,71 @@ function describeValues({ instance, rescale }: Frame, commonRescale: Rescale | n
   };
 }
 
-/** Streams a series into a volume file. Reading, hashing and writing overlap. */
+/** Reading, converting, hashing and writing overlap. Commits `writer`. */
+async function copyVoxels(
+  services: ImportServices,
+  { series, voxelSink, downsampleFactor, commonRescale }: VolumeRequest & FrameConversion,
+  writer: FileWriter,
+  options: JobOptions,
+): Promise<Checksums> {
+  const { frames, grid } = series;
+  const hash = createSeriesHash(services.codecs, DEFERRED_HASH_BYTE_LENGTH);
+  const writes = createBackgroundQueue(MAX_PENDING_WRITE_COUNT);
+  let volumeCrc32 = 0;
+
+  async function writeSlice(voxels: Uint8Array): Promise<void> {
+    [, volumeCrc32] = await Promise.all([
+      writer.append(voxels),
+      services.codecs.computeCrc32(voxels, volumeCrc32),
+    ]);
+  }
+
+  async function copyFrame({ pixels, voxels }: ConvertedFrame): Promise<void> {
+    if (voxels) {
+      await writes.addStep(() => writeSlice(voxels));
+      await voxelSink?.appendSlice(voxels);
+    }
+    await hash.addFrame(pixels);
+  }
+
+  const source = { frames, downsampleFactor, commonRescale };
+  await streamVoxels(services, source, copyFrame, options).finally(writes.drain);
+  throwIfAborted(options.signal);
+  const remainingWork = Promise.all([hash.digest(grid), voxelSink?.finish()]);
+  await writer.commit().finally(() => remainingWork);
+  const [checksum] = await remainingWork;
+  return { checksum, volumeCrc32 };
+}
+
+/** Streams a series into the volume file of a study, or leaves that file as it was. */
 export async function writeVolume(
   services: ImportServices,
-  { studyId, series, downsampleFactor }: VolumeRequest,
+  studyId: string,
+  request: VolumeRequest,
   options: JobOptions,
 ): Promise<VolumeFields> {
   const { files } = services;
-  const { frames } = series;
-  const commonRescale = hasUniformRescale(frames)
+  const { series, downsampleFactor, voxelSink } = request;
+  const commonRescale = hasUniformRescale(series.frames)
     ? null
-    : await computeCommonRescale(services, frames, createStageOptions(options, 0, 0.5));
-  const copyOptions = createStageOptions(options, commonRescale ? 0.5 : 0, 1);
-  const grid = downsampleGrid(series.grid, downsampleFactor);
-  const valueFields = describeValues(frames[0], commonRescale);
+    : await computeCommonRescale(services, series.frames, createStageOptions(options, 0, 0.3));
+  const copyOptions = createStageOptions(options, commonRescale ? 0.3 : 0, 1);
+  const format = {
+    ...downsampleGrid(series.grid, downsampleFactor),
+    ...describeValues(series.frames[0], commonRescale),
+  };
   const volumePath = `${STUDIES_DIRECTORY_NAME}/${studyId}/volume-${downsampleFactor}.raw`;
-  await requireFreeSpace(files, (countVoxels(grid) * valueFields.bitsAllocated) / 8);
+  await requireFreeSpace(files, (countVoxels(format) * format.bitsAllocated) / 8);
   await files.createDirectory(getStudyDirectory(files, studyId));
+  await voxelSink?.open(format);
 
-  const checksum = await writeFile(
-    files,
-    `${files.dataDirectory}/${volumePath}`,
-    async (writer) => {
-      let pendingWrite = Promise.resolve();
-      const writeFrame: FrameConsumer = async (pixels, sliceIndex) => {
-        if (sliceIndex % downsampleFactor !== 0) return;
-        const frame = frames[sliceIndex];
-        const reduced = downsampleFrame(pixels, frame.instance.format, downsampleFactor);
-        const voxels = commonRescale
-          ? await requantizeFrame(reduced, frame, commonRescale)
-          : reduced;
-        await pendingWrite;
-        pendingWrite = writer.append(voxels);
-        // The next `await pendingWrite` reports a failure; until then it must not count as unhandled.
-        pendingWrite.catch(() => undefined);
-      };
-      try {
-        return await computeSeriesChecksum(services, series, copyOptions, writeFrame);
-      } finally {
-        await pendingWrite;
-        throwIfAborted(options.signal);
-      }
-    },
-  );
-  return { ...grid, ...valueFields, checksum, volumePath, downsampleFactor };
+  const writer = await files.openWriter(`${files.dataDirectory}/${volumePath}`);
+  try {
+    const copyRequest = { ...request, commonRescale };
+    const checksums = await copyVoxels(services, copyRequest, writer, copyOptions);
+    return { ...format, ...checksums, volumePath, downsampleFactor };
+  } catch (error) {
+    await writer.discard();
+    throw error;
+  }
 }

@@ -1,12 +1,10 @@
-import type { TgpuRoot } from "typegpu";
-import { createGpuRoot } from "@/core/gpu/gpu-root";
 import type { JobOptions } from "@/core/tasks/job-options";
-import { createTimeSlicer, yieldToEventLoop } from "@/core/tasks/time-slicer";
 import type { Frame } from "../scanning/frame";
 import { isEncapsulated, type ImageInstance } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
 import { openInstanceReader, type InstanceReader } from "./instance-reader";
-import { decodeRleFrame, getRlePipeline } from "./rle-kernel";
+import { createKernelRunner } from "./kernel-runner";
+import { createRleDispatch, getRlePipeline } from "./rle-kernel";
 
 interface FrameReader {
   /** Returns little-endian pixels. Calls may overlap. */
@@ -14,49 +12,45 @@ interface FrameReader {
   close(): Promise<void>;
 }
 
-async function createRleRoot(gpu: GPU | null): Promise<TgpuRoot> {
-  const root = await createGpuRoot(gpu);
-  await yieldToEventLoop();
-  await getRlePipeline(root).initAsync();
-  return root;
+interface OpenInstance {
+  readonly reader: Promise<InstanceReader>;
+  unreadFrameCount: number;
 }
 
-/** `options.onProgress` reports the unpacking of the first multi-frame file. */
+/**
+ * Keeps a file open from its first frame to its last. `options.onProgress` reports the unpacking of
+ * the first file.
+ */
 export function createFrameReader(services: ImportServices, options: JobOptions): FrameReader {
-  const { signal } = options;
-  const multiFrameReaders = new Map<ImageInstance, Promise<InstanceReader>>();
-  let rleRoot: Promise<TgpuRoot> | undefined;
-  const yieldIfDue = createTimeSlicer();
-  let decodeQueue = Promise.resolve();
+  const openInstances = new Map<ImageInstance, OpenInstance>();
+  const rleRunner = createKernelRunner(services, getRlePipeline);
+  let nextFileOptions = options;
 
-  async function readFrame({ instance, frameIndex }: Frame): Promise<Uint8Array> {
-    if (instance.frameCount === 1) {
-      const reader = await openInstanceReader(services, instance, { signal });
-      return reader.readFrame(0).finally(() => reader.close());
-    }
-    const reader =
-      multiFrameReaders.get(instance) ??
-      openInstanceReader(services, instance, multiFrameReaders.size === 0 ? options : { signal });
-    multiFrameReaders.set(instance, reader);
-    return (await reader).readFrame(frameIndex);
+  function openInstance(instance: ImageInstance): OpenInstance {
+    const reader = openInstanceReader(services, instance, nextFileOptions);
+    const entry = { reader, unreadFrameCount: instance.frameCount };
+    nextFileOptions = { signal: options.signal };
+    openInstances.set(instance, entry);
+    return entry;
   }
 
   return {
-    async readPixels(frame) {
-      const bytes = await readFrame(frame);
-      if (!isEncapsulated(frame.instance)) return bytes;
-      rleRoot ??= createRleRoot(services.gpu);
-      const root = await rleRoot;
-      // Frames that waited for the device would otherwise all be decoded in one task.
-      decodeQueue = decodeQueue.then(yieldIfDue);
-      await decodeQueue;
-      return decodeRleFrame(root, bytes, frame.instance.format);
+    async readPixels({ instance, frameIndex }) {
+      const entry = openInstances.get(instance) ?? openInstance(instance);
+      const reader = await entry.reader;
+      const bytes = await reader.readFrame(frameIndex);
+      if (--entry.unreadFrameCount === 0) {
+        openInstances.delete(instance);
+        await reader.close();
+      }
+      if (!isEncapsulated(instance)) return bytes;
+      return rleRunner.runKernel(() => createRleDispatch(bytes, instance.format));
     },
     async close() {
-      await Promise.allSettled([
-        rleRoot?.then((root) => root.device.destroy()),
-        ...[...multiFrameReaders.values()].map(async (reader) => (await reader).close()),
-      ]);
+      rleRunner.close();
+      await Promise.allSettled(
+        [...openInstances.values()].map(async ({ reader }) => (await reader).close()),
+      );
     },
   };
 }

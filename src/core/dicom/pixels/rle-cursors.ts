@@ -58,7 +58,10 @@ function writePlaneCursors(
  * Returns a cursor for the first pixel of each block in each byte plane. Only this walk over the
  * control bytes is serial; with the cursors, blocks decode in parallel.
  */
-export function findBlockCursors(fragment: Uint8Array, format: PixelFormat): Uint32Array {
+export function findBlockCursors(
+  fragment: Uint8Array,
+  format: PixelFormat,
+): Uint32Array<ArrayBuffer> {
   const blockCount = Math.ceil(getFrameByteLength(format) / BLOCK_BYTE_LENGTH);
   const cursors = new Uint32Array(blockCount * BLOCK_WORD_COUNT);
   locateRleSegments(fragment, format.bitsAllocated / 8).forEach((segment, planeIndex) =>

@@ -16,3 +16,8 @@ export function decodeStoredValue(word: number, { bitsStored, signed }: ValueFor
   const shift = 32 - bitsStored;
   return signed ? (word << shift) >> shift : (word << shift) >>> shift;
 }
+
+/** Returns the most significant stored bit of a signed format, and 0 for an unsigned one. */
+export function getSignBit({ bitsStored, signed }: ValueFormat): number {
+  return signed ? 2 ** (bitsStored - 1) : 0;
+}

@@ -8,18 +8,23 @@ import type { ImportServices } from "../scanning/input-file";
 import { createFrameReader } from "./frame-reader";
 import { needsUnpacking } from "./instance-reader";
 
-/** Receives one frame's little-endian pixels and its index in `frames`. */
-export type FrameConsumer = (pixels: Uint8Array, sliceIndex: number) => Promise<void> | void;
+/** `sliceIndex` is the frame's index in `frames`. */
+interface FrameStages<Result> {
+  /** Receives little-endian pixels. It runs ahead of `consume`, for several frames at once. */
+  readonly transform: (pixels: Uint8Array, sliceIndex: number) => Promise<Result> | Result;
+  readonly consume: (result: Result, sliceIndex: number) => Promise<void> | void;
+}
 
-const READ_AHEAD_BYTE_LENGTH = 6 * 1024 * 1024;
-const MAX_READ_AHEAD_FRAME_COUNT = 12;
+/** The frames in flight share one wait for the GPU, which takes a display refresh on a phone. */
+const READ_AHEAD_BYTE_LENGTH = 12 * 1024 * 1024;
+const MAX_READ_AHEAD_FRAME_COUNT = 16;
 const UNPACK_PROGRESS_SHARE = 0.6;
 
-/** Decodes `frames` in order, reading ahead while `consumeFrame` works. */
-export async function streamFrames(
+/** Decodes `frames` in order, reading ahead while `consume` works. */
+export async function streamFrames<Result>(
   services: ImportServices,
   frames: readonly Frame[],
-  consumeFrame: FrameConsumer,
+  { transform, consume }: FrameStages<Result>,
   options: JobOptions,
 ): Promise<void> {
   const firstInstance = frames[0].instance;
@@ -30,12 +35,12 @@ export async function streamFrames(
   const readAheadCount = READ_AHEAD_BYTE_LENGTH / getFrameByteLength(firstInstance.format);
   const yieldIfDue = createTimeSlicer(signal);
   try {
-    await processInOrder(frames, {
+    await processInOrder([...frames.keys()], {
       concurrency: clampValue(Math.floor(readAheadCount), 1, MAX_READ_AHEAD_FRAME_COUNT),
-      load: (frame) => reader.readPixels(frame),
-      async consume(pixels, index) {
+      load: (index) => reader.readPixels(frames[index]).then((pixels) => transform(pixels, index)),
+      async consume(result, index) {
         await yieldIfDue();
-        await consumeFrame(pixels, index);
+        await consume(result, index);
         onProgress?.((index + 1) / frames.length);
       },
     });

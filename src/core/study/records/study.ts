@@ -14,6 +14,8 @@ export const studySchema = voxelGridSchema.extend({
   sources: z.array(z.object({ uri: z.string(), isDirectory: z.boolean() })).readonly(),
   /** Little-endian voxels with no header, relative to the data directory. */
   volumePath: z.string(),
+  /** Of the volume file. Lamina 1.0.0 wrote none. */
+  volumeCrc32: z.uint32().optional(),
   bitsAllocated: z.literal([8, 16]),
   /** The bits above `bitsStored` in the volume file are arbitrary. */
   bitsStored: z.int().min(1).max(16),

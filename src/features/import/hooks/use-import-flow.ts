@@ -1,18 +1,19 @@
 import { useEffect, useState } from "react";
 import { useServices } from "@/components/services-context";
 import { useJob, type Job } from "@/components/use-job";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 import { useStableCallback } from "@/components/use-stable-callback";
 import { DicomError } from "@/core/dicom/dicom-error";
-import { importSeries, type ImportRequest } from "@/core/dicom/importing/import-series";
+import { importAndLoad, prepareImportDevice } from "@/core/dicom/importing/import-and-load";
+import type { ImportRequest } from "@/core/dicom/importing/import-series";
 import { isSourceOfStudy } from "@/core/dicom/importing/study-source";
 import { scanSources, type SourceScan } from "@/core/dicom/scanning/scan-sources";
 import type { RootStackParamList } from "@/core/routes";
 import { readStudy } from "@/core/study/library/study-repository";
 import type { Study } from "@/core/study/records/study";
-import { throwIfAborted } from "@/core/tasks/cancellation";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { setImportedRenderer } from "@/workspace/session/imported-renderer";
 import { findAutoOpenSeries } from "../domain/series-list";
-import { useMemoryBudget } from "@/components/use-memory-budget";
 
 export type SeriesChoice = Pick<ImportRequest, "series" | "downsampleFactor">;
 
@@ -43,8 +44,9 @@ export function useImportFlow(
   const [scan, setScan] = useState<SourceScan | null>(null);
 
   async function importChoice(choice: SeriesChoice, options: JobOptions): Promise<void> {
-    const study = await importSeries(services, { ...choice, sources, reselectedStudyId }, options);
-    throwIfAborted(options.signal);
+    const request = { ...choice, sources, reselectedStudyId };
+    const { study, renderer } = await importAndLoad(services, request, options);
+    setImportedRenderer(renderer);
     onImported(study);
   }
 
@@ -64,6 +66,7 @@ export function useImportFlow(
       if (choice) await importChoice(choice, options);
     });
   });
+  useEffect(() => prepareImportDevice(services), [services]);
   useEffect(() => startScan(), [startScan]);
 
   return {

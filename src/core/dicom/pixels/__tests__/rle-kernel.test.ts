@@ -1,13 +1,8 @@
-import type { TgpuRoot } from "typegpu";
-import { createGpuRoot } from "@/core/gpu/gpu-root";
-import { getDawnGpu } from "@test/services/dawn";
-import { decodeRleFrame } from "../rle-kernel";
+import { setUpGpuRoot } from "@test/shared-gpu-root";
+import { dispatchFrameKernel } from "../frame-kernel";
+import { createRleDispatch, getRlePipeline } from "../rle-kernel";
 
-let root: TgpuRoot;
-beforeAll(async () => {
-  root = await createGpuRoot(getDawnGpu());
-});
-afterAll(() => root.device.destroy());
+const getRoot = setUpGpuRoot();
 
 async function decodeSegments(pixelCount: number, ...segments: number[][]) {
   const header = Buffer.alloc(64);
@@ -22,7 +17,8 @@ async function decodeSegments(pixelCount: number, ...segments: number[][]) {
     bitsStored: bits,
     signed: false,
   };
-  return [...(await decodeRleFrame(root, Uint8Array.of(...header, ...segments.flat()), format))];
+  const dispatch = createRleDispatch(Uint8Array.of(...header, ...segments.flat()), format);
+  return [...(await dispatchFrameKernel(getRoot(), getRlePipeline(getRoot()), dispatch))];
 }
 
 test("decodes literal and repeated runs", async () => {
