@@ -7,7 +7,7 @@ import type { CollectionName } from "@/core/study/review-document";
 import { mapInSlices } from "@/core/tasks/map-in-slices";
 import { COLLECTION_SCHEMAS } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
-import { getSourceMask } from "./source-masks";
+import { computeStoredMask } from "./source-masks";
 import {
   stateManifestSchema,
   type Review,
@@ -54,7 +54,7 @@ export async function encodeState(
 
   const storedSegments = await mapInSlices(document.segments, async (segment) => ({
     ...segment,
-    ...(await convertSegmentMasks(segment, (mask) => addMask(getSourceMask(mask)))),
+    ...(await convertSegmentMasks(segment, async (mask) => addMask(await computeStoredMask(mask)))),
   }));
 
   const manifest = stateManifestSchema.parse({
