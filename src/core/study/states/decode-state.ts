@@ -9,6 +9,7 @@ import { mapInSlices } from "@/core/tasks/map-in-slices";
 import { COLLECTION_SCHEMAS } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
 import { isEndoCompatible } from "./endo-compatibility";
+import { repairView } from "./repair-view";
 import { resampleSourceMask } from "./source-masks";
 import type { Review, StateFiles, StateManifest } from "./state-files";
 import { convertSegmentMasks } from "./stored-segment";
@@ -84,7 +85,7 @@ export async function decodeState(
   return {
     manifest,
     document,
-    view: manifest.view,
+    view: repairView(study, manifest.view),
     hasDroppedEndoLayers: !canReadEndo && files.teeth.length > 0,
   };
 }
