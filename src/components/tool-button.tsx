@@ -18,6 +18,7 @@ interface ToolButtonProps {
   /** When defined, the button is a switch. */
   readonly isSelected?: boolean;
   readonly isDisabled?: boolean;
+  readonly isRepeatable?: boolean;
 }
 
 /** An icon over a caption. Tool buttons in a row share its width. */
@@ -29,6 +30,7 @@ export function ToolButton({
   onPressOut,
   isSelected,
   isDisabled,
+  isRepeatable,
 }: ToolButtonProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? "accent" : "text";
@@ -38,6 +40,7 @@ export function ToolButton({
       aria-label={label}
       aria-checked={isSelected}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       onLongPress={onLongPress}
       onPressOut={onPressOut}

@@ -3,7 +3,7 @@ import type { AnatomyProposal } from "@/core/inference/anatomy/anatomy-proposal"
 import { createEmptyMask } from "@/core/mask/mask";
 import { createBoxMask } from "./mask";
 
-/** A lower jaw with teeth and a right canal, of which 4 mm are bridged. `grid` has 1 mm voxels. */
+/** A lower jaw with teeth and a right canal that has a 4 mm bridge and stops early. Voxels are 1 mm. */
 export function createAnatomyProposal(grid: VoxelGrid): AnatomyProposal {
   return {
     masks: {
@@ -15,6 +15,7 @@ export function createAnatomyProposal(grid: VoxelGrid): AnatomyProposal {
     },
     canalSides: ["right"],
     bridges: [{ side: "right", startMm: [-11, -6, -11], endMm: [-11, -2, -11] }],
+    openEnds: [{ side: "right", end: "anterior", pointMm: [-11, -12, -11] }],
     bridgedMask: createBoxMask([4, 10, 4], [6, 14, 6], grid),
   };
 }

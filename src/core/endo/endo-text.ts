@@ -23,6 +23,7 @@ export function describeTooth(tooth: EndoTooth): string {
 
 /** The sum of the straight steps between the trace's points. */
 export function formatTraceLength({ pointsMm }: CanalTrace, decimalCount: number): string {
+  if (pointsMm.length < 2) return "Not traced";
   const lengthMm = pointsMm
     .slice(1)
     .reduce((sumMm, pointMm, index) => sumMm + computeDistance(pointsMm[index], pointMm), 0);

@@ -6,14 +6,14 @@ import { upsertRecord } from "@/core/study/review-document";
 import { editSegment } from "@/core/study/segments/segment-review";
 import type { PanePointer, PointerDrag } from "@/workspace/gestures/pointer-tool";
 import type { StudySession } from "@/workspace/session/study-session";
-import { getBrushStore } from "./brush-store";
+import type { BrushStore } from "./brush-store";
 
 /** A finger hides a cursor with a smaller radius than this. */
 const MAX_LOUPE_RADIUS_PT = 24;
 
-interface BrushTarget {
+interface StrokeOptions {
+  readonly brushStore: BrushStore;
   readonly segmentId: string;
-  readonly operation: "paint" | "erase";
 }
 
 function buildCursor(
@@ -35,12 +35,13 @@ function buildCursor(
 /** Starts a stroke under `start`. The whole stroke is one undo step, and canceling reverts it. */
 export function startBrushDrag(
   session: StudySession,
-  { segmentId, operation }: BrushTarget,
+  { brushStore, segmentId }: StrokeOptions,
   start: PanePointer,
 ): PointerDrag {
-  const { radiusMm, shape, limit } = getBrushStore(session).getState();
+  const { mode, radiusMm, shape, limit } = brushStore.getState();
+  const operation = mode === "erase" ? "erase" : "paint";
   const discNormal = shape === "disc" ? getPlaneNormal(start.viewport.plane) : undefined;
-  const brush = { operation, radiusMm, discNormal, limitMask: limit?.mask };
+  const brush = { operation, radiusMm, discNormal, limitMask: limit?.mask } as const;
   let previousPointMm = start.pointMm;
 
   function extendStroke({ pointMm }: PanePointer): void {

@@ -11,8 +11,8 @@ import { SwitchRow } from "@/components/switch-row";
 import { useJob } from "@/components/use-job";
 import { computeThresholdMask } from "@/core/mask/threshold-mask";
 import type { JobOptions } from "@/core/tasks/job-options";
-import { useSession, useStudyStore } from "@/workspace/session/session-context";
-import { getBrushStore } from "./brush-store";
+import { useStudyStore } from "@/workspace/session/session-context";
+import type { BrushStore } from "./brush-store";
 import { getPresetRange, GrayRangeFields } from "./gray-range-fields";
 
 const SHAPE_OPTIONS = [
@@ -25,8 +25,12 @@ const SHAPE_CAPTIONS = {
   sphere: "Also changes the slices in front of and behind the one that you see.",
 };
 
-export function BrushOptionsSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const brushStore = getBrushStore(useSession());
+interface BrushOptionsSheetProps {
+  readonly brushStore: BrushStore;
+  readonly onClose: () => void;
+}
+
+export function BrushOptionsSheet({ brushStore, onClose }: BrushOptionsSheetProps): ReactElement {
   const { shape, limit } = useStore(brushStore);
   const volume = useStudyStore(({ renderer }) => renderer.volume);
   const [range, setRange] = useState(limit?.range ?? null);

@@ -9,14 +9,18 @@ interface StudyLayout {
   readonly isTablet: boolean;
   /** A small phone in portrait, where panes and controls compete for height. */
   readonly isShortPortrait: boolean;
+  /** A small phone in portrait, or any phone in landscape. */
+  readonly isShort: boolean;
 }
 
 export function useStudyLayout(): StudyLayout {
   const { width, height } = useWindowDimensions();
   const hasSidePanel = width > height;
+  const isShort = height < MIN_TALL_HEIGHT_PT;
   return {
     hasSidePanel,
     isTablet: Math.min(width, height) >= MIN_TABLET_SIDE_PT,
-    isShortPortrait: !hasSidePanel && height < MIN_TALL_HEIGHT_PT,
+    isShortPortrait: !hasSidePanel && isShort,
+    isShort,
   };
 }

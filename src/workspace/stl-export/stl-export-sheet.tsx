@@ -23,11 +23,14 @@ import { useStlPlans, type StlOptions } from "./use-stl-plans";
 interface StlExportSheetProps {
   /** Read once, when the sheet opens. */
   readonly surfaces: readonly StlSurface[];
+  /** Under the list of surfaces, to name those that are left out of it. */
+  readonly footnote?: string;
   readonly archiveName?: string;
   readonly onClose: () => void;
 }
 
 export function StlExportSheet({
+  footnote,
   archiveName,
   onClose,
   ...props
@@ -67,6 +70,7 @@ export function StlExportSheet({
     onClose();
   }
 
+  const hasChecklist = surfaces.length > 1 || (surfaces.length === 1 && footnote !== undefined);
   const buttonProps = { isDisabled: !canExport, style: styles.button };
   const footer = (
     <>
@@ -98,9 +102,10 @@ export function StlExportSheet({
           message="This study is a reduced-resolution preview, so its surfaces are coarser than the scan."
         />
       )}
-      {surfaces.length > 1 && (
+      {hasChecklist && (
         <SurfaceChecklist
           surfaces={surfaces}
+          footnote={footnote}
           excludedIds={excludedIds}
           onChange={setExcludedIds}
           isDisabled={isWriting}
@@ -113,6 +118,6 @@ export function StlExportSheet({
 
 const styles = StyleSheet.create({
   status: { minHeight: SIZES.touchTarget, justifyContent: "center" },
-  buttons: { flexDirection: "row", gap: SPACING.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  button: { flexGrow: 1 },
 });

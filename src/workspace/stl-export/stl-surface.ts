@@ -5,6 +5,5 @@ export interface StlSurface {
   readonly id: string;
   readonly name: string;
   readonly source: SurfaceSource;
-  /** Tells the user why the surface cannot be exported. */
-  readonly unavailableReason?: string;
+  readonly color?: string;
 }

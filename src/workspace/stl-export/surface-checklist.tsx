@@ -1,6 +1,7 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/icon";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
@@ -8,6 +9,7 @@ import type { StlSurface } from "./stl-surface";
 
 interface SurfaceChecklistProps {
   readonly surfaces: readonly StlSurface[];
+  readonly footnote: string | undefined;
   readonly excludedIds: readonly string[];
   readonly onChange: (excludedIds: readonly string[]) => void;
   readonly isDisabled: boolean;
@@ -15,21 +17,21 @@ interface SurfaceChecklistProps {
 
 export function SurfaceChecklist({
   surfaces,
+  footnote,
   excludedIds,
   onChange,
   isDisabled,
 }: SurfaceChecklistProps): ReactElement {
   return (
-    <ListGroup title="Surfaces">
-      {surfaces.map(({ id, name, unavailableReason }) => {
-        const isAvailable = unavailableReason === undefined;
-        const isChecked = isAvailable && !excludedIds.includes(id);
+    <ListGroup title="Surfaces" footnote={footnote}>
+      {surfaces.map(({ id, name, color }) => {
+        const isChecked = !excludedIds.includes(id);
         return (
           <ListRow
             key={id}
             role="checkbox"
             title={name}
-            value={unavailableReason}
+            trailing={<View style={[styles.swatch, { backgroundColor: color }]} />}
             leading={
               <Icon
                 icon={isChecked ? SquareCheck : Square}
@@ -37,7 +39,7 @@ export function SurfaceChecklist({
               />
             }
             isChecked={isChecked}
-            isDisabled={isDisabled || !isAvailable}
+            isDisabled={isDisabled}
             onPress={() =>
               onChange(
                 isChecked ? [...excludedIds, id] : excludedIds.filter((other) => other !== id),
@@ -49,3 +51,7 @@ export function SurfaceChecklist({
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: { width: 20, height: 20, borderRadius: 6 },
+});

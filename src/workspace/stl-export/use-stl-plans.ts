@@ -13,7 +13,7 @@ interface PlannedSurface extends NamedPlan {
   readonly id: string;
 }
 
-/** Counts the triangles of every available surface, again whenever an argument changes. */
+/** Counts the triangles of every surface, again whenever an argument changes. */
 export function useStlPlans(
   surfaces: readonly StlSurface[],
   stlOptions: StlOptions,
@@ -22,8 +22,7 @@ export function useStlPlans(
   const planSurfaces = useCallback(
     async (options: JobOptions) => {
       const plannedSurfaces: PlannedSurface[] = [];
-      for (const [index, { id, name, source, unavailableReason }] of surfaces.entries()) {
-        if (unavailableReason !== undefined) continue;
+      for (const [index, { id, name, source }] of surfaces.entries()) {
         const stageOptions = createStageOptions(
           options,
           index / surfaces.length,

@@ -133,6 +133,10 @@ test("sums a trace's steps in three dimensions", () => {
   expect(formatTraceLength(trace, 1)).toMatch(/^18\.0\smm$/);
 });
 
+test("gives no length to a trace of one point", () => {
+  expect(formatTraceLength({ ...trace, pointsMm: [[0, 0, 0]] }, 1)).toBe("Not traced");
+});
+
 test.each([
   ["Tooth 46 · Lower right", { toothNumber: "46" }],
   ["Tooth · Lower jaw", { side: undefined }],

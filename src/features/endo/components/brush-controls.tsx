@@ -13,7 +13,7 @@ import { ToolRow } from "@/workspace/frame/tool-row";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { addEmptyMasks, TOOTH_LAYERS } from "../domain/mask-review";
 import { useMaskStatus } from "../hooks/use-tooth-records";
-import { getEndoStore } from "../store/endo-store";
+import { getEndoStore, getToothBrushStore } from "../store/endo-store";
 
 const LAYER_OPTIONS = TOOTH_LAYERS.map(({ label, name }) => ({ value: label, label: name }));
 
@@ -21,7 +21,9 @@ export function BrushControls({ tooth }: { readonly tooth: EndoTooth }): ReactEl
   const session = useSession();
   const presetName = useSetting("segmentColorPreset");
   const endoStore = getEndoStore(session);
-  const { brushLabel, brushMode } = useStore(endoStore);
+  const brushStore = getToothBrushStore(session);
+  const brushLabel = useStore(endoStore, (state) => state.brushLabel);
+  const brushMode = useStore(brushStore, ({ mode }) => mode);
   const areMasksHidden = useStudyStore(({ view }) => !view.endo.areMasksVisible);
   const hasMasks = useMaskStatus(tooth) !== undefined;
 
@@ -52,10 +54,10 @@ export function BrushControls({ tooth }: { readonly tooth: EndoTooth }): ReactEl
           modes={["paint", "erase"]}
           mode={brushMode}
           isDisabled={areMasksHidden}
-          onChange={(mode) => endoStore.setState({ brushMode: mode })}
+          onChange={(mode) => brushStore.setState({ mode })}
         />
       </ToolRow>
-      <BrushSlider isDisabled={areMasksHidden} />
+      <BrushSlider brushStore={brushStore} isDisabled={areMasksHidden} />
     </>
   );
 }

@@ -6,12 +6,12 @@ import { ListRow, type ListRowProps } from "@/components/list-row";
 import { RadioIndicator } from "@/components/radio-indicator";
 import { SPACING } from "@/theme/tokens";
 
-interface ChoiceRowProps extends Pick<ListRowProps, "title" | "subtitle" | "trailing" | "onPress"> {
+interface ChoiceRowProps extends Pick<ListRowProps, "title" | "subtitle" | "onPress"> {
   readonly isSelected: boolean;
   readonly onEdit: () => void;
 }
 
-/** One tooth or trace in a list from which one is chosen. */
+/** A radio row with an edit button. */
 export function ChoiceRow({ isSelected, onEdit, ...rowProps }: ChoiceRowProps): ReactElement {
   return (
     <View style={styles.row}>

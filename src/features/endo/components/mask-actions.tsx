@@ -19,23 +19,17 @@ import { useMaskStatus } from "../hooks/use-tooth-records";
 function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const segments = useStudyStore(useShallow(({ document }) => listToothSegments(document, tooth)));
   const [isExporting, setIsExporting] = useState(false);
-  const namePrefix = tooth.toothNumber ? `Tooth ${tooth.toothNumber}` : undefined;
   return (
     <>
       <Button
         label="Export STL"
         icon={Box}
-        variant="secondary"
         size="medium"
         onPress={() => setIsExporting(true)}
         style={styles.action}
       />
       {isExporting && (
-        <SegmentExportSheet
-          segments={segments}
-          namePrefix={namePrefix}
-          onClose={() => setIsExporting(false)}
-        />
+        <SegmentExportSheet segments={segments} onClose={() => setIsExporting(false)} />
       )}
     </>
   );
@@ -44,13 +38,17 @@ function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
 function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const { editDocument } = useSession();
   const editWithUndo = useUndoableEdit();
+  const discardMessage =
+    useMaskStatus(tooth) === "proposed" ? "Proposal discarded" : "Edits discarded";
   return (
     <>
       <Button
         label="Discard"
         variant="secondary"
         size="medium"
-        onPress={() => editWithUndo("Discarded", (document) => discardToothMasks(document, tooth))}
+        onPress={() =>
+          editWithUndo(discardMessage, (document) => discardToothMasks(document, tooth))
+        }
         style={styles.action}
       />
       <Button

@@ -16,11 +16,15 @@ import { PLANE_TITLES } from "@/core/scene/plane-axes";
 import type { Scene } from "@/core/scene/scene";
 import type { EndoTooth, ToothFrame } from "@/core/study/records/endo";
 import { MAX_TOOTH_ROTATION_DEG } from "@/core/study/records/endo-view";
+import { PlaneSwitch } from "@/workspace/segments/plane-switch";
+import { SliderRow } from "@/workspace/segments/slider-row";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { moveFocus, updateEndoView } from "../store/endo-store";
 
 const DEPTH_STEP_MM = 0.1;
-const DRAG_DISTANCE_PER_STEP_PT = 3;
+const DRAG_DISTANCE_PER_STEP_PT = 2;
+/** One slider turns both long planes, so the switch skips the second. */
+const ALIGNED_SLIDER_KINDS = ["axial", "sagittal"] as const;
 
 function RotationSlider(): ReactElement {
   const session = useSession();
@@ -94,16 +98,16 @@ function AcquiredSliceSlider({ tooth, kind }: AcquiredSliceSliderProps): ReactEl
 
 interface PlaneSlidersProps {
   readonly tooth: EndoTooth;
-  /** Shows only the slider of the pane that was last touched. */
+  /** Shows one slider: that of the pane that was last touched, or that its button selects. */
   readonly isCompact: boolean;
 }
 
 /** One slider for the long planes, and one that moves from crown to apex. */
 export function PlaneSliders({ tooth, isCompact }: PlaneSlidersProps): ReactElement {
+  const session = useSession();
   const frame = useStudyStore(({ view }) => getAlignedFrame(tooth, view.endo));
   const activePlane = useStudyStore(({ view }) => view.endo.activePlane);
   const longPlane = activePlane === "axial" ? "sagittal" : activePlane;
-  const kinds: OrthogonalPlaneKind[] = isCompact ? [activePlane] : [longPlane, "axial"];
   const renderSlider = (kind: OrthogonalPlaneKind): ReactElement => {
     if (!frame) return <AcquiredSliceSlider key={kind} tooth={tooth} kind={kind} />;
     return kind === "axial" ? (
@@ -112,5 +116,13 @@ export function PlaneSliders({ tooth, isCompact }: PlaneSlidersProps): ReactElem
       <RotationSlider key="rotation" />
     );
   };
-  return <>{kinds.map(renderSlider)}</>;
+  if (!isCompact) return <>{[renderSlider(longPlane), renderSlider("axial")]}</>;
+  const planeSwitch = (
+    <PlaneSwitch
+      kind={activePlane}
+      kinds={frame && ALIGNED_SLIDER_KINDS}
+      onChange={(kind) => updateEndoView(session, { activePlane: kind })}
+    />
+  );
+  return <SliderRow button={planeSwitch}>{renderSlider(activePlane)}</SliderRow>;
 }

@@ -25,7 +25,8 @@ export function ToothControls({
 }: ToothControlsProps): ReactElement {
   const { hasSidePanel, isTablet } = useStudyLayout();
   const mode = useStudyStore(({ view }) => view.endo.mode);
-  const hasMaskActions = mode === "navigate" || mode === "brush" || job.state.status === "running";
+  const hasMaskActions =
+    isTablet || mode === "navigate" || mode === "brush" || job.state.status === "running";
   return (
     <>
       <ModelRunNotice job={job} describeFailure={describeFailure} />

@@ -1,8 +1,10 @@
 import Eraser from "lucide-react-native/icons/eraser";
 import Trash from "lucide-react-native/icons/trash";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactElement } from "react";
 import { shallow } from "zustand/shallow";
 import { AppText } from "@/components/app-text";
+import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
@@ -14,6 +16,7 @@ import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { removeToothMasks } from "../domain/mask-review";
 import { removeTooth, saveTooth } from "../domain/tooth-edits";
+import { hasNumberConflict } from "../domain/tooth-number";
 import { useMaskStatus } from "../hooks/use-tooth-records";
 import { NoteField } from "./note-field";
 
@@ -72,6 +75,13 @@ export function ToothDetailsSheet({ tooth, onClose }: ToothDetailsSheetProps): R
         value={draft.toothNumber}
         onChangeText={(toothNumber) => setChanges({ ...changes, toothNumber })}
       />
+      {hasNumberConflict(draft) && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message="This number belongs to another jaw or side. Check it against the scan."
+        />
+      )}
       <SegmentedControl
         label="Jaw"
         options={JAWS}

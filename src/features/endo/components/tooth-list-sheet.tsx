@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/button";
 import { ListGroup } from "@/components/list-group";
 import { Sheet } from "@/components/sheet";
@@ -11,8 +11,8 @@ import type { EndoTooth } from "@/core/study/records/endo";
 import type { ReviewDocument } from "@/core/study/review-document";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { getMaskStatus } from "../domain/mask-review";
+import { showDetails } from "../store/endo-store";
 import { ChoiceRow } from "./choice-row";
-import { ToothDetailsSheet } from "./tooth-details-sheet";
 
 function describeWork(document: ReviewDocument, tooth: EndoTooth): string {
   const status = getMaskStatus(document, tooth);
@@ -21,18 +21,15 @@ function describeWork(document: ReviewDocument, tooth: EndoTooth): string {
 }
 
 export function ToothListSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const { updateView } = useSession();
+  const session = useSession();
   const document = useStudyStore((state) => state.document);
   const openToothId = useStudyStore(({ view }) => view.endo.toothId);
-  const [editedToothId, setEditedToothId] = useState<string | null>(null);
-  const editedTooth = document.teeth.find(({ id }) => id === editedToothId);
 
   const chooseTooth = (toothId: string | null): void => {
-    if (toothId !== openToothId) updateView(({ view }) => openTooth(view, toothId));
+    if (toothId !== openToothId) session.updateView(({ view }) => openTooth(view, toothId));
     onClose();
   };
 
-  if (editedTooth) return <ToothDetailsSheet tooth={editedTooth} onClose={onClose} />;
   return (
     <Sheet
       title="Teeth"
@@ -47,7 +44,7 @@ export function ToothListSheet({ onClose }: { readonly onClose: () => void }): R
             subtitle={describeWork(document, tooth)}
             isSelected={tooth.id === openToothId}
             onPress={() => chooseTooth(tooth.id)}
-            onEdit={() => setEditedToothId(tooth.id)}
+            onEdit={() => showDetails(session, tooth)}
           />
         ))}
       </ListGroup>

@@ -39,7 +39,8 @@ function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElemen
 
 export function ToothPanes({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const session = useSession();
-  const isSingleRow = useStudyLayout().isShortPortrait;
+  // A tooth is tall, so two rows would halve its size in a short window.
+  const isSingleRow = useStudyLayout().isShort;
   const isSecondRowActive = useStudyStore(({ view }) => view.endo.activePlane === "axial");
   const rowButton = isSingleRow && (
     <PaneButton

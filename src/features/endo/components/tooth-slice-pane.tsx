@@ -18,6 +18,7 @@ import { SlicePane } from "@/workspace/panes/slice-pane";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import {
   getEndoStore,
+  getToothBrushStore,
   getTraceSelection,
   updateEndoView,
   type TraceSelection,
@@ -46,14 +47,14 @@ function buildSelectionRing(
 function useModeTool({ tooth, kind }: ToothSlicePaneProps): PointerTool<SliceContent> {
   const session = useSession();
   const mode = useStudyStore(({ view }) => view.endo.mode);
-  const { brushLabel, brushMode } = useStore(getEndoStore(session));
+  const brushLabel = useStore(getEndoStore(session), (state) => state.brushLabel);
   // Hidden masks cannot be painted, because the stroke would be invisible.
   const segmentId = useStudyStore(({ document, view }) =>
     view.endo.areMasksVisible
       ? listToothSegments(document, tooth).find(({ label }) => label === brushLabel)?.id
       : undefined,
   );
-  const brushTool = useBrushTool(segmentId ?? null, brushMode);
+  const brushTool = useBrushTool(getToothBrushStore(session), segmentId);
   const measureTool = useMeasureTool();
   if (mode === "brush" && brushTool) return brushTool;
   if (mode === "measure") return measureTool;

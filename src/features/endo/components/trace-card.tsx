@@ -9,6 +9,8 @@ import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
 import { useStudyStore } from "@/workspace/session/session-context";
 
+const TRACE_HINT = "Tap along the canal, in any pane and slice.";
+
 interface TraceCardProps {
   readonly trace: CanalTrace;
   readonly color: string;
@@ -28,11 +30,15 @@ export function TraceCard({
 }: TraceCardProps): ReactElement {
   const colors = useColors();
   const lengthText = useStudyStore(({ decimalCount }) => formatTraceLength(trace, decimalCount));
+  const hasLength = trace.pointsMm.length > 1;
+  const description = hasLength
+    ? `${TRACE_LENGTH_LABEL} ${lengthText}. ${TRACE_LENGTH_CAVEAT}`
+    : TRACE_HINT;
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
-      aria-label={`${trace.name}, ${TRACE_LENGTH_LABEL} ${lengthText}. ${TRACE_LENGTH_CAVEAT}`}
+      aria-label={`${trace.name}, ${description}`}
       onPress={onPress}
       style={[
         styles.card,
@@ -49,16 +55,15 @@ export function TraceCard({
         </AppText>
         {icon && <Icon icon={icon} size={16} color="textSecondary" />}
         <AppText variant="largeValue" align="right" style={styles.length}>
-          {lengthText}
+          {hasLength && lengthText}
         </AppText>
       </View>
       <View style={styles.captions}>
-        <AppText variant="caption" color="textSecondary">
-          {TRACE_LENGTH_CAVEAT}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {TRACE_LENGTH_LABEL}
-        </AppText>
+        {(hasLength ? [TRACE_LENGTH_CAVEAT, TRACE_LENGTH_LABEL] : [TRACE_HINT]).map((caption) => (
+          <AppText key={caption} variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        ))}
       </View>
     </Touchable>
   );
@@ -68,9 +73,9 @@ export function EmptyTraceCard(): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.card, { borderColor: colors.border }]}>
-      <AppText variant="bodyStrong">Tap along a canal to trace it</AppText>
+      <AppText variant="bodyStrong">Trace a canal</AppText>
       <AppText variant="caption" color="textSecondary">
-        Use any pane and slice. Drag a point to move it.
+        {TRACE_HINT}
       </AppText>
     </View>
   );
@@ -81,6 +86,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     justifyContent: "center",
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADII.field,
   },

@@ -3,11 +3,11 @@ import { useStore } from "zustand";
 import type { EndoTooth } from "@/core/study/records/endo";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession } from "@/workspace/session/session-context";
-import { createTrace } from "../domain/trace-edits";
 import { useToothTraces } from "../hooks/use-tooth-records";
-import { getEndoStore, getTraceSelection, saveTrace, selectTracePoint } from "../store/endo-store";
+import { getEndoStore, getTraceSelection, selectTracePoint } from "../store/endo-store";
 import { EmptyTraceCard } from "./trace-card";
 import { TraceList } from "./trace-list";
+import { TraceNameRow } from "./trace-name-row";
 import { TracePicker } from "./trace-picker";
 import { TraceTools } from "./trace-tools";
 
@@ -17,12 +17,6 @@ export function TraceControls({ tooth }: { readonly tooth: EndoTooth }): ReactEl
   const traces = useToothTraces(tooth);
   const selection = getTraceSelection(useStore(getEndoStore(session)), traces);
   const TraceChooser = hasSidePanel && isTablet ? TraceList : TracePicker;
-
-  const addTrace = (): void => {
-    const trace = createTrace(tooth.id, traces);
-    saveTrace(session, trace);
-    selectTracePoint(session, tooth, { trace, pointIndex: 0 });
-  };
 
   return (
     <>
@@ -35,7 +29,11 @@ export function TraceControls({ tooth }: { readonly tooth: EndoTooth }): ReactEl
       ) : (
         <EmptyTraceCard />
       )}
-      <TraceTools tooth={tooth} selection={selection} onAddTrace={addTrace} />
+      {selection && selection.trace.pointsMm.length > 0 ? (
+        <TraceTools tooth={tooth} selection={selection} />
+      ) : (
+        <TraceNameRow tooth={tooth} trace={selection?.trace} />
+      )}
     </>
   );
 }

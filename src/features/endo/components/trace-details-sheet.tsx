@@ -13,10 +13,10 @@ import { removeRecord } from "@/core/study/review-document";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
+import { CANAL_NAMES } from "../domain/canal-names";
 import { saveTrace } from "../store/endo-store";
 import { NoteField } from "./note-field";
 
-const CANAL_NAMES = ["MB1", "MB2", "DB", "P", "MB", "ML", "D", "DL"];
 const MAX_NAME_LENGTH = 40;
 
 interface TraceDetailsSheetProps {

@@ -3,12 +3,20 @@ import { insertItem } from "@/core/geometry/insertion-index";
 import type { Vec3 } from "@/core/geometry/vector";
 import type { CanalTrace } from "@/core/study/records/endo";
 
-/** Names the trace with the lowest "Canal N" that none of `siblings` has. */
-export function createTrace(toothId: string, siblings: readonly CanalTrace[]): CanalTrace {
+/** Returns the lowest "Canal N" that none of `siblings` has. */
+function getDefaultName(siblings: readonly CanalTrace[]): string {
   const names = siblings.map(({ name }) => name);
   let canalNumber = 1;
   while (names.includes(`Canal ${canalNumber}`)) canalNumber++;
-  return { id: createUuid(), toothId, name: `Canal ${canalNumber}`, pointsMm: [], note: "" };
+  return `Canal ${canalNumber}`;
+}
+
+export function createTrace(
+  toothId: string,
+  siblings: readonly CanalTrace[],
+  name = getDefaultName(siblings),
+): CanalTrace {
+  return { id: createUuid(), toothId, name, pointsMm: [], note: "" };
 }
 
 export function insertPoint(trace: CanalTrace, pointIndex: number, pointMm: Vec3): CanalTrace {

@@ -8,6 +8,7 @@ import type { ViewState } from "@/core/study/records/view-state";
 import { StudyFrame } from "@/workspace/frame/study-frame";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { EndoSheets } from "../components/endo-sheets";
 import { TargetControls } from "../components/target-controls";
 import { TargetPanes } from "../components/target-panes";
 import { ToothBar } from "../components/tooth-bar";
@@ -52,6 +53,7 @@ export function EndoScreen(): ReactElement {
       }
     >
       {tooth ? <ToothPanes tooth={tooth} /> : <TargetPanes />}
+      <EndoSheets />
     </StudyFrame>
   );
 }

@@ -1,6 +1,7 @@
 import Paintbrush from "lucide-react-native/icons/paintbrush";
 import Spline from "lucide-react-native/icons/spline";
 import { useState, type ReactElement } from "react";
+import { Banner } from "@/components/banner";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
 import { PromptDialog } from "@/components/prompt-dialog";
@@ -16,7 +17,7 @@ import {
   isTraceConfirmed,
 } from "../domain/create-segment";
 import { CANAL_NAMES } from "../domain/segment-text";
-import { saveSegment, selectSegment } from "../store/segments-store";
+import { getSegmentBrushStore, saveSegment, selectSegment } from "../store/segments-store";
 
 export function AddSegmentSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const session = useSession();
@@ -31,6 +32,11 @@ export function AddSegmentSheet({ onClose }: { readonly onClose: () => void }): 
     onClose();
   }
 
+  function addEmptySegment(name: string): void {
+    addSegment(createCustomSegment(session.study, name, presetName));
+    getSegmentBrushStore(session).setState({ mode: "paint" });
+  }
+
   function convertTrace(trace: NerveTrace): void {
     void conversion.start(() =>
       createTracedSegment(session.study, trace, presetName).then(addSegment),
@@ -43,13 +49,19 @@ export function AddSegmentSheet({ onClose }: { readonly onClose: () => void }): 
         title="New segment"
         fieldLabel="Name"
         submitLabel="Add"
-        onSubmit={(name) => addSegment(createCustomSegment(session.study, name, presetName))}
+        onSubmit={addEmptySegment}
         onClose={onClose}
       />
     );
   }
   return (
     <Sheet title="Add a segment" onClose={onClose}>
+      {conversion.state.status === "failed" && (
+        <Banner
+          tone="danger"
+          message="The canal couldn’t be added. Nothing was changed. Try again."
+        />
+      )}
       <ListGroup footnote="A nerve that you traced and confirmed in Arch can become a canal segment.">
         <ListRow
           icon={Paintbrush}
@@ -64,7 +76,7 @@ export function AddSegmentSheet({ onClose }: { readonly onClose: () => void }): 
             title={`${CANAL_NAMES[trace.side]} from trace`}
             subtitle={
               isTraceConfirmed(trace)
-                ? "A tube with the trace's diameter"
+                ? "A tube with the trace’s diameter"
                 : "Confirm every point in Arch first"
             }
             isDisabled={!isTraceConfirmed(trace)}

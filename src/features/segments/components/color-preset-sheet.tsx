@@ -22,7 +22,7 @@ export function ColorPresetSheet({ onClose }: { readonly onClose: () => void }):
 
   return (
     <Sheet title="Color presets" onClose={onClose}>
-      <ListGroup footnote="Recolors every segment of this study. The default is in Settings.">
+      <ListGroup footnote="Recolors every segment in the list. The default is in Settings.">
         {Object.values(SEGMENT_COLOR_PRESETS).map(({ title, colors }) => (
           <ListRow
             key={title}

@@ -1,51 +1,45 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { SegmentedControl } from "@/components/segmented-control";
-import { PLANE_KINDS, PLANE_TITLES } from "@/core/scene/plane-axes";
+import { useStore } from "zustand";
 import type { Segment } from "@/core/study/records/segment";
 import { BrushModeButtons } from "@/workspace/brush/brush-mode-buttons";
 import { BrushSlider } from "@/workspace/brush/brush-slider";
 import type { BrushMode } from "@/workspace/brush/brush-store";
 import { ToolRow } from "@/workspace/frame/tool-row";
-import { SliceSlider } from "@/workspace/panes/slice-slider";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { PlaneControls } from "@/workspace/segments/plane-controls";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { getSegmentBrushStore } from "../store/segments-store";
 import { ReviewButtons } from "./review-buttons";
+import { SLICE_CELL_ID } from "./segment-panes";
 
-const PLANE_OPTIONS = PLANE_KINDS.map((kind) => ({ value: kind, label: PLANE_TITLES[kind] }));
-
-interface EditControlsProps {
-  readonly segment: Segment;
-  readonly mode: BrushMode;
-  readonly onChangeMode: (mode: BrushMode) => void;
-}
-
-export function EditControls({ segment, mode, onChangeMode }: EditControlsProps): ReactElement {
-  const { updateView } = useSession();
+export function EditControls({ segment }: { readonly segment: Segment }): ReactElement {
+  const session = useSession();
+  const { isTablet, isShort } = useStudyLayout();
+  const brushStore = getSegmentBrushStore(session);
+  const mode = useStore(brushStore, (brush) => brush.mode);
   const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
+
+  function changeMode(nextMode: BrushMode): void {
+    brushStore.setState({ mode: nextMode });
+    // Beside the 3D pane, the slice of a short window is too small to paint on.
+    if (isShort) {
+      session.updateView({ maximizedPaneId: nextMode === "navigate" ? null : SLICE_CELL_ID });
+    }
+  }
+
   return (
     <>
-      <SliceSlider kind={planeKind} />
-      {mode === "navigate" ? (
-        <ToolRow>
-          <SegmentedControl
-            label="Slice orientation"
-            options={PLANE_OPTIONS}
-            value={planeKind}
-            onChange={(segmentsPlane) => updateView({ segmentsPlane })}
-            style={styles.fill}
-          />
-        </ToolRow>
-      ) : (
-        <BrushSlider />
+      <PlaneControls
+        kind={planeKind}
+        onChange={(segmentsPlane) => session.updateView({ segmentsPlane })}
+      />
+      {(mode !== "navigate" || isTablet) && (
+        <BrushSlider brushStore={brushStore} isDisabled={mode === "navigate"} />
       )}
       <ToolRow>
-        <BrushModeButtons mode={mode} onChange={onChangeMode} />
+        <BrushModeButtons mode={mode} onChange={changeMode} />
         <ReviewButtons segment={segment} />
       </ToolRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

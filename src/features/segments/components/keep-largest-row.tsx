@@ -50,7 +50,7 @@ export function KeepLargestRow({ segment, onDone }: KeepLargestRowProps): ReactE
       title="Keep largest part"
       subtitle={
         state.status === "failed"
-          ? "That did not work, and nothing was changed. Try again."
+          ? "That didn’t finish. Nothing was changed. Try again."
           : "Removes everything that is not connected to it"
       }
       onPress={() => void start(removeSmallerParts)}

@@ -2,14 +2,13 @@ import Box from "lucide-react-native/icons/box";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
-import { isMaskEmpty } from "@/core/mask/mask";
 import type { Segment } from "@/core/study/records/segment";
 import { acceptSegment } from "@/core/study/segments/segment-review";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
-import { discardSegment } from "../domain/segment-edits";
+import { canAcceptSegment, discardSegment } from "../domain/segment-edits";
 import { useSegments } from "../hooks/use-segments";
 import { saveSegment } from "../store/segments-store";
 
@@ -53,7 +52,7 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
       <Button
         label="Accept"
         size="medium"
-        isDisabled={isMaskEmpty(segment.mask)}
+        isDisabled={!canAcceptSegment(segment)}
         onPress={() => saveSegment(session, acceptSegment(segment))}
         style={styles.button}
       />

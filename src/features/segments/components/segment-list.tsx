@@ -1,38 +1,26 @@
-import { Fragment, useState, type ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
-import { useSession } from "@/workspace/session/session-context";
+import { useStudyStore } from "@/workspace/session/session-context";
+import { listCanalWarnings } from "../domain/canal-warnings";
 import { useSegments } from "../hooks/use-segments";
-import { saveSegment, selectSegment } from "../store/segments-store";
-import { BridgeRow } from "./bridge-row";
-import { MissingStructuresRow, SegmentRow } from "./segment-row";
-import { SegmentSheet } from "./segment-sheet";
+import { CanalWarningRow } from "./canal-warning-row";
+import { MissingStructuresRow } from "./missing-structures-row";
+import { SegmentRow } from "./segment-row";
 
 export function SegmentList(): ReactElement {
-  const session = useSession();
   const { segments, selectedSegment, missingNames } = useSegments();
-  const [openSegmentId, setOpenSegmentId] = useState<string | null>(null);
+  const decimalCount = useStudyStore((state) => state.decimalCount);
   return (
     <View role="radiogroup" aria-label="Segments">
       {missingNames.length > 0 && <MissingStructuresRow names={missingNames} />}
       {segments.map((segment) => (
         <Fragment key={segment.id}>
-          <SegmentRow
-            segment={segment}
-            isSelected={segment === selectedSegment}
-            onSelect={() => selectSegment(session, segment)}
-            onToggleVisibility={() =>
-              saveSegment(session, { ...segment, isVisible: !segment.isVisible })
-            }
-            onOpenOptions={() => setOpenSegmentId(segment.id)}
-          />
-          {segment.bridges?.map((bridge, bridgeIndex) => (
-            <BridgeRow key={bridgeIndex} bridge={bridge} />
+          <SegmentRow segment={segment} isSelected={segment === selectedSegment} />
+          {listCanalWarnings(segment, decimalCount).map((warning, warningIndex) => (
+            <CanalWarningRow key={warningIndex} {...warning} />
           ))}
         </Fragment>
       ))}
-      {openSegmentId !== null && (
-        <SegmentSheet segmentId={openSegmentId} onClose={() => setOpenSegmentId(null)} />
-      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Badge } from "@/components/badge";
 import { IconButton } from "@/components/icon-button";
@@ -10,26 +10,28 @@ import { Touchable } from "@/components/touchable";
 import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import type { Segment } from "@/core/study/records/segment";
 import { useColors } from "@/theme/color-scheme";
-import { OPACITY, RADII, SPACING } from "@/theme/tokens";
+import { OPACITY, RADII, SPACING, TONES } from "@/theme/tokens";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { STATUS_BADGES } from "@/workspace/segments/status-badges";
+import { useSession } from "@/workspace/session/session-context";
 import { describeVolume } from "../domain/segment-text";
+import { saveSegment, selectSegment, showSheet } from "../store/segments-store";
+
+/** In a narrower window or a side panel, a badge would wrap the name, so the status is text. */
+const MIN_BADGE_WINDOW_WIDTH_PT = 360;
 
 interface SegmentRowProps {
   readonly segment: Segment;
   readonly isSelected: boolean;
-  readonly onSelect: () => void;
-  readonly onToggleVisibility: () => void;
-  readonly onOpenOptions: () => void;
 }
 
-export function SegmentRow({
-  segment: { name, color, mask, status, isVisible },
-  isSelected,
-  onSelect,
-  onToggleVisibility,
-  onOpenOptions,
-}: SegmentRowProps): ReactElement {
+export function SegmentRow({ segment, isSelected }: SegmentRowProps): ReactElement {
+  const { id, name, color, mask, status, isVisible } = segment;
+  const session = useSession();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = !useStudyLayout().hasSidePanel && width >= MIN_BADGE_WINDOW_WIDTH_PT * fontScale;
+  const badge = STATUS_BADGES[status];
   const volumeText = describeVolume(computeMaskVolumeMm3(mask));
   return (
     <View
@@ -41,8 +43,8 @@ export function SegmentRow({
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        aria-label={`${name}, ${volumeText}, ${STATUS_BADGES[status].label}`}
-        onPress={onSelect}
+        aria-label={`${name}, ${volumeText}, ${badge.label}`}
+        onPress={() => selectSegment(session, segment)}
         style={styles.summary}
       >
         <View style={[styles.swatch, { backgroundColor: color }, !isVisible && styles.hidden]} />
@@ -51,45 +53,31 @@ export function SegmentRow({
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {volumeText}
+            {hasBadge ? volumeText : `${volumeText} · `}
+            {!hasBadge && (
+              <AppText variant="caption" color={TONES[badge.tone].foreground}>
+                {badge.label}
+              </AppText>
+            )}
           </AppText>
         </View>
-        <Badge {...STATUS_BADGES[status]} />
+        {hasBadge && <Badge {...badge} />}
       </Touchable>
       <IconButton
         icon={isVisible ? Eye : EyeOff}
         label={`${isVisible ? "Hide" : "Show"} ${name}`}
         color="textSecondary"
         iconSize={20}
-        onPress={onToggleVisibility}
+        isRepeatable
+        onPress={() => saveSegment(session, { ...segment, isVisible: !isVisible })}
       />
       <IconButton
         icon={EllipsisVertical}
         label={`Options for ${name}`}
         color="textSecondary"
         iconSize={20}
-        onPress={onOpenOptions}
+        onPress={() => showSheet(session, { kind: "options", segmentId: id })}
       />
-    </View>
-  );
-}
-
-export function MissingStructuresRow({
-  names,
-}: {
-  readonly names: readonly string[];
-}): ReactElement {
-  const text = names.join(", ");
-  const colors = useColors();
-  return (
-    <View accessible aria-label={`Not found: ${text}`} style={[styles.row, styles.missingRow]}>
-      <View style={styles.summary}>
-        <View style={[styles.swatch, styles.emptySwatch, { borderColor: colors.textSecondary }]} />
-        <AppText variant="bodyStrong" color="textSecondary" style={styles.text}>
-          {text}
-        </AppText>
-        <Badge label="Not found" tone="neutral" />
-      </View>
     </View>
   );
 }
@@ -102,16 +90,15 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: RADII.field,
   },
-  missingRow: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   summary: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
+    gap: 10,
     paddingLeft: SPACING.md,
     paddingVertical: 2,
   },
-  swatch: { width: 20, height: 20, marginRight: 10, borderRadius: 6 },
-  emptySwatch: { borderWidth: 1, borderStyle: "dashed" },
+  swatch: { width: 20, height: 20, borderRadius: 6 },
   hidden: { opacity: OPACITY.disabled },
   text: { flex: 1 },
 });

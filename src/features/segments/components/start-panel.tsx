@@ -1,10 +1,11 @@
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { SPACING } from "@/theme/tokens";
-import { AddSegmentSheet } from "./add-segment-sheet";
+import { useSession } from "@/workspace/session/session-context";
+import { showSheet } from "../store/segments-store";
 
 const INTRODUCTION = {
   title: "Outline jaws, teeth and canal",
@@ -24,7 +25,7 @@ interface StartPanelProps {
 }
 
 export function StartPanel({ hasFoundNothing, onRun }: StartPanelProps): ReactElement {
-  const [isAdding, setIsAdding] = useState(false);
+  const session = useSession();
   const { title, message } = hasFoundNothing ? NOTHING_FOUND : INTRODUCTION;
   return (
     <View style={styles.panel}>
@@ -36,19 +37,26 @@ export function StartPanel({ hasFoundNothing, onRun }: StartPanelProps): ReactEl
         <Button
           label="Propose segments"
           icon={Sparkles}
+          variant={hasFoundNothing ? "secondary" : "primary"}
           size="medium"
           onPress={onRun}
           style={styles.primary}
         />
-        <Button label="Add" variant="secondary" size="medium" onPress={() => setIsAdding(true)} />
+        <Button
+          label="Add"
+          variant={hasFoundNothing ? "primary" : "secondary"}
+          size="medium"
+          onPress={() => showSheet(session, { kind: "add" })}
+          style={styles.secondary}
+        />
       </View>
-      {isAdding && <AddSegmentSheet onClose={() => setIsAdding(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs, padding: SPACING.xs },
-  actions: { flexDirection: "row", gap: SPACING.sm, marginTop: SPACING.sm },
-  primary: { flex: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginTop: SPACING.sm },
+  primary: { flexGrow: 4, flexShrink: 1 },
+  secondary: { flexGrow: 1 },
 });

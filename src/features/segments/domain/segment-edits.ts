@@ -9,6 +9,7 @@ import type { SegmentColorPresetName } from "@/core/settings/segment-colors";
 import type { Segment, SegmentRecord } from "@/core/study/records/segment";
 import { removeRecord, upsertRecord, type ReviewDocument } from "@/core/study/review-document";
 import {
+  acceptSegment,
   createProposedSegment,
   discardEdits,
   editSegment,
@@ -40,11 +41,11 @@ export function listReviewedSegments(document: ReviewDocument): Segment[] {
 function createModelSegment(
   record: SegmentRecord,
   label: AnatomyLabel,
-  { masks, bridges, bridgedMask }: AnatomyProposal,
+  { masks, bridges, bridgedMask, openEnds }: AnatomyProposal,
 ): Segment {
-  return label === "canal" && bridges.length > 0
-    ? createProposedSegment({ ...record, bridges }, masks.canal, bridgedMask)
-    : createProposedSegment({ ...record, bridges: undefined }, masks[label]);
+  if (label !== "canal") return createProposedSegment(record, masks[label]);
+  const canalRecord = { ...record, bridges, openEnds };
+  return createProposedSegment(canalRecord, masks.canal, bridges.length > 0 ? bridgedMask : null);
 }
 
 /** A replaced segment keeps its name and look. Custom, traced and Endo segments never change. */
@@ -93,5 +94,15 @@ export function updateAnatomySegments(
   return listAnatomySegments(document).reduce(
     (result, segment) => upsertRecord(result, "segments", update(segment)),
     document,
+  );
+}
+
+export function canAcceptSegment({ status, mask }: Segment): boolean {
+  return status !== "accepted" && !isMaskEmpty(mask);
+}
+
+export function acceptAllSegments(document: ReviewDocument): ReviewDocument {
+  return updateAnatomySegments(document, (segment) =>
+    canAcceptSegment(segment) ? acceptSegment(segment) : segment,
   );
 }

@@ -1,21 +1,23 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProgressState } from "@/components/progress-state";
 import { ANATOMY_LABELS } from "@/core/inference/anatomy/anatomy-proposal";
 import { FieldOfViewError } from "@/core/inference/anatomy/anatomy-runner";
 import { SPACING } from "@/theme/tokens";
-import type { BrushMode } from "@/workspace/brush/brush-store";
 import { useBrushTool } from "@/workspace/brush/use-brush-tool";
 import { StudyFrame } from "@/workspace/frame/study-frame";
 import { describeModelFailure, ModelRunNotice } from "@/workspace/segments/model-run-notice";
+import { useSession } from "@/workspace/session/session-context";
 import { EditControls } from "../components/edit-controls";
 import { ListActions } from "../components/list-actions";
 import { SegmentList } from "../components/segment-list";
 import { SegmentPanes } from "../components/segment-panes";
+import { SegmentsSheets } from "../components/segments-sheets";
 import { StartPanel } from "../components/start-panel";
 import { describeStage } from "../domain/segment-text";
 import { useProposal } from "../hooks/use-proposal";
 import { useSegments } from "../hooks/use-segments";
+import { getSegmentBrushStore } from "../store/segments-store";
 
 function describeFailure(error: unknown): string {
   return error instanceof FieldOfViewError
@@ -26,9 +28,8 @@ function describeFailure(error: unknown): string {
 export function SegmentsScreen(): ReactElement {
   const { selectedSegment, missingNames } = useSegments();
   const { job, requestRun, confirmationDialog } = useProposal();
-  const [mode, setMode] = useState<BrushMode>("navigate");
   const editableSegment = job.state.status === "running" ? undefined : selectedSegment;
-  const tool = useBrushTool(editableSegment?.id ?? null, mode);
+  const tool = useBrushTool(getSegmentBrushStore(useSession()), editableSegment?.id);
 
   function renderControls(): ReactElement {
     if (job.state.status === "running") {
@@ -43,8 +44,7 @@ export function SegmentsScreen(): ReactElement {
         </View>
       );
     }
-    if (editableSegment)
-      return <EditControls segment={editableSegment} mode={mode} onChangeMode={setMode} />;
+    if (editableSegment) return <EditControls segment={editableSegment} />;
     return (
       <StartPanel
         hasFoundNothing={missingNames.length === ANATOMY_LABELS.length}
@@ -66,6 +66,7 @@ export function SegmentsScreen(): ReactElement {
       controls={renderControls()}
     >
       <SegmentPanes hasSegments={selectedSegment !== undefined} tool={tool} />
+      <SegmentsSheets />
       {confirmationDialog}
     </StudyFrame>
   );

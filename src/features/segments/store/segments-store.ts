@@ -3,21 +3,33 @@ import { listAnatomySegments } from "@/core/scene/segments-content";
 import type { Segment } from "@/core/study/records/segment";
 import { upsertRecord } from "@/core/study/review-document";
 import type { JobOptions } from "@/core/tasks/job-options";
+import { defineBrushStore } from "@/workspace/brush/brush-store";
 import { defineSessionStore, type StudySession } from "@/workspace/session/study-session";
 import { revealSegment } from "../domain/reveal-segment";
 import { applyProposal, type ProposalOptions } from "../domain/segment-edits";
 import { listMissingNames } from "../domain/segment-text";
 
+type SegmentsSheet =
+  { readonly kind: "add" | "colors" } | { readonly kind: "options"; readonly segmentId: string };
+
 interface SegmentsState {
+  readonly sheet: SegmentsSheet | null;
   readonly selectedSegmentId: string | null;
   /** The structures that the last run did not find. */
   readonly missingNames: readonly string[];
 }
 
 export const getSegmentsStore = defineSessionStore<SegmentsState>(() => ({
+  sheet: null,
   selectedSegmentId: null,
   missingNames: [],
 }));
+
+export const getSegmentBrushStore = defineBrushStore("navigate");
+
+export function showSheet(session: StudySession, sheet: SegmentsSheet | null): void {
+  getSegmentsStore(session).setState({ sheet });
+}
 
 export function selectSegment(session: StudySession, segment: Segment): void {
   getSegmentsStore(session).setState({ selectedSegmentId: segment.id });

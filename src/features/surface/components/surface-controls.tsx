@@ -1,16 +1,14 @@
-import Axis3d from "lucide-react-native/icons/axis-3d";
+import Box from "lucide-react-native/icons/box";
 import BrushCleaning from "lucide-react-native/icons/brush-cleaning";
 import Crop from "lucide-react-native/icons/crop";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/components/button";
-import { IconButton } from "@/components/icon-button";
 import { ToolButton } from "@/components/tool-button";
-import { PLANE_KINDS } from "@/core/scene/plane-axes";
 import { getSurfaceStore, updateSurface } from "@/features/surface/store/surface-store";
 import { SPACING } from "@/theme/tokens";
-import { SliceSlider } from "@/workspace/panes/slice-slider";
+import { PlaneControls } from "@/workspace/segments/plane-controls";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { CropControls } from "./crop-controls";
 import { ThresholdControls } from "./threshold-controls";
@@ -26,20 +24,9 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
   const isCropping = useStore(surfaceStore, (state) => state.isCropping);
   const plane = useStudyStore(({ view }) => view.surface.plane);
   const removesSmallParts = useStudyStore(({ view }) => view.surface.removesSmallParts);
-  const nextPlane = PLANE_KINDS[(PLANE_KINDS.indexOf(plane) + 1) % PLANE_KINDS.length];
   return (
     <>
-      <View style={styles.sliceRow}>
-        <View style={styles.sliceSlider}>
-          <SliceSlider kind={plane} />
-        </View>
-        <IconButton
-          icon={Axis3d}
-          label={`Show the ${nextPlane} slice`}
-          isRepeatable
-          onPress={() => updateSurface(session, { plane: nextPlane })}
-        />
-      </View>
+      <PlaneControls kind={plane} onChange={(kind) => updateSurface(session, { plane: kind })} />
       {isCropping ? <CropControls /> : <ThresholdControls />}
       <View style={styles.actions}>
         <ToolButton
@@ -56,6 +43,7 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
         />
         <Button
           label="Export STL"
+          icon={Box}
           size="medium"
           isDisabled={!canExport}
           onPress={onExport}
@@ -67,8 +55,6 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  sliceRow: { flexDirection: "row", alignItems: "center" },
-  sliceSlider: { flex: 1 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -5,12 +5,16 @@ import { createEmptyMask } from "@/core/mask/mask";
 import { computeMaskBounds } from "@/core/mask/mask-statistics";
 import { createRenderer, type Renderer } from "@/core/rendering/renderer";
 import type { PanePointer } from "@/workspace/gestures/pointer-tool";
+import { useSession } from "@/workspace/session/session-context";
 import { createPhantomVolume } from "@test/builders/phantom-volume";
 import { createAcceptedSegment } from "@test/builders/review";
 import { renderWithSession } from "@test/render-with-session";
 import { getDawnGpu } from "@test/services/dawn";
 import { startBrushDrag } from "../brush-drag";
 import { BrushSlider } from "../brush-slider";
+import { defineBrushStore } from "../brush-store";
+
+const getBrushStore = defineBrushStore("paint");
 
 let renderer: Renderer;
 
@@ -21,6 +25,10 @@ beforeAll(async () => {
 });
 
 afterAll(() => renderer.volume.root.device.destroy());
+
+function SessionBrushSlider() {
+  return <BrushSlider brushStore={getBrushStore(useSession())} />;
+}
 
 function createPointer(xMm: number): PanePointer {
   const viewport = {
@@ -33,14 +41,14 @@ function createPointer(xMm: number): PanePointer {
 
 /** The stroke runs from x = 4 to x = 12 on axial slice 8, with the default radius of 1.5 voxels. */
 async function renderBrush() {
-  const session = await renderWithSession(<BrushSlider />, renderer);
+  const session = await renderWithSession(<SessionBrushSlider />, renderer);
   const segment = createAcceptedSegment(session.study, { mask: createEmptyMask(session.study) });
   await act(() => session.editDocument((document) => ({ ...document, segments: [segment] })));
   const paintStroke = (ending: "onEnd" | "onCancel" = "onEnd") =>
     act(() => {
       const drag = startBrushDrag(
         session,
-        { segmentId: segment.id, operation: "paint" },
+        { brushStore: getBrushStore(session), segmentId: segment.id },
         createPointer(4),
       );
       drag.onMove?.(createPointer(8));

@@ -67,13 +67,21 @@ test("shares segments of the same name as separate files in a ZIP", async () => 
   expect(Object.keys(unzipSync(recorded.sharedFiles[0].bytes))).toEqual(["Cyst.stl", "2 cyst.stl"]);
 });
 
-test("explains a full disk and leaves no partial file", async () => {
+test("names the segments that are not accepted yet", async () => {
+  await renderSheet([{}, { name: "Canal", status: "edited" }]);
+
+  await screen.findByText("File size");
+
+  expect(screen.getByText("Not accepted yet: Canal.")).toBeOnTheScreen();
+});
+
+test("leaves no partial file after it reports a full disk", async () => {
   const { files } = await renderSheet([{}]);
   files.injectFault({ operation: "append", pathIncludes: ".stl", successCount: 1 });
 
   await pressWhenEnabled("Save");
+  await screen.findByText(/isn’t enough free storage/);
 
-  expect(await screen.findByText(/isn’t enough free storage/)).toBeOnTheScreen();
   expect(listStoredFiles(files).filter((path) => path.startsWith(files.cacheDirectory))).toEqual(
     [],
   );
@@ -83,7 +91,7 @@ test("refuses a surface that reduced detail would lose", async () => {
   await renderSheet([{ name: "Pulp", mask: createVoxelMask([[5, 5, 5]], renderer.volume.study) }]);
 
   await fireEvent.press(screen.getByRole("radio", { name: "Reduced" }));
+  await screen.findByText(/Pulp is too thin/);
 
-  expect(await screen.findByText(/Pulp is too thin/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Share" })).toBeDisabled();
 });

@@ -8,11 +8,9 @@ import { matchVector } from "@test/match-vector";
 import { renderWithSession } from "@test/render-with-session";
 import { getDawnGpu } from "@test/services/dawn";
 import { createNodeServices } from "@test/services/node-services";
-import { SettingsContext } from "@/components/settings-context";
 import { createGpuRoot } from "@/core/gpu/gpu-root";
 import { createRenderer, type Renderer } from "@/core/rendering/renderer";
 import { ServiceError, type InferenceSession } from "@/core/services";
-import { loadSettingsStore } from "@/core/settings/settings-store";
 import type { NerveTrace } from "@/core/study/records/nerve-trace";
 import { proposeSegments, saveSegment } from "@/features/segments/store/segments-store";
 import { SegmentsScreen } from "../segments-screen";
@@ -32,12 +30,7 @@ const findNothing: InferenceSession["run"] = ({ shape, values }) =>
 async function renderScreen(run = findNothing) {
   const createInferenceSession = () => Promise.resolve({ run, release: () => Promise.resolve() });
   const services = { ...createNodeServices(), createInferenceSession };
-  const element = (
-    <SettingsContext value={await loadSettingsStore(services.preferences)}>
-      <SegmentsScreen />
-    </SettingsContext>
-  );
-  return renderWithSession(element, renderer, services);
+  return renderWithSession(<SegmentsScreen />, renderer, services);
 }
 
 async function renderProposal() {
@@ -72,6 +65,13 @@ async function renderTrace(isConfirmed: boolean) {
 const pressButton = (name: string | RegExp) =>
   fireEvent.press(screen.getByRole("button", { name }));
 
+async function addEmptySegment(name: string) {
+  await pressButton("Add");
+  await pressButton(/^Empty segment/);
+  await fireEvent.changeText(screen.getByLabelText("Name"), name);
+  await fireEvent(screen.getByLabelText("Name"), "submitEditing");
+}
+
 test("running out of memory says that nothing changed and what to do", async () => {
   await renderScreen(() => Promise.reject(new ServiceError("out-of-memory", "Allocation failed")));
 
@@ -97,7 +97,7 @@ test("a row shows its segment's volume and status", async () => {
 test("the list names the structures that were not found", async () => {
   await renderProposal();
 
-  expect(screen.getByLabelText("Not found: Left canal, Upper jaw, Upper teeth")).toBeOnTheScreen();
+  expect(screen.getByText("Not found: Left canal, Upper jaw, Upper teeth")).toBeOnTheScreen();
 });
 
 test("a bridge's row moves the slice to the middle of the bridge", async () => {
@@ -108,12 +108,20 @@ test("a bridge's row moves the slice to the middle of the bridge", async () => {
   expect(session.store.getState().view.crosshairMm).toEqual(matchVector([-11, -4, -11]));
 });
 
-test("accepting the canal removes its bridges from the list", async () => {
+test("the row of a canal that stops early moves the slice to its end", async () => {
+  const session = await renderProposal();
+
+  await pressButton(/Right canal stops early.*mental foramen/);
+
+  expect(session.store.getState().view.crosshairMm).toEqual(matchVector([-11, -12, -11]));
+});
+
+test("accepting the canal removes its warnings from the list", async () => {
   await renderProposal();
 
   await pressButton("Accept");
 
-  expect(screen.queryByText(/bridged/)).toBeNull();
+  expect(screen.queryByText(/bridged|stops early/)).toBeNull();
 });
 
 test("running again asks before it replaces accepted work", async () => {
@@ -153,6 +161,23 @@ test("Keep largest part removes the smaller parts and marks the segment as edite
   expect(
     await screen.findByRole("radio", { name: "Lower jaw, 2.0 mm³, Edited" }),
   ).toBeOnTheScreen();
+});
+
+test("a new empty segment is ready to paint", async () => {
+  await renderScreen();
+
+  await addEmptySegment("Cyst");
+
+  expect(screen.getByRole("switch", { name: "Paint" })).toBeChecked();
+});
+
+test("Accept all leaves out an empty segment", async () => {
+  await renderProposal();
+  await addEmptySegment("Cyst");
+
+  await pressButton("Accept all");
+
+  expect(screen.getByRole("radio", { name: "Cyst, Empty, Edited" })).toBeOnTheScreen();
 });
 
 test("a confirmed nerve trace becomes a canal segment", async () => {

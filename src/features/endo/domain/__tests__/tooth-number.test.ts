@@ -1,0 +1,26 @@
+import { createEndoTooth } from "@test/builders/endo";
+import { hasNumberConflict } from "../tooth-number";
+
+test.each([
+  ["FDI", "46"],
+  ["primary FDI", "85"],
+  ["Universal", "30"],
+  ["Universal, though lower left in FDI", "31"],
+  ["Palmer", "6"],
+  ["free text", "LR6"],
+  ["no", ""],
+])("accepts %s number %j on a lower right tooth", (_notation, toothNumber) => {
+  expect(hasNumberConflict(createEndoTooth({ toothNumber }))).toBe(false);
+});
+
+test.each([
+  ["lower left in FDI", "36"],
+  ["lower left in Universal", "19"],
+  ["upper in both notations", "16"],
+])("flags a number that is %s on a lower right tooth", (_location, toothNumber) => {
+  expect(hasNumberConflict(createEndoTooth({ toothNumber }))).toBe(true);
+});
+
+test("accepts either side while the side is unknown", () => {
+  expect(hasNumberConflict(createEndoTooth({ toothNumber: "36", side: undefined }))).toBe(false);
+});
