@@ -27,8 +27,12 @@ function MailComposer({ mailtoUrl, onClose }: MailComposerProps): ReactElement {
   );
 }
 
-/** Stands in for the system's mail composer, since a page cannot tell whether a mail app exists. */
+/**
+ * Stands in for the system's mail composer. A page cannot tell whether a mail app exists, so
+ * `sessionStorage["mail-app"] = "none"` simulates a phone without one.
+ */
 export async function openMailDraft(mailtoUrl: string): Promise<boolean> {
+  if (sessionStorage.getItem("mail-app") === "none") return false;
   const container = document.body.appendChild(document.createElement("div"));
   createRoot(container).render(
     <MailComposer mailtoUrl={mailtoUrl} onClose={() => container.remove()} />,

@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 import { useColors } from "@/theme/color-scheme";
-import { MAX_BAR_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from "@/theme/tokens";
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALES,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from "@/theme/tokens";
 
 interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -22,7 +28,10 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      {...(isCompact && { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })}
+      numberOfLines={isCompact ? 1 : undefined}
+      maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALES[variant]}
+      // With a fixed line height, iOS's `adjustsFontSizeToFit` can otherwise shrink text to 4 pt.
+      minimumFontScale={1 / MAX_BAR_FONT_SCALE}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -18,7 +18,7 @@ export function Badge({ label, tone = "accent", icon }: BadgeProps): ReactElemen
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size={13} color={foreground} />}
-        <AppText variant="smallLabel" color={foreground} isCompact>
+        <AppText variant="smallLabel" color={foreground} isCompact style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -27,8 +27,10 @@ export function Badge({ label, tone = "accent", icon }: BadgeProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: "row" },
+  container: { flexDirection: "row", maxWidth: "100%" },
+  label: { flexShrink: 1 },
   pill: {
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { RADII, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
-import { Button, type ButtonProps } from "./button";
+import type { ButtonProps } from "./button";
+import { ButtonGroup } from "./button-group";
 import { Card } from "./card";
 import { ModalLayer } from "./modal-layer";
+import { useKeyboardLayout } from "./use-keyboard-layout";
 
 interface DialogProps {
   readonly title: string;
@@ -25,10 +28,17 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactElement {
+  const { isShort, hasLargeText } = useWindowLayout();
+  const { scrollViewRef } = useKeyboardLayout();
   return (
-    <ModalLayer onClose={onClose} contentStyle={styles.layer}>
-      <Card role="alertdialog" aria-label={title} style={styles.card}>
+    <ModalLayer title={title} onClose={onClose} placement="center">
+      <Card
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.card, (isShort || hasLargeText) && styles.wideCard]}
+      >
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.content}
@@ -38,12 +48,11 @@ export function Dialog({
           </AppText>
           {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} size="medium" {...action} />
-            ))}
-            <Button label={closeLabel} variant="secondary" size="medium" onPress={onClose} />
-          </View>
+          <ButtonGroup
+            buttons={[...actions, { label: closeLabel, variant: "secondary", onPress: onClose }]}
+            size="medium"
+            style={styles.actions}
+          />
         </ScrollView>
       </Card>
     </ModalLayer>
@@ -51,14 +60,9 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    justifyContent: "center",
-    alignItems: "center",
-    paddingHorizontal: SPACING.xxl,
-    paddingBottom: SPACING.lg,
-  },
-  card: { width: "100%", maxWidth: 380, flexShrink: 1, padding: 0, borderRadius: RADII.sheet },
+  card: { width: "100%", maxWidth: 360, flexShrink: 1, padding: 0, borderRadius: RADII.sheet },
+  wideCard: { maxWidth: 560 },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.xl },
-  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+  actions: { marginTop: SPACING.sm },
 });

@@ -2,9 +2,13 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING, TONES, type Tone } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
-import { Button, type ButtonProps } from "./button";
+import type { ButtonProps } from "./button";
+import { ButtonGroup } from "./button-group";
 import { Icon, type IconComponent } from "./icon";
+
+const MAX_WIDTH_PT = 420;
 
 export interface EmptyStateProps {
   readonly title: string;
@@ -27,8 +31,11 @@ export function EmptyState({
   actions = [],
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const { isShort, isNarrow, hasLargeText } = useWindowLayout();
   return (
-    <View style={styles.container}>
+    <View
+      style={[styles.container, (isShort || hasLargeText) && styles.wide, isShort && styles.short]}
+    >
       {illustration}
       {icon && (
         <View style={[styles.iconCircle, { backgroundColor: colors[TONES[tone].background] }]}>
@@ -39,20 +46,15 @@ export function EmptyState({
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
-        <AppText color="textSecondary" align="center" style={styles.message}>
+        <AppText color="textSecondary" align="center" style={!isNarrow && styles.message}>
           {message}
         </AppText>
       </View>
       {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map((action, actionIndex) => (
-            <Button
-              key={action.label}
-              variant={actionIndex === 0 ? "primary" : "secondary"}
-              {...action}
-            />
-          ))}
-        </View>
+        <ButtonGroup
+          buttons={actions}
+          style={[styles.actions, actions.length === 1 && styles.singleAction]}
+        />
       )}
     </View>
   );
@@ -62,15 +64,18 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 420,
+    maxWidth: MAX_WIDTH_PT,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xl,
     paddingVertical: SPACING.xl,
   },
+  wide: { maxWidth: 620 },
+  short: { gap: SPACING.md, paddingVertical: 0 },
   iconCircle: { padding: SPACING.xl, borderRadius: RADII.pill },
   text: { alignSelf: "stretch", gap: SPACING.sm },
   message: { paddingHorizontal: SPACING.lg },
-  actions: { alignSelf: "stretch", gap: SPACING.md, marginTop: SPACING.xs },
+  singleAction: { width: "100%", maxWidth: MAX_WIDTH_PT, alignSelf: "center" },
+  actions: { marginTop: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
 import { Icon, type IconComponent } from "./icon";
 import { Touchable } from "./touchable";
@@ -11,7 +12,7 @@ export interface ListRowProps {
   readonly subtitle?: string;
   readonly icon?: IconComponent;
   readonly leading?: ReactNode;
-  /** Secondary text at the row's end. */
+  /** Secondary text at the row's end, or under the title when the text is large. */
   readonly value?: string;
   /** Not interactive when the row has `onPress`. */
   readonly trailing?: ReactNode;
@@ -37,6 +38,7 @@ export function ListRow({
   role = "button",
   isChecked,
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   const content = (
     <>
       {leading}
@@ -53,8 +55,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && hasLargeText && <AppText color="textSecondary">{value}</AppText>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <AppText color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -1,13 +1,19 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
 import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import {
+  AccessibilityInfo,
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
   StyleSheet,
   View,
-  type StyleProp,
-  type ViewStyle,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/color-scheme";
@@ -16,26 +22,30 @@ import { useGuardedPress } from "./double-tap-guard";
 import { OverlayPortal } from "./overlay-host";
 
 interface ModalLayerProps {
+  /** Announced by screen readers. */
+  readonly title: string;
+  /** At the bottom, `children` reaches the screen's edge and pads that inset itself. */
+  readonly placement: "center" | "bottom";
   /** Called for Android's back button and the screen reader's escape gesture. */
   readonly onClose: () => void;
   readonly onScrimPress?: () => void;
-  readonly contentStyle: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
 
-/** Dims the screen and keeps `children` above the keyboard. */
-export function ModalLayer({
-  onClose,
-  onScrimPress,
-  contentStyle,
-  children,
-}: ModalLayerProps): ReactElement {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const handleScrimPress = useGuardedPress(onScrimPress);
+/** Dims the screen and keeps `children` inside the safe area and above the keyboard. */
+export function ModalLayer(props: ModalLayerProps): ReactElement {
+  // A keyboard that is already open would cover this layer, which mounts too late to avoid it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <OverlayPortal>
+      <ModalContent {...props} />
+    </OverlayPortal>
+  );
+}
 
+function useAndroidBackButton(onPress: () => void): void {
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    onPress();
     return true;
   });
   useEffect(() => {
@@ -43,26 +53,49 @@ export function ModalLayer({
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
     return () => subscription.remove();
   }, []);
+}
+
+function ModalContent({
+  title,
+  placement,
+  onClose,
+  onScrimPress,
+  children,
+}: ModalLayerProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(onClose);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  // People tap outside a field to hide the keyboard, which must not discard what they typed.
+  const handleScrimPress = useGuardedPress(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onScrimPress?.();
+  });
+  const insetStyle = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    marginBottom: placement === "center" ? insets.bottom : 0,
+  };
 
   return (
-    <OverlayPortal>
-      <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={handleScrimPress}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-          <View style={[styles.passThrough, { paddingTop: insets.top + SPACING.lg }, contentStyle]}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      </View>
-    </OverlayPortal>
+    <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={handleScrimPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <View style={[styles.passThrough, styles[placement], insetStyle]}>{children}</View>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   passThrough: { flex: 1, pointerEvents: "box-none" },
+  center: { alignItems: "center", justifyContent: "center", padding: SPACING.lg },
+  bottom: { alignItems: "center", justifyContent: "flex-end", paddingTop: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Bar } from "react-native-progress";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 
@@ -15,12 +16,13 @@ interface ProgressStateProps {
   readonly onCancel?: () => void;
 }
 
-/** One row: the stage, the percentage and a bar, with Cancel beside them. */
+/** The stage, the percentage and a bar, with Cancel beside them where it fits. */
 export function ProgressState({ stage, fraction, onCancel }: ProgressStateProps): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useWindowLayout();
   const percent = Math.round(fraction * 100);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isNarrow && styles.row]}>
       <View
         accessible
         role="progressbar"
@@ -28,10 +30,10 @@ export function ProgressState({ stage, fraction, onCancel }: ProgressStateProps)
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={styles.progress}
+        style={[styles.progress, !isNarrow && styles.fill]}
       >
         <View style={styles.caption}>
-          <AppText variant="bodyStrong" style={styles.stage}>
+          <AppText variant="bodyStrong" style={styles.fill}>
             {stage}
           </AppText>
           <AppText variant="value" color="accent">{`${percent}%`}</AppText>
@@ -53,8 +55,9 @@ export function ProgressState({ stage, fraction, onCancel }: ProgressStateProps)
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  progress: { flex: 1, gap: SPACING.sm },
+  container: { alignSelf: "stretch", gap: SPACING.lg },
+  row: { flexDirection: "row", alignItems: "center" },
+  progress: { gap: SPACING.sm },
   caption: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
-  stage: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { Dialog } from "./dialog";
+import { DiscardTextDialog } from "./discard-text-dialog";
 import { TextField } from "./text-field";
 
 export const MAX_NAME_LENGTH = 80;
@@ -20,7 +21,7 @@ interface PromptDialogProps {
   readonly onClose: () => void;
 }
 
-/** Asks for a name or a note. */
+/** Asks for a name or a note. Closing it with an edited note asks first. */
 export function PromptDialog({
   title,
   message,
@@ -35,6 +36,8 @@ export function PromptDialog({
   onClose,
 }: PromptDialogProps): ReactElement {
   const [text, setText] = useState(initialText);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasEditedNote = isMultiline && text.trim() !== initialText.trim();
   const canSubmit = !isBusy && (isEmptyAllowed || text.trim() !== "");
   const submitText = (): void => {
     if (canSubmit) onSubmit(text.trim());
@@ -43,7 +46,7 @@ export function PromptDialog({
     <Dialog
       title={title}
       message={message}
-      onClose={onClose}
+      onClose={hasEditedNote ? () => setIsConfirmingDiscard(true) : onClose}
       actions={[{ label: submitLabel, isDisabled: !canSubmit, isBusy, onPress: submitText }]}
     >
       <TextField
@@ -57,6 +60,13 @@ export function PromptDialog({
         selectTextOnFocus={!isMultiline}
         autoFocus
       />
+      {isConfirmingDiscard && (
+        <DiscardTextDialog
+          title="Discard what you typed?"
+          onDiscard={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Dialog>
   );
 }

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useColors } from "@/theme/color-scheme";
-import { RADII, SPACING } from "@/theme/tokens";
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Icon, type IconComponent } from "./icon";
 import { useTipAnchor } from "./tip-anchor";
@@ -44,7 +44,8 @@ export function SegmentedControl<Value extends string | number>({
   const tipAnchorRef = useTipAnchor(label);
   const { width: windowWidthPt, fontScale } = useWindowDimensions();
   const [widthPt, setWidthPt] = useState(windowWidthPt);
-  const areIconsShown = widthPt / options.length >= MIN_ICON_SEGMENT_WIDTH_PT * fontScale;
+  const areIconsShown =
+    widthPt / options.length >= MIN_ICON_SEGMENT_WIDTH_PT * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   return (
     <View
       ref={tipAnchorRef}

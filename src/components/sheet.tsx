@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { ModalLayer } from "./modal-layer";
+import { useKeyboardLayout } from "./use-keyboard-layout";
 
 const ENTRY_OFFSET_PT = 64;
 const DISMISS_DISTANCE_PT = 80;
@@ -26,13 +28,15 @@ interface SheetProps {
   readonly children: ReactNode;
 }
 
-/** A modal bottom sheet. It is open for as long as it is rendered. */
+/** A modal bottom sheet, or a centered panel on a tablet. It is open for as long as it is rendered. */
 export function Sheet(props: SheetProps): ReactElement {
+  const { isTablet } = useWindowLayout();
   return (
     <ModalLayer
+      title={props.title}
+      placement={isTablet ? "center" : "bottom"}
       onClose={props.onClose}
-      onScrimPress={() => props.onClose()}
-      contentStyle={styles.layer}
+      onScrimPress={props.onClose}
     >
       <SheetPanel {...props} />
     </ModalLayer>
@@ -48,6 +52,8 @@ function SheetPanel({
 }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowLayout();
+  const { scrollViewRef, hasRoomForFooter } = useKeyboardLayout();
   const offsetPt = useSharedValue(ENTRY_OFFSET_PT);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetPt.get() }] }));
 
@@ -72,17 +78,14 @@ function SheetPanel({
       aria-label={title}
       style={[
         styles.panel,
-        {
-          backgroundColor: colors.background,
-          borderColor: colors.border,
-          paddingBottom: insets.bottom,
-        },
+        isTablet ? styles.centeredPanel : [styles.bottomPanel, { paddingBottom: insets.bottom }],
+        { backgroundColor: colors.background, borderColor: colors.border },
         offsetStyle,
       ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <View style={[styles.handle, { backgroundColor: colors.border }]} />
+          {!isTablet && <View style={[styles.handle, { backgroundColor: colors.border }]} />}
           <View style={styles.header}>
             <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
@@ -93,6 +96,8 @@ function SheetPanel({
       </GestureDetector>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={styles.content}
@@ -102,7 +107,7 @@ function SheetPanel({
       ) : (
         <View style={[styles.body, styles.content]}>{children}</View>
       )}
-      {footer ? (
+      {footer && hasRoomForFooter ? (
         <View style={[styles.content, styles.footer, { borderColor: colors.border }]}>
           {footer}
         </View>
@@ -112,12 +117,9 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  layer: { justifyContent: "flex-end", alignItems: "center" },
-  panel: {
-    width: "100%",
-    maxWidth: 560,
-    flexShrink: 1,
-    borderWidth: 1,
+  panel: { width: "100%", maxWidth: 560, flexShrink: 1, borderWidth: 1 },
+  centeredPanel: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, borderRadius: RADII.sheet },
+  bottomPanel: {
     borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

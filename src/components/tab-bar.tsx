@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/color-scheme";
@@ -13,6 +13,8 @@ interface TabBarProps<Name> {
   readonly onSelect: (name: Name) => void;
   /** A vertical rail at the left edge instead of a bar at the bottom. */
   readonly isRail?: boolean;
+  /** A decoration before the first tab. */
+  readonly leading?: ReactNode;
 }
 
 export function TabBar<Name extends string>({
@@ -20,6 +22,7 @@ export function TabBar<Name extends string>({
   selectedName,
   onSelect,
   isRail = false,
+  leading,
 }: TabBarProps<Name>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,6 +39,7 @@ export function TabBar<Name extends string>({
         },
       ]}
     >
+      {leading}
       {tabs.map(({ name, icon }) => {
         const isSelected = name === selectedName;
         const color = isSelected ? "accent" : "textSecondary";

@@ -3,19 +3,23 @@ import type { ReactElement } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/color-scheme";
 import { RADII } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { Icon } from "./icon";
 
-const SIZE_PT = 72;
+const PHONE_SIZE_PT = 72;
+const TABLET_SIZE_PT = 104;
 
 /** A decorative picture of a scan, or an icon where there is none. */
 export function Thumbnail({ uri }: { readonly uri: string | null }): ReactElement {
   const colors = useColors();
+  const sizePt = useWindowLayout().isTablet ? TABLET_SIZE_PT : PHONE_SIZE_PT;
+  const sizeStyle = { width: sizePt, height: sizePt };
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
+    <View aria-hidden style={[styles.frame, sizeStyle, { backgroundColor: colors.surfaceMuted }]}>
       {uri === null ? (
         <Icon icon={Layers} size={28} color="textSecondary" />
       ) : (
-        <Image source={{ uri }} accessibilityIgnoresInvertColors style={styles.image} />
+        <Image source={{ uri }} accessibilityIgnoresInvertColors style={sizeStyle} />
       )}
     </View>
   );
@@ -23,12 +27,9 @@ export function Thumbnail({ uri }: { readonly uri: string | null }): ReactElemen
 
 const styles = StyleSheet.create({
   frame: {
-    width: SIZE_PT,
-    height: SIZE_PT,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.field,
     overflow: "hidden",
   },
-  image: { width: SIZE_PT, height: SIZE_PT },
 });

@@ -1,6 +1,3 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Info from "lucide-react-native/icons/info";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import {
   createContext,
   useContext,
@@ -12,27 +9,21 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ColorSchemeContext } from "@/theme/color-scheme";
-import { COLORS, SIZES, SPACING, TONES } from "@/theme/tokens";
+import { COLORS, SIZES, SPACING, TONES, type Tone } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon } from "./icon";
+import { TONE_ICONS } from "./tone-icons";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 /** Keeps the toast under the header, clear of every control. */
 const TOP_OFFSET_PT = 60;
 
-const TONE_ICONS = {
-  accent: Info,
-  success: CircleCheck,
-  warning: TriangleAlert,
-  danger: TriangleAlert,
-};
-
 interface Toast {
   readonly message: string;
-  readonly tone?: keyof typeof TONE_ICONS;
+  readonly tone?: Tone;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
@@ -64,13 +55,12 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
   );
 }
 
-function ToastCard({
-  toast,
-  onDismiss,
-}: {
+interface ToastCardProps {
   readonly toast: Toast;
   readonly onDismiss: () => void;
-}): ReactElement {
+}
+
+function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { message, tone = "accent", action } = toast;
   const toneStyle = {
@@ -87,7 +77,7 @@ function ToastCard({
         ]}
       >
         <Card role="status" style={[styles.card, toneStyle]}>
-          <Icon icon={TONE_ICONS[tone]} color={tone} />
+          <Icon icon={TONE_ICONS[tone]} color={TONES[tone].foreground} />
           <AppText style={styles.message}>{message}</AppText>
           {action && (
             <Button

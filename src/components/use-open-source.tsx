@@ -1,14 +1,9 @@
-import FileArchive from "lucide-react-native/icons/file-archive";
-import FolderOpen from "lucide-react-native/icons/folder-open";
 import { useState, type ReactElement } from "react";
 import type { Source } from "@/core/services";
-import { ListGroup } from "./list-group";
-import { ListRow } from "./list-row";
+import { locateSampleSources } from "@/core/study/library/sample-source";
 import { useServices } from "./services-context";
-import { Sheet } from "./sheet";
+import { SourceSheet } from "./source-sheet";
 import { useShowToast } from "./toast";
-
-const SAMPLE_STUDY_ASSET_NAME = "sample/sample-study.zip";
 
 interface SourceOpener {
   readonly openSourceSheet: () => void;
@@ -17,7 +12,7 @@ interface SourceOpener {
   readonly sourceSheet: ReactElement | null;
 }
 
-/** "Open" and "Try the sample study". The system picks either files or a directory, so a sheet asks. */
+/** The actions behind "Open" and "Try the sample study". */
 export function useOpenSource(onOpen: (sources: readonly Source[]) => void): SourceOpener {
   const services = useServices();
   const showToast = useShowToast();
@@ -33,32 +28,15 @@ export function useOpenSource(onOpen: (sources: readonly Source[]) => void): Sou
     }
   }
 
-  async function locateSampleStudy(): Promise<Source[]> {
-    return [{ uri: await services.getAssetPath(SAMPLE_STUDY_ASSET_NAME), isDirectory: false }];
-  }
-
   return {
     openSourceSheet: () => setIsSheetOpen(true),
-    openSampleStudy: () => void openSources(locateSampleStudy()),
+    openSampleStudy: () => void openSources(locateSampleSources(services)),
     sourceSheet: isSheetOpen ? (
-      <Sheet title="Where is the scan?" onClose={() => setIsSheetOpen(false)}>
-        <ListGroup footnote="Lamina makes its own copy. Your files are never changed or uploaded.">
-          <ListRow
-            icon={FolderOpen}
-            title="Choose a folder"
-            subtitle="A scan folder, or a whole disc or drive"
-            hasChevron
-            onPress={() => void openSources(services.sources.pickDirectory())}
-          />
-          <ListRow
-            icon={FileArchive}
-            title="Choose files"
-            subtitle="A ZIP from the imaging center, or DICOM files"
-            hasChevron
-            onPress={() => void openSources(services.sources.pickFiles())}
-          />
-        </ListGroup>
-      </Sheet>
+      <SourceSheet
+        onPickDirectory={() => void openSources(services.sources.pickDirectory())}
+        onPickFiles={() => void openSources(services.sources.pickFiles())}
+        onClose={() => setIsSheetOpen(false)}
+      />
     ) : null,
   };
 }

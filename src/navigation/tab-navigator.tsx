@@ -1,9 +1,6 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import Library from "lucide-react-native/icons/library";
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
-import Settings from "lucide-react-native/icons/settings";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { TabBar } from "@/components/tab-bar";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import type { TabName } from "@/core/routes";
 import { useExportCleanup } from "@/features/export/hooks/use-export-cleanup";
@@ -12,24 +9,10 @@ import { HelpScreen } from "@/features/help/screens/help-screen";
 import { useOpenedFiles } from "@/features/import/hooks/use-opened-files";
 import { LibraryScreen } from "@/features/library/screens/library-screen";
 import { SettingsScreen } from "@/features/settings/screens/settings-screen";
-
-const TABS = [
-  { name: "Library", icon: Library, component: LibraryScreen },
-  { name: "Help", icon: LifeBuoy, component: HelpScreen },
-  { name: "Settings", icon: Settings, component: SettingsScreen },
-] as const;
+import { useWindowLayout } from "@/theme/window-layout";
+import { MainTabBar } from "./main-tab-bar";
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
-
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  return (
-    <TabBar
-      tabs={TABS}
-      selectedName={state.routeNames[state.index]}
-      onSelect={(name) => navigation.navigate(name)}
-    />
-  );
-}
 
 export function TabNavigator({ navigation, route }: RootScreenProps<"Tabs">): ReactElement {
   useExportCleanup();
@@ -45,11 +28,21 @@ export function TabNavigator({ navigation, route }: RootScreenProps<"Tabs">): Re
     }),
   );
 
+  const { isLandscape } = useWindowLayout();
+  const tabBarPosition = isLandscape ? "left" : "bottom";
+  // The tab bar covers the inset of its own edge.
+  const screenInsets = { ...useSafeAreaInsets(), [tabBarPosition]: 0 };
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
+    <Tab.Navigator
+      tabBar={(props) => <MainTabBar {...props} />}
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      )}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Help" component={HelpScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

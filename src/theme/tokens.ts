@@ -67,6 +67,7 @@ export const SIZES = {
   largeButton: 52,
   /** The widest column of text and cards, on a tablet. */
   maxContentWidth: 680,
+  maxTwoColumnWidth: 1080,
 } as const;
 
 export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;
@@ -103,6 +104,15 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** As in the system's own styles, large type grows less than body text, so that words stay whole. */
+export const MAX_FONT_SCALES: Readonly<Partial<Record<TextVariant, number>>> = {
+  largeTitle: 1.3,
+  title: 1.5,
+  largeValue: 1.5,
+  heading: 1.75,
+  value: 1.75,
+};
 
 /** Text in a fixed-height bar grows this much at most, so that the image keeps its space. */
 export const MAX_BAR_FONT_SCALE = 1.25;

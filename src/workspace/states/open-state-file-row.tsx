@@ -1,12 +1,11 @@
 import FileInput from "lucide-react-native/icons/file-input";
 import type { ReactElement } from "react";
-import { Dialog } from "@/components/dialog";
 import { ListRow } from "@/components/list-row";
 import { useServices } from "@/components/services-context";
 import { useJob } from "@/components/use-job";
 import type { Study } from "@/core/study/records/study";
 import { importStateArchive } from "@/core/study/states/state-archive";
-import { describeRestoreError } from "./state-text";
+import { RestoreErrorDialog } from "./restore-error-dialog";
 
 interface OpenStateFileRowProps {
   readonly study: Study;
@@ -31,14 +30,7 @@ export function OpenStateFileRow({ study, onImported }: OpenStateFileRowProps): 
         isDisabled={state.status === "running"}
         onPress={openStateFile}
       />
-      {state.status === "failed" && (
-        <Dialog
-          title="Can’t open this state"
-          message={describeRestoreError(state.error)}
-          closeLabel="OK"
-          onClose={reset}
-        />
-      )}
+      {state.status === "failed" && <RestoreErrorDialog error={state.error} onClose={reset} />}
     </>
   );
 }

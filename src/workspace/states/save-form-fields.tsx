@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/banner";
 import { Dialog } from "@/components/dialog";
@@ -18,11 +17,7 @@ export function SaveFormFields({ form, hasNameField }: SaveFormFieldsProps): Rea
   return (
     <>
       {form.jobState.status === "failed" && (
-        <Banner
-          tone="danger"
-          icon={TriangleAlert}
-          message={describeSaveError(form.jobState.error)}
-        />
+        <Banner tone="danger" message={describeSaveError(form.jobState.error)} />
       )}
       {hasNameField && (
         <TextField
@@ -30,6 +25,7 @@ export function SaveFormFields({ form, hasNameField }: SaveFormFieldsProps): Rea
           placeholder={form.defaultName}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
+          value={form.name}
           onChangeText={form.setName}
           onSubmitEditing={() => form.requestSave(null)}
         />

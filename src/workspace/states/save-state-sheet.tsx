@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
-import { Divider } from "@/components/divider";
+import { Card } from "@/components/card";
 import { SectionHeading } from "@/components/section-heading";
 import { Sheet } from "@/components/sheet";
+import { quoteName } from "@/core/format/names";
 import { EMPTY_DOCUMENT } from "@/core/study/review-document";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
@@ -37,7 +38,7 @@ export function SaveStateSheet({ onRestore, onClose }: SaveStateSheetProps): Rea
     <Sheet title="Save State" onClose={onClose}>
       {currentState && (
         <Button
-          label={`Update “${currentState.name}”`}
+          label={`Update ${quoteName(currentState.name)}`}
           isBusy={isBusy}
           onPress={() => form.requestSave(currentState)}
         />
@@ -49,23 +50,24 @@ export function SaveStateSheet({ onRestore, onClose }: SaveStateSheetProps): Rea
         isBusy={isBusy}
         onPress={() => form.requestSave(null)}
       />
-      <View style={styles.restoreHeading}>
+      <View style={styles.restoreSection}>
         <SectionHeading title="Restore" />
-      </View>
-      <View>
-        <SavedStateRows
-          study={session.study}
-          onRestore={onRestore}
-          onUpdate={form.requestSave}
-          onChange={handleStateChange}
-        />
-        <Divider />
-        <OpenStateFileRow study={session.study} onImported={onRestore} />
+        <Card style={styles.restoreCard}>
+          <OpenStateFileRow study={session.study} onImported={onRestore} />
+          <SavedStateRows
+            study={session.study}
+            onRestore={onRestore}
+            onUpdate={form.requestSave}
+            onChange={handleStateChange}
+            hasLeadingDivider
+          />
+        </Card>
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  restoreHeading: { marginTop: SPACING.md },
+  restoreSection: { gap: SPACING.sm, marginTop: SPACING.sm },
+  restoreCard: { paddingVertical: 0 },
 });

@@ -12,6 +12,7 @@ import { PromptDialog } from "@/components/prompt-dialog";
 import { useServices } from "@/components/services-context";
 import { Sheet } from "@/components/sheet";
 import { useJob } from "@/components/use-job";
+import { quoteName } from "@/core/format/names";
 import type { ShareService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import { exportStateArchive } from "@/core/study/states/state-archive";
@@ -61,7 +62,7 @@ export function StateMenu({
     case "update":
       return (
         <Dialog
-          title={`Update “${state.name}”?`}
+          title={`Update ${quoteName(state.name)}?`}
           message="What it holds now is replaced with your current views and work."
           actions={[
             {
@@ -91,7 +92,7 @@ export function StateMenu({
     case "delete":
       return (
         <DeleteStateDialog
-          title={`Delete “${state.name}”?`}
+          title={`Delete ${quoteName(state.name)}?`}
           studyId={study.id}
           stateId={state.id}
           onDeleted={() => onChange(state.id, null)}

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Dialog } from "@/components/dialog";
 import { LoadingState } from "@/components/loading-state";
-import { ModalLayer } from "@/components/modal-layer";
 import { useServices } from "@/components/services-context";
 import { useJob } from "@/components/use-job";
 import { hasDraft } from "@/core/study/states/recovery-draft";
@@ -11,9 +9,9 @@ import { useSession } from "@/workspace/session/session-context";
 import { hasUnsavedEdits } from "@/workspace/session/study-store";
 import { LeaveGuard } from "./leave-guard";
 import { RecoveryDialog } from "./recovery-dialog";
+import { RestoreErrorDialog } from "./restore-error-dialog";
 import { SaveStateSheet } from "./save-state-sheet";
 import { restoreSession } from "./session-states";
-import { describeRestoreError } from "./state-text";
 import { getStatesStore } from "./states-store";
 import { UnsavedChangesDialog } from "./unsaved-changes-dialog";
 import { useDraftAutosave } from "./use-draft-autosave";
@@ -86,17 +84,12 @@ export function StatesHost({ stateId }: { readonly stateId?: string }): ReactEle
         />
       )}
       {restoreJob.state.status === "running" && (
-        <ModalLayer onClose={restoreJob.cancel} contentStyle={styles.loading}>
-          <LoadingState message="Restoring state" />
-        </ModalLayer>
+        <Dialog title="Restoring state" onClose={restoreJob.cancel}>
+          <LoadingState message="Reading your saved work" />
+        </Dialog>
       )}
       {restoreJob.state.status === "failed" && (
-        <Dialog
-          title="Can’t open this state"
-          message={describeRestoreError(restoreJob.state.error)}
-          closeLabel="OK"
-          onClose={restoreJob.reset}
-        />
+        <RestoreErrorDialog error={restoreJob.state.error} onClose={restoreJob.reset} />
       )}
       {hasDroppedEndoLayers && (
         <Dialog
@@ -109,7 +102,3 @@ export function StatesHost({ stateId }: { readonly stateId?: string }): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { justifyContent: "center" },
-});

@@ -1,11 +1,21 @@
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { ListRow } from "@/components/list-row";
 import type { UnreadableState } from "@/core/study/states/state-repository";
+import { SPACING } from "@/theme/tokens";
 import { DeleteStateDialog } from "./delete-state-dialog";
-import { UNREADABLE_STATE_MESSAGES } from "./state-text";
+
+const TEXTS: Record<UnreadableState["reason"], { title: string; subtitle: string }> = {
+  damaged: { title: "Damaged state", subtitle: "It can’t be opened. The study is not affected." },
+  "newer-version": {
+    title: "State from a newer version",
+    subtitle: "Update Lamina to open it. It has not been changed.",
+  },
+};
 
 interface UnreadableStateRowProps {
   readonly studyId: string;
@@ -24,9 +34,8 @@ export function UnreadableStateRow({
   return (
     <>
       <ListRow
-        icon={TriangleAlert}
-        title="State can’t be opened"
-        subtitle={UNREADABLE_STATE_MESSAGES[state.reason]}
+        {...TEXTS[state.reason]}
+        leading={<Icon icon={TriangleAlert} color="warning" />}
         trailing={
           state.reason === "damaged" && (
             <IconButton
@@ -35,6 +44,7 @@ export function UnreadableStateRow({
               color="danger"
               label="Delete damaged state"
               onPress={() => setIsConfirming(true)}
+              style={styles.deleteButton}
             />
           )
         }
@@ -51,3 +61,7 @@ export function UnreadableStateRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginRight: -SPACING.sm },
+});

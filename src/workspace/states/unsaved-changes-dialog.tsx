@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Dialog } from "@/components/dialog";
+import { quoteName } from "@/core/format/names";
 import { SaveFormFields } from "./save-form-fields";
 import { useSaveForm } from "./use-save-form";
 
@@ -27,7 +28,7 @@ export function UnsavedChangesDialog({
       title={title}
       message={
         updatedState
-          ? `You have unsaved changes. Saving updates “${updatedState.name}”.`
+          ? `You have unsaved changes. Saving updates ${quoteName(updatedState.name)}.`
           : "You have unsaved changes."
       }
       actions={[

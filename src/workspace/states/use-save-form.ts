@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/components/services-context";
 import { useShowToast } from "@/components/toast";
 import { useJob, type JobState } from "@/components/use-job";
+import { quoteName } from "@/core/format/names";
 import { acceptAllSegments, countUnacceptedSegments } from "@/core/study/states/accepted-work";
 import type { StateIdentity } from "@/core/study/states/encode-state";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
@@ -16,6 +17,7 @@ export interface SaveForm {
   readonly currentState: CurrentState | null;
   /** The name of a new state while the name field is empty. */
   readonly defaultName: string;
+  readonly name: string;
   readonly setName: (name: string) => void;
   readonly unacceptedCount: number;
   /** True while a save waits for the answer to `resolveUnaccepted`. */
@@ -37,9 +39,10 @@ export function useSaveForm(onSaved: () => void): SaveForm {
   const showToast = useShowToast();
   const job = useJob();
   const { listing } = useStateListing(session.study.id);
-  const currentState = useStore(getStatesStore(session), (state) => state.currentState);
+  const statesStore = getStatesStore(session);
+  const { currentState, newStateName: name } = useStore(statesStore);
+  const setName = (newStateName: string): void => statesStore.setState({ newStateName });
   const unacceptedCount = useStudyStore(({ document }) => countUnacceptedSegments(document));
-  const [name, setName] = useState("");
   const [pendingIdentity, setPendingIdentity] = useState<StateIdentity | null>(null);
   const defaultName = createDefaultName(
     typeof listing === "string" ? [] : listing.states.map((state) => state.name),
@@ -48,7 +51,8 @@ export function useSaveForm(onSaved: () => void): SaveForm {
   const startSave = (identity: StateIdentity): Promise<void> =>
     job.start(async () => {
       await saveSession(services, session, identity);
-      showToast({ tone: "success", message: `Saved “${identity.name}”` });
+      setName("");
+      showToast({ tone: "success", message: `Saved ${quoteName(identity.name)}` });
       onSaved();
     });
 
@@ -56,6 +60,7 @@ export function useSaveForm(onSaved: () => void): SaveForm {
     jobState: job.state,
     currentState,
     defaultName,
+    name,
     setName,
     unacceptedCount,
     isAskingAboutUnaccepted: pendingIdentity !== null,

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
+import { DiscardTextDialog } from "@/components/discard-text-dialog";
 import { Page } from "@/components/page";
 import { StackHeader } from "@/components/page-header";
 import { useServices } from "@/components/services-context";
@@ -51,7 +52,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<"Feedback">): Rea
         onChangeText={setText}
         errorMessage={
           job.state.status === "failed"
-            ? "The draft could not be opened. Your text is still here. Try again."
+            ? "The draft couldn’t be opened. Your text is still here. Try again."
             : undefined
         }
       />
@@ -69,16 +70,9 @@ export function FeedbackScreen({ navigation }: RootScreenProps<"Feedback">): Rea
         </Dialog>
       )}
       {pendingLeaveAction && (
-        <Dialog
+        <DiscardTextDialog
           title="Discard your feedback?"
-          closeLabel="Keep writing"
-          actions={[
-            {
-              label: "Discard",
-              variant: "danger",
-              onPress: () => navigation.dispatch(pendingLeaveAction),
-            },
-          ]}
+          onDiscard={() => navigation.dispatch(pendingLeaveAction)}
           onClose={() => setPendingLeaveAction(null)}
         />
       )}

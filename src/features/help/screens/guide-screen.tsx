@@ -7,7 +7,10 @@ import { ArticleBrowser } from "../components/article-browser";
 /** The articles on top of a study, which stays open underneath. */
 export function GuideScreen({ navigation }: RootScreenProps<"Guide">): ReactElement {
   return (
-    <Page header={<StackHeader title="Help" leaveAction="close" onLeave={navigation.goBack} />}>
+    <Page
+      isWide
+      header={<StackHeader title="Help" leaveAction="close" onLeave={navigation.goBack} />}
+    >
       <ArticleBrowser />
     </Page>
   );

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
-import { Divider } from "@/components/divider";
-import { ListRow } from "@/components/list-row";
 import { Page, pageContentStyle } from "@/components/page";
 import { StackHeader } from "@/components/page-header";
 import { SectionHeading } from "@/components/section-heading";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import { SPACING } from "@/theme/tokens";
+import { LicenseRow } from "../components/license-row";
 import catalog from "../data/licenses.json";
 
 export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">): ReactElement {
@@ -21,7 +20,6 @@ export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">): Rea
         keyExtractor={({ name }) => name}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[pageContentStyle, styles.content]}
-        ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <AppText color="textSecondary">
             Lamina’s models are its own, trained on the public data credited here. The app is built
@@ -33,12 +31,12 @@ export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">): Rea
             <SectionHeading title={section.title} />
           </View>
         )}
-        renderItem={({ item: { name, license, credit } }) => (
-          <ListRow
-            title={name}
-            subtitle={`${credit} · ${license}`}
-            hasChevron
-            onPress={() => navigation.navigate("License", { name })}
+        renderItem={({ item, index, section }) => (
+          <LicenseRow
+            entry={item}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            onPress={() => navigation.navigate("License", { name: item.name })}
           />
         )}
       />
@@ -48,5 +46,5 @@ export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">): Rea
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  sectionHeader: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xs },
+  sectionHeader: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 import { findDownsampleFactor } from "@/core/dicom/importing/memory-estimate";
 import { downsampleGrid } from "@/core/dicom/pixels/downsample";
 import type { AcceptedSeries } from "@/core/dicom/scanning/series";
 import { formatVoxelSize } from "@/core/format/grid-size";
 import type { SeriesChoice } from "../hooks/use-import-flow";
-import { useMemoryBudget } from "@/components/use-memory-budget";
 
 interface OpenSeriesButtonProps {
   readonly series: AcceptedSeries | null;

@@ -5,9 +5,9 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import type { Refusal } from "@/core/dicom/dicom-error";
+import { describeRefusal } from "@/core/dicom/refusal-text";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
-import { describeRefusal } from "@/core/dicom/refusal-text";
 
 interface RefusalCardProps {
   readonly subject: string;

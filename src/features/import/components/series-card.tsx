@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -8,6 +7,7 @@ import { Card } from "@/components/card";
 import { RadioIndicator } from "@/components/radio-indicator";
 import { Thumbnail } from "@/components/thumbnail";
 import { Touchable } from "@/components/touchable";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 import { estimateMemoryBytes, findDownsampleFactor } from "@/core/dicom/importing/memory-estimate";
 import { isVolume, type AcceptedSeries } from "@/core/dicom/scanning/series";
 import { formatDate } from "@/core/format/dates";
@@ -15,8 +15,8 @@ import { formatDimensions, formatVoxelSize } from "@/core/format/grid-size";
 import { formatByteCount, formatCount } from "@/core/format/quantities";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { getSeriesTitle } from "../domain/series-list";
-import { useMemoryBudget } from "@/components/use-memory-budget";
 import { useSeriesThumbnail } from "../hooks/use-series-thumbnail";
 import { SeriesStatistics } from "./series-statistics";
 
@@ -50,13 +50,14 @@ export function SeriesCard({
 }: SeriesCardProps): ReactElement {
   const colors = useColors();
   const thumbnailUri = useSeriesThumbnail(series);
+  const { isNarrow } = useWindowLayout();
   const fitsInMemory = findDownsampleFactor(series.grid, useMemoryBudget()) === 1;
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
       <Card style={[styles.card, isSelected && [styles.selected, { borderColor: colors.accent }]]}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, !isNarrow && styles.row]}>
           <Thumbnail uri={thumbnailUri} />
-          <View style={styles.text}>
+          <View style={[styles.text, !isNarrow && styles.fill]}>
             <View>
               <AppText variant="heading">{getSeriesTitle(series)}</AppText>
               {listCaptions(series, isSelected).map((caption) => (
@@ -67,11 +68,11 @@ export function SeriesCard({
             </View>
             {isRecommended && <Badge label="Recommended" />}
           </View>
-          <RadioIndicator isSelected={isSelected} />
+          <View style={isNarrow && styles.corner}>
+            <RadioIndicator isSelected={isSelected} />
+          </View>
         </View>
-        {!fitsInMemory && (
-          <Banner message="Exceeds available memory" tone="warning" icon={TriangleAlert} />
-        )}
+        {!fitsInMemory && <Banner message="Exceeds available memory" tone="warning" />}
         {isSelected && <SeriesStatistics grid={series.grid} />}
         {isSelected && !isVolume(series) && (
           <Banner message="This is a single slice. To see the full scan, choose the whole folder." />
@@ -84,6 +85,9 @@ export function SeriesCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   selected: { borderWidth: 2, padding: SPACING.md - 1 },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  text: { flex: 1, gap: 6 },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  text: { gap: 6 },
+  fill: { flex: 1 },
+  corner: { position: "absolute", top: 0, right: 0 },
 });

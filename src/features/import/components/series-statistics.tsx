@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
+import { useMemoryBudget } from "@/components/use-memory-budget";
 import { estimateMemoryBytes, MAX_TEXTURE_DIMENSION } from "@/core/dicom/importing/memory-estimate";
 import { formatDimensions, formatVoxelSize } from "@/core/format/grid-size";
 import { formatByteCount, formatCount } from "@/core/format/quantities";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
-import { useMemoryBudget } from "@/components/use-memory-budget";
 
 export function SeriesStatistics({ grid }: { readonly grid: VoxelGrid }): ReactElement {
   const colors = useColors();

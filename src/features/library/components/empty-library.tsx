@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/empty-state";
 import { Icon } from "@/components/icon";
 import { LaminaMark } from "@/components/lamina-mark";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 
 interface EmptyLibraryProps {
   readonly onOpenSource: () => void;
@@ -16,10 +17,15 @@ interface EmptyLibraryProps {
 const MAX_MARK_SIZE_PT = 170;
 const MIN_MARK_SIZE_PT = 64;
 /** The height of everything but the mark, which gives way so that both buttons stay in view. */
-const CONTENT_HEIGHT_PT = 520;
+const STACKED_CONTENT_HEIGHT_PT = 550;
+const SHORT_CONTENT_HEIGHT_PT = 290;
 
 export function EmptyLibrary({ onOpenSource, onOpenSample }: EmptyLibraryProps): ReactElement {
-  const markSizePt = Math.min(useWindowDimensions().height - CONTENT_HEIGHT_PT, MAX_MARK_SIZE_PT);
+  const { height, fontScale } = useWindowDimensions();
+  const contentHeightPt = useWindowLayout().isShort
+    ? SHORT_CONTENT_HEIGHT_PT
+    : STACKED_CONTENT_HEIGHT_PT;
+  const markSizePt = Math.min(height - contentHeightPt * fontScale, MAX_MARK_SIZE_PT);
   return (
     <>
       <EmptyState

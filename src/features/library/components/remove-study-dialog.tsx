@@ -3,6 +3,7 @@ import { Banner } from "@/components/banner";
 import { Dialog } from "@/components/dialog";
 import { useServices } from "@/components/services-context";
 import { useJob } from "@/components/use-job";
+import { quoteName } from "@/core/format/names";
 import { releaseUnusedSources } from "@/core/study/library/source-grants";
 import { removeStudy } from "@/core/study/library/study-repository";
 import type { StudyAction } from "../domain/study-action";
@@ -32,7 +33,7 @@ export function RemoveStudyDialog({
   const isBusy = state.status === "running";
   return (
     <Dialog
-      title={`Remove “${study.label}”?`}
+      title={`Remove ${quoteName(study.label)}?`}
       message="Lamina’s copy and its saved states will be deleted. The original files are not touched."
       actions={[{ label: "Remove", variant: "danger", isBusy, onPress: confirmRemoval }]}
       onClose={onClose}

@@ -4,12 +4,13 @@ import { useMemo, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
-import { pageContentStyle } from "@/components/page";
+import { pageContentStyle, widePageContentStyle } from "@/components/page";
 import { TabHeader } from "@/components/page-header";
 import { SearchField } from "@/components/search-field";
 import { formatByteCount, formatCount } from "@/core/format/quantities";
 import type { StudyListing } from "@/core/study/library/study-repository";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { searchStudies } from "../domain/study-text";
 import { StudyCard, type StudyHandlers } from "./study-card";
 import { UnreadableStudyCard } from "./unreadable-study-card";
@@ -31,6 +32,7 @@ export function StudyList({
   onOpen,
   onAction,
 }: StudyListProps): ReactElement {
+  const { hasTwoColumns } = useWindowLayout();
   const [query, setQuery] = useState("");
   const entries = useMemo(
     () => (query === "" ? [...studies, ...unreadableStudies] : searchStudies(studies, query)),
@@ -53,7 +55,10 @@ export function StudyList({
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[pageContentStyle, styles.content]}
+      contentContainerStyle={[
+        hasTwoColumns ? widePageContentStyle : pageContentStyle,
+        styles.content,
+      ]}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <View style={styles.header}>

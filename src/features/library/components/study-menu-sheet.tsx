@@ -1,7 +1,7 @@
 import FolderSync from "lucide-react-native/icons/folder-sync";
 import Info from "lucide-react-native/icons/info";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
@@ -44,7 +44,7 @@ export function StudyMenuSheet({
         <ListRow icon={Pencil} title="Rename" onPress={() => onAction({ kind: "rename", study })} />
         <OpenStateFileRow study={study} onImported={(stateId) => onOpen(study, stateId)} />
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           title="Remove from Library"
           isDestructive
           onPress={() => onAction({ kind: "remove", study })}

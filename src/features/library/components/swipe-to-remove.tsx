@@ -1,4 +1,4 @@
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -19,7 +19,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   const swipeableRef = useRef<SwipeableMethods>(null);
   const renderAction = (): ReactElement => (
     <View aria-hidden style={[styles.action, { backgroundColor: colors.dangerSurface }]}>
-      <Icon icon={Trash2} color="danger" />
+      <Icon icon={Trash} color="danger" />
       <AppText variant="label" color="danger" isCompact>
         Remove
       </AppText>

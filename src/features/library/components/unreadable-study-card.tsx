@@ -1,10 +1,13 @@
 import FileX from "lucide-react-native/icons/file-x";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
 import type { UnreadableStudy } from "@/core/study/library/study-repository";
+import { SPACING } from "@/theme/tokens";
 import type { StudyHandlers } from "./study-card";
 
 interface UnreadableStudyCardProps extends Pick<StudyHandlers, "onAction"> {
@@ -29,18 +32,24 @@ export function UnreadableStudyCard({ study, onAction }: UnreadableStudyCardProp
   return (
     <ListGroup>
       <ListRow
-        icon={FileX}
+        leading={<Icon icon={FileX} color="warning" />}
         title={title}
         subtitle={subtitle}
         trailing={
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={`Remove ${title.toLowerCase()}`}
             color="danger"
+            iconSize={20}
             onPress={requestRemoval}
+            style={styles.removeButton}
           />
         }
       />
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -SPACING.sm },
+});

@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import type { AnchorView } from "@/components/tip-anchor";
 import { ColorSchemeContext } from "@/theme/color-scheme";
 import { COLORS, RADII, SPACING } from "@/theme/tokens";
-import { ARROW_SIZE_PT, CARD_WIDTH_PT, computeTipPlacement } from "../domain/tip-placement";
+import { ARROW_SIZE_PT, computeTipPlacement } from "../domain/tip-placement";
 import type { Tip } from "../domain/tips";
 import { useAnchorFrame } from "../hooks/use-anchor-frame";
 
@@ -24,6 +30,7 @@ export function TipCallout({
   onDismiss,
   onDisableTips,
 }: TipCalloutProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [layer, setLayer] = useState<AnchorView | null>(null);
   const [layerFrame, setLayerFrame] = useState<LayoutRectangle | null>(null);
   const anchorFrame = useAnchorFrame(anchor, layer);
@@ -33,7 +40,7 @@ export function TipCallout({
     anchorFrame.width > 0 &&
     anchorFrame.y >= 0 &&
     anchorFrame.y < layerFrame.height;
-  const placement = isAnchorInView ? computeTipPlacement(anchorFrame, layerFrame) : null;
+  const placement = isAnchorInView ? computeTipPlacement(anchorFrame, layerFrame, fontScale) : null;
   return (
     <View
       ref={setLayer}
@@ -45,8 +52,10 @@ export function TipCallout({
           <View style={[styles.ring, placement.ring]} />
           <View style={[styles.arrow, placement.arrow]} />
           <Card role="note" aria-live="polite" style={[styles.card, placement.card]}>
-            <AppText variant="heading">{tip.title}</AppText>
-            <AppText color="textSecondary">{tip.message}</AppText>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
+              <AppText variant="heading">{tip.title}</AppText>
+              <AppText color="textSecondary">{tip.message}</AppText>
+            </ScrollView>
             <View style={styles.actions}>
               <Button label="Hide tips" variant="plain" size="medium" onPress={onDisableTips} />
               <Button label="Got it" size="medium" onPress={onDismiss} />
@@ -76,12 +85,12 @@ const styles = StyleSheet.create({
   },
   card: {
     position: "absolute",
-    width: CARD_WIDTH_PT,
     gap: SPACING.xs,
     padding: SPACING.lg,
     paddingBottom: SPACING.md,
     borderWidth: 0,
   },
+  text: { gap: SPACING.xs },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

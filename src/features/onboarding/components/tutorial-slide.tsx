@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Illustration } from "@/components/illustrations/illustration";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import type { TutorialPage } from "../domain/tutorial-pages";
-
-/** In a shorter window the text goes beside the illustration. */
-const MIN_STACKED_HEIGHT_PT = 520;
 
 interface TutorialSlideProps {
   readonly page: TutorialPage;
@@ -15,19 +13,22 @@ interface TutorialSlideProps {
 }
 
 export function TutorialSlide({ page, widthPt, isCurrent }: TutorialSlideProps): ReactElement {
-  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT_PT;
+  const { isShort, isTablet, hasLargeText } = useWindowLayout();
   return (
     <ScrollView
       aria-hidden={!isCurrent}
+      tabIndex={isCurrent ? 0 : -1}
       style={{ width: widthPt }}
-      contentContainerStyle={[styles.slide, isSideBySide && styles.sideBySide]}
+      contentContainerStyle={[styles.slide, isShort && styles.sideBySide]}
     >
-      <Illustration
-        name={page.illustration}
-        style={isSideBySide ? styles.smallIllustration : styles.illustration}
-      />
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
+      {(isTablet || !hasLargeText) && (
+        <Illustration
+          name={page.illustration}
+          style={isShort ? styles.smallIllustration : styles.illustration}
+        />
+      )}
+      <View style={[styles.text, (isTablet || hasLargeText) && styles.wideText]}>
+        <AppText role="heading" variant={isTablet ? "largeTitle" : "title"} align="center">
           {page.title}
         </AppText>
         <AppText color="textSecondary" align="center">
@@ -45,9 +46,11 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.xxl,
     paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.xl,
   },
   sideBySide: { flexDirection: "row" },
   illustration: { maxWidth: 560 },
   smallIllustration: { width: 280 },
   text: { maxWidth: 340, flexShrink: 1, gap: SPACING.sm },
+  wideText: { maxWidth: 560 },
 });

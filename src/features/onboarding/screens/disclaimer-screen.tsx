@@ -11,9 +11,12 @@ import { Page } from "@/components/page";
 import { useSettingsStore } from "@/components/settings-context";
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from "@/core/disclaimer";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 
 export function DisclaimerScreen(): ReactElement {
   const settingsStore = useSettingsStore();
+  const { isShort, hasTwoColumns } = useWindowLayout();
+  const isSideBySide = isShort && hasTwoColumns;
   return (
     <Page
       footer={
@@ -23,20 +26,22 @@ export function DisclaimerScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isSideBySide && styles.row]}>
         <AppIdentity />
-        <ListGroup>
-          <ListRow
-            leading={<Icon icon={TriangleAlert} color="warning" />}
-            title={DISCLAIMER_TITLE}
-            subtitle={DISCLAIMER_TEXT}
-          />
-          <ListRow
-            icon={ShieldCheck}
-            title="Studies stay on this device"
-            subtitle="There is no account and no network connection. Lamina collects no data."
-          />
-        </ListGroup>
+        <View style={isSideBySide && styles.fill}>
+          <ListGroup>
+            <ListRow
+              leading={<Icon icon={TriangleAlert} color="warning" />}
+              title={DISCLAIMER_TITLE}
+              subtitle={DISCLAIMER_TEXT}
+            />
+            <ListRow
+              icon={ShieldCheck}
+              title="Studies stay on this device"
+              subtitle="There is no account and no network connection. Lamina collects no data."
+            />
+          </ListGroup>
+        </View>
       </View>
     </Page>
   );
@@ -44,4 +49,6 @@ export function DisclaimerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: SPACING.xxl },
+  row: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
 });

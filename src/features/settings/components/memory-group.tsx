@@ -4,6 +4,7 @@ import { ListRow } from "@/components/list-row";
 import { RulerSlider } from "@/components/ruler-slider";
 import { useSetting, useSettingsStore } from "@/components/settings-context";
 import { useMemoryBudget } from "@/components/use-memory-budget";
+import { formatDimensions } from "@/core/format/grid-size";
 import { formatByteCount } from "@/core/format/quantities";
 import { MAX_MEMORY_PERCENT, MIN_MEMORY_PERCENT } from "@/core/settings/settings-store";
 import { computeLargestScanEdge } from "../domain/largest-scan";
@@ -12,7 +13,7 @@ export function MemoryGroup(): ReactElement {
   const settingsStore = useSettingsStore();
   const memoryPercent = useSetting("memoryPercent");
   const memoryBudgetBytes = useMemoryBudget();
-  const edge = computeLargestScanEdge(memoryBudgetBytes);
+  const edgeVoxelCount = computeLargestScanEdge(memoryBudgetBytes);
   return (
     <ListGroup
       title="Memory"
@@ -29,7 +30,7 @@ export function MemoryGroup(): ReactElement {
       />
       <ListRow
         title="Largest scan"
-        subtitle={`About ${edge} × ${edge} × ${edge} voxels`}
+        subtitle={`About ${formatDimensions([edgeVoxelCount, edgeVoxelCount, edgeVoxelCount])} voxels`}
         value={formatByteCount(memoryBudgetBytes)}
       />
     </ListGroup>

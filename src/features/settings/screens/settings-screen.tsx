@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Columns } from "@/components/columns";
 import { Page } from "@/components/page";
 import { TabHeader } from "@/components/page-header";
 import { ColorPresetGroup } from "../components/color-preset-group";
@@ -8,12 +9,22 @@ import { StorageGroup } from "../components/storage-group";
 
 export function SettingsScreen(): ReactElement {
   return (
-    <Page>
+    <Page isWide>
       <TabHeader title="Settings" />
-      <ColorPresetGroup />
-      <PrecisionGroup />
-      <MemoryGroup />
-      <StorageGroup />
+      <Columns
+        left={
+          <>
+            <ColorPresetGroup />
+            <PrecisionGroup />
+          </>
+        }
+        right={
+          <>
+            <MemoryGroup />
+            <StorageGroup />
+          </>
+        }
+      />
     </Page>
   );
 }

@@ -50,6 +50,17 @@ test("saving before restoring a state does not overwrite that state", async () =
   expect(states.find(({ id }) => id === identity.id)?.files.annotations).toHaveLength(1);
 });
 
+test("a typed name is kept when the sheet closes", async () => {
+  await openSavedState();
+  await pressButton("Save State");
+  await fireEvent.changeText(await screen.findByLabelText("Name of the new state"), "Sinus lift");
+
+  await pressButton("Close");
+  await pressButton("Save State");
+
+  expect(await screen.findByLabelText("Name of the new state")).toHaveDisplayValue("Sinus lift");
+});
+
 test("a damaged state can be deleted", async () => {
   const { files, session } = await openSavedState();
   const directory = getStateDirectory(files, session.study.id, identity.id);
@@ -58,9 +69,7 @@ test("a damaged state can be deleted", async () => {
   await pressButton("Save State");
   await pressButton("Delete damaged state");
   await pressButton("Delete state");
-  await waitFor(() =>
-    expect(screen.queryByText("State can’t be opened", { hidden: true })).toBeNull(),
-  );
+  await waitFor(() => expect(screen.queryByText("Damaged state", { hidden: true })).toBeNull());
 
   expect(await files.getInfo(directory)).toBeNull();
 });
