@@ -1,31 +1,33 @@
-import { computeDot, computeLength, type Vec3 } from "@/core/geometry/vector";
+import { clampValue } from "@/core/geometry/scalar";
+import { computeDot, computeLength, type Vec2, type Vec3 } from "@/core/geometry/vector";
 import { convertPatientToVoxel, getGridAxes, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { createTimeSlicer } from "@/core/tasks/time-slicer";
+import { createCapsuleRasterizer, type SpanVisitor } from "./capsule-spans";
 import { createEmptyMask, type Mask } from "./mask";
 import { createMaskEditor, type EditOptions, type MaskEditor } from "./mask-editor";
 
 /** The path of a brush between two pointer events. */
-interface Capsule {
+interface BrushPath {
   readonly startMm: Vec3;
   readonly endMm: Vec3;
   readonly radiusMm: number;
   /** Makes the brush a disc: only voxels cut by the plane through `startMm` with this normal change. */
   readonly discNormal?: Vec3;
+  /** True when the last edit of the mask was this brush, ending at `startMm`. That saves work. */
+  readonly isContinuation?: boolean;
 }
 
-export type BrushStroke = Capsule & EditOptions;
+export type BrushStroke = BrushPath & EditOptions;
 
 /** Stands in for a zero divisor, and breaks the tie when a plane lies exactly between two layers. */
 const EPSILON = 1e-6;
 
 /** The voxels whose index satisfies `minimum <= dot(index, gradient) <= maximum`. */
 interface VoxelSlab {
-  readonly gradient: readonly number[];
+  readonly gradient: Vec3;
   readonly minimum: number;
   readonly maximum: number;
 }
-
-const UNBOUNDED_SLAB: VoxelSlab = { gradient: [1, 0, 0], minimum: -Infinity, maximum: Infinity };
 
 /** Returns the voxels that a plane cuts, with a positive x gradient. */
 function createPlaneSlab(grid: VoxelGrid, pointIndex: Vec3, normal: Vec3): VoxelSlab {
@@ -39,77 +41,66 @@ function createPlaneSlab(grid: VoxelGrid, pointIndex: Vec3, normal: Vec3): Voxel
   return { gradient, minimum: center - halfWidth, maximum: center + halfWidth };
 }
 
-/**
- * A capsule is convex, so it covers one span of each row. Each end of the span lies on one of the
- * spheres along the capsule's axis, and that sphere's position has a closed form.
- */
-function rasterizeCapsule(editor: MaskEditor, grid: VoxelGrid, capsule: Capsule): void {
-  const { ceil, floor, max, min, sqrt } = Math;
-  const start = convertPatientToVoxel(grid, capsule.startMm);
-  const end = convertPatientToVoxel(grid, capsule.endMm);
-  // Half a voxel's diagonal reaches the center of every voxel on the path, which leaves no gap.
-  const radiusMm = max(capsule.radiusMm, computeLength(grid.spacingMm) / 2);
-  const slab = capsule.discNormal
-    ? createPlaneSlab(grid, start, capsule.discNormal)
-    : UNBOUNDED_SLAB;
-  const [[firstX, lastX], [firstY, lastY], [firstZ, lastZ]] = grid.spacingMm.map(
-    (spacing, axis) => [
-      max(ceil(min(start[axis], end[axis]) - radiusMm / spacing), 0),
-      min(floor(max(start[axis], end[axis]) + radiusMm / spacing), grid.dims[axis] - 1),
-    ],
-  );
-  const [startX, startY, startZ] = start;
-  const [spacingX, spacingY, spacingZ] = grid.spacingMm;
+function clipToSlab(
+  { gradient, minimum, maximum }: VoxelSlab,
+  visitSpan: SpanVisitor,
+): SpanVisitor {
+  const [gradientX, gradientY, gradientZ] = gradient;
+  return (y, z, startX, endX) => {
+    const rowValue = y * gradientY + z * gradientZ;
+    const slabStartX = Math.ceil((minimum - rowValue) / gradientX);
+    const slabEndX = Math.floor((maximum - rowValue) / gradientX) + 1;
+    visitSpan(y, z, Math.max(startX, slabStartX), Math.min(endX, slabEndX));
+  };
+}
+
+function clipToColumns(columnCount: number, visitSpan: SpanVisitor): SpanVisitor {
+  return (y, z, startX, endX) => visitSpan(y, z, Math.max(startX, 0), Math.min(endX, columnCount));
+}
+
+/** Returns the first and last row of slice `z` that `slab` can reach within a range of columns. */
+function findSlabRows(slab: VoxelSlab, z: number, [firstX, lastX]: Vec2): Vec2 {
   const [gradientX, gradientY, gradientZ] = slab.gradient;
-  const [pathX, pathY, pathZ] = grid.spacingMm.map(
-    (spacing, axis) => (end[axis] - start[axis]) * spacing,
+  const bounds = [slab.minimum - lastX * gradientX, slab.maximum - firstX * gradientX].map(
+    (value) => (value - z * gradientZ) / (gradientY || EPSILON ** 2),
   );
-  const projectedLengthSquared = max(pathY * pathY + pathZ * pathZ, EPSILON ** 2);
-  const fractionPerMm =
-    pathX / sqrt(projectedLengthSquared * (projectedLengthSquared + pathX * pathX));
+  return [Math.floor(Math.min(...bounds)), Math.ceil(Math.max(...bounds))];
+}
+
+function rasterizePath({ editSpan }: MaskEditor, grid: VoxelGrid, path: BrushPath): void {
+  const start = convertPatientToVoxel(grid, path.startMm);
+  const end = convertPatientToVoxel(grid, path.endMm);
+  // Half a voxel's diagonal reaches the center of every voxel on the path, which leaves no gap.
+  const radiusMm = Math.max(path.radiusMm, computeLength(grid.spacingMm) / 2);
+  const findRange = (axis: number, reachMm: number): Vec2 => {
+    const reach = reachMm / grid.spacingMm[axis];
+    return [
+      Math.max(Math.floor(Math.min(start[axis], end[axis]) - reach), 0),
+      Math.min(Math.ceil(Math.max(start[axis], end[axis]) + reach), grid.dims[axis] - 1),
+    ];
+  };
+  const rangeX = findRange(0, radiusMm);
+  const [firstZ, lastZ] = findRange(2, radiusMm);
+  const isAtEdge = rangeX[0] === 0 || rangeX[1] === grid.dims[0] - 1;
+  const editInGrid = isAtEdge ? clipToColumns(grid.dims[0], editSpan) : editSpan;
+  const slab = path.discNormal && createPlaneSlab(grid, start, path.discNormal);
+  const visitSpan = slab ? clipToSlab(slab, editInGrid) : editInGrid;
+  const skipsStartSphere = path.isContinuation ?? false;
+  const rasterizeSlice = createCapsuleRasterizer(grid, { start, end, radiusMm, skipsStartSphere });
 
   for (let z = firstZ; z <= lastZ; z++) {
-    const offsetZ = (z - startZ) * spacingZ;
-    for (let y = firstY; y <= lastY; y++) {
-      const rowValue = y * gradientY + z * gradientZ;
-      const slabMinX = (slab.minimum - rowValue) / gradientX;
-      const slabMaxX = (slab.maximum - rowValue) / gradientX;
-      if (slabMinX > lastX || slabMaxX < firstX) continue;
-
-      // The sphere at `fraction` of the path cuts a chord from the row, whose squared half length is
-      // `startChord + fraction * (2 * projection - fraction * projectedLengthSquared)`.
-      const offsetY = (y - startY) * spacingY;
-      const startChord = radiusMm * radiusMm - offsetY * offsetY - offsetZ * offsetZ;
-      const projection = offsetY * pathY + offsetZ * pathZ;
-      const nearestFraction = projection / projectedLengthSquared;
-      const longestChord = startChord + nearestFraction * projection;
-      if (longestChord < 0) continue;
-
-      const fractionOffset = sqrt(longestChord) * fractionPerMm;
-      const lowFraction = min(max(nearestFraction - fractionOffset, 0), 1);
-      const highFraction = min(max(nearestFraction + fractionOffset, 0), 1);
-      const lowChord =
-        startChord + lowFraction * (2 * projection - lowFraction * projectedLengthSquared);
-      const highChord =
-        startChord + highFraction * (2 * projection - highFraction * projectedLengthSquared);
-      if (lowChord < 0 || highChord < 0) continue;
-
-      const minX = startX + (lowFraction * pathX - sqrt(lowChord)) / spacingX;
-      const maxX = startX + (highFraction * pathX + sqrt(highChord)) / spacingX;
-      editor.editSpan(
-        y,
-        z,
-        ceil(max(minX, slabMinX, firstX)),
-        floor(min(maxX, slabMaxX, lastX)) + 1,
-      );
-    }
+    const nearestZ = clampValue(z, Math.min(start[2], end[2]), Math.max(start[2], end[2]));
+    const reachSquared = radiusMm ** 2 - ((z - nearestZ) * grid.spacingMm[2]) ** 2;
+    const rows = findRange(1, Math.sqrt(Math.max(reachSquared, 0)));
+    const slabRows = slab ? findSlabRows(slab, z, rangeX) : rows;
+    rasterizeSlice(z, Math.max(rows[0], slabRows[0]), Math.min(rows[1], slabRows[1]), visitSpan);
   }
 }
 
 /** Returns `mask` itself when the stroke changes no voxel. */
 export function applyBrushStroke(mask: Mask, stroke: BrushStroke): Mask {
   const editor = createMaskEditor(mask, stroke);
-  rasterizeCapsule(editor, mask.grid, stroke);
+  rasterizePath(editor, mask.grid, stroke);
   return editor.getMask();
 }
 
@@ -122,7 +113,7 @@ export async function createTubeMask(
   const editor = createMaskEditor(createEmptyMask(grid), { operation: "paint" });
   const yieldIfDue = createTimeSlicer();
   for (const [index, endMm] of pointsMm.entries()) {
-    rasterizeCapsule(editor, grid, { startMm: pointsMm[Math.max(index - 1, 0)], endMm, radiusMm });
+    rasterizePath(editor, grid, { startMm: pointsMm[Math.max(index - 1, 0)], endMm, radiusMm });
     await yieldIfDue();
   }
   return editor.getMask();

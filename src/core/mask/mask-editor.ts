@@ -10,7 +10,7 @@ export interface EditOptions {
 
 export interface MaskEditor {
   /** Edits voxels `startX` to `endX` (exclusive) of row (`y`, `z`), which are all in the grid. */
-  editSpan(y: number, z: number, startX: number, endX: number): void;
+  readonly editSpan: (y: number, z: number, startX: number, endX: number) => void;
   /** Returns the result, which is the source mask itself when no voxel changed. Call it last. */
   getMask(): Mask;
 }

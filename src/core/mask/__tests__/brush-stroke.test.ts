@@ -59,6 +59,23 @@ test("paints exactly the voxels within the radius of the path, in mm", () => {
   );
 });
 
+test("paints the same voxels when a stroke is marked as a continuation", () => {
+  const coordinate = fc.integer({ min: 54, max: 70 }).map((value) => value / 2);
+  const point = fc.tuple(coordinate, coordinate, coordinate);
+
+  fc.assert(
+    fc.property(point, point, (startMm, endMm) => {
+      const stroke = { ...DAB, radiusMm: 5, startMm, endMm };
+      const startMask = applyBrushStroke(EMPTY_MASK, { ...stroke, endMm: startMm });
+
+      const mask = applyBrushStroke(startMask, { ...stroke, isContinuation: true });
+
+      expect(countMaskVoxels(mask)).toBe(countMaskVoxels(applyBrushStroke(EMPTY_MASK, stroke)));
+    }),
+    { seed: 7, numRuns: 60 },
+  );
+});
+
 test.each<[Vec3]>([[[1, 0, 0]], [[0, -1, 0]], [[0, 0, 1]]])(
   "paints one layer with a disc facing %j",
   (discNormal) => {
