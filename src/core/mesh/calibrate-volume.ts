@@ -7,8 +7,12 @@ import type { SurfacePlan } from "./plan-surface";
 import { loadCornerMm, readTriangles, triangleLayout } from "./triangle-reader";
 
 const TRIANGLES_PER_INVOCATION = 128;
-const VOLUME_TOLERANCE = 0.005;
+const MASK_TOLERANCE = 0.005;
+/** Intensities place a threshold's vertices, so they move only to keep the volume within 2%. */
+const THRESHOLD_TOLERANCE = 0.018;
 const MAX_ITERATION_COUNT = 8;
+/** Bounds the secant method's steps where vertices are held at the ends of their edges. */
+const MIN_SLOPE_SHARE = 0.3;
 
 /** By the divergence theorem, the volume is the flux of the field (x, 0, 0) through the surface. */
 const sumFlux = defineElementKernel(({ id }) => {
@@ -52,32 +56,48 @@ async function measureVolumeMm3(
   return volumeMm3;
 }
 
-/** Exact faces need no calibration, intensities place a threshold, and a stride drops voxels. */
-export function needsCalibration({ request, triangleCount }: SurfacePlan): boolean {
+/** Returns the volume that `plan` encloses over that of its mask, minus 1. */
+export async function measureVolumeError(
+  root: TgpuRoot,
+  plan: SurfacePlan,
+  options: JobOptions,
+): Promise<number> {
   return (
-    request.style === "smooth" && !request.threshold && request.stride === 1 && triangleCount > 0
+    (await measureVolumeMm3(root, plan, options)) / computeMaskVolumeMm3(plan.request.mask) - 1
   );
 }
 
+export function needsCalibration({ request, triangleCount }: SurfacePlan): boolean {
+  return request.style === "smooth" && triangleCount > 0;
+}
+
 /**
- * Returns `plan` with the offset at which it encloses its mask's volume. Smoothing alone keeps the
- * volume of most anatomy, so this usually ends after one measurement; tiny or ragged masks take more.
+ * Returns `plan` with the offset at which it encloses its mask's volume. Most anatomy needs no offset,
+ * so this usually ends after one measurement; thin, ragged or reduced surfaces take more.
  */
 export async function calibrateVolume(
   root: TgpuRoot,
   plan: SurfacePlan,
   options: JobOptions,
 ): Promise<SurfacePlan> {
-  const { mask } = plan.request;
-  // A surface has half as many vertices as triangles, and each vertex sweeps about one voxel face.
-  const offsetPerError = countMaskVoxels(mask) / (plan.triangleCount / 2);
-  let outwardOffset = 0;
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const iterationOptions = iteration === 0 ? options : { signal: options.signal };
-    const volumeMm3 = await measureVolumeMm3(root, { ...plan, outwardOffset }, iterationOptions);
-    const relativeError = volumeMm3 / computeMaskVolumeMm3(mask) - 1;
-    if (Math.abs(relativeError) <= VOLUME_TOLERANCE) break;
-    outwardOffset -= relativeError * offsetPerError;
+  const { mask, stride, threshold } = plan.request;
+  const tolerance = threshold ? THRESHOLD_TOLERANCE : MASK_TOLERANCE;
+  // A surface has half as many vertices as triangles, and each vertex sweeps about one cell's face.
+  const nominalSlope = ((plan.triangleCount / 2) * stride ** 2) / countMaskVoxels(mask);
+
+  let { outwardOffset } = plan;
+  let slope = nominalSlope;
+  let error = await measureVolumeError(root, plan, options);
+  for (let count = 0; count < MAX_ITERATION_COUNT && Math.abs(error) > tolerance; count++) {
+    const step = -error / slope;
+    outwardOffset += step;
+    const nextError = await measureVolumeError(
+      root,
+      { ...plan, outwardOffset },
+      { signal: options.signal },
+    );
+    slope = Math.max((nextError - error) / step, MIN_SLOPE_SHARE * nominalSlope);
+    error = nextError;
   }
   return { ...plan, outwardOffset };
 }

@@ -9,6 +9,8 @@ export const VERTICES_PER_FACE = 4;
 export const TRIANGLES_PER_FACE = 2;
 /** Keeps vertices apart at a voxel's center, so that no triangle is degenerate. */
 const MIN_FRACTION = 0.02;
+/** How far, in voxels, a smooth vertex may lie from the exact surface. */
+const MAX_FACE_DISTANCE = 1;
 
 export const crossingSlot =
   tgpu.slot<(insideVoxel: d.v3i, direction: d.v3i) => d.Infer<typeof Crossing>>();
@@ -50,17 +52,21 @@ export const placeSmoothVertices = defineElementKernel(({ id }) => {
     return;
   }
   const direction = d.vec3i(meshLayout.$.edges[id.x].direction);
-  let insideVoxel = d.vec3i(meshLayout.$.edges[id.x].insideVoxel);
+  const sampleVoxel = d.vec3i(meshLayout.$.edges[id.x].insideVoxel);
+  const stride = meshLayout.$.parameters.stride;
   // With a stride, an edge spans several voxels; its vertex still lies on the full-detail surface.
-  for (let step = 1; step < meshLayout.$.parameters.stride; step++) {
-    insideVoxel = insideVoxel.add(
-      direction.mul(d.i32(loadMaskBits(insideVoxel.add(direction), 1))),
-    );
+  let insideStep = 0;
+  for (let step = 1; step < stride; step++) {
+    insideStep += d.i32(loadMaskBits(sampleVoxel.add(direction.mul(insideStep + 1)), 1));
   }
-  const crossing = crossingSlot.$(insideVoxel, direction);
-  const offsetFraction = crossing.fraction + meshLayout.$.parameters.outwardOffset;
-  const fraction = std.clamp(offsetFraction, MIN_FRACTION, 1 - MIN_FRACTION);
-  const voxelPosition = d.vec3f(insideVoxel).add(d.vec3f(direction).mul(fraction));
+  const crossing = crossingSlot.$(sampleVoxel.add(direction.mul(insideStep)), direction);
+  const faceDistance = crossing.fraction + meshLayout.$.parameters.outwardOffset - 0.5;
+  const distance = std.clamp(
+    d.f32(insideStep) + 0.5 + std.clamp(faceDistance, -MAX_FACE_DISTANCE, MAX_FACE_DISTANCE),
+    MIN_FRACTION,
+    d.f32(stride) - MIN_FRACTION,
+  );
+  const voxelPosition = d.vec3f(sampleVoxel).add(d.vec3f(direction).mul(distance));
   meshLayout.$.vertices[id.x] = createVertex(voxelPosition, crossing.normal);
 });
 

@@ -1,29 +1,17 @@
 import fc from "fast-check";
-import type { TgpuRoot } from "typegpu";
 import {
   computeDistance,
   computeDot,
-  computeLength,
   normalizeVector,
   rotateVector,
   subtractVectors,
   type Vec3,
 } from "@/core/geometry/vector";
 import { convertPatientToVoxel, type VoxelGrid } from "@/core/geometry/voxel-grid";
-import { createGpuRoot } from "@/core/gpu/gpu-root";
 import { hasVoxel } from "@/core/mask/mask";
-import { computeThresholdMask } from "@/core/mask/threshold-mask";
-import type { VoxelBox } from "@/core/rendering/view-spec";
-import type { Study } from "@/core/study/records/study";
 import { CanceledError } from "@/core/tasks/cancellation";
-import {
-  createBoxMask,
-  createMask,
-  createMaskGrid,
-  createVoxelMask,
-  listMaskVoxels,
-} from "@test/builders/mask";
-import { createPhantomVolume, type Phantom } from "@test/builders/phantom-volume";
+import { createBoxMask, createMask, createMaskGrid, createVoxelMask } from "@test/builders/mask";
+import { exportTriangles, listRadii } from "@test/export-triangles";
 import {
   computeAreaVector,
   computeBoundsMm,
@@ -32,9 +20,8 @@ import {
   parseStl,
   type StlTriangle,
 } from "@test/inspect-stl";
-import { getDawnGpu } from "@test/services/dawn";
+import { setUpGpuRoot } from "@test/shared-gpu-root";
 import { planSurface } from "../plan-surface";
-import type { SurfaceRequest, SurfaceSource } from "../surface-source";
 import { writeStl } from "../write-stl";
 
 /** A cube of this many voxels a side, at this index, straddles the seams of blocks and chunks. */
@@ -42,35 +29,10 @@ const NOISE_SIZE = 6;
 const NOISE_START = 28;
 const SPHERE_CENTER: Vec3 = [24.3, 23.6, 24.1];
 
-let root: TgpuRoot;
-
-beforeAll(async () => {
-  root = await createGpuRoot(getDawnGpu());
-});
-
-afterAll(() => root.device.destroy());
-
-async function exportTriangles(request: SurfaceSource & Partial<SurfaceRequest>) {
-  const plan = await planSurface(root, { style: "smooth", stride: 1, ...request });
-  const parts: Uint8Array[] = [];
-  await writeStl(root, plan, { append: (bytes) => Promise.resolve(void parts.push(bytes)) });
-  return parseStl(Buffer.concat(parts));
-}
-
-async function exportThreshold(phantom: Phantom, study: Partial<Study> = {}, cropBox?: VoxelBox) {
-  const volume = await createPhantomVolume(root, phantom, study);
-  const mask = await computeThresholdMask(volume, { minIntensity: 1000, cropBox });
-  return exportTriangles({ mask, threshold: { volume, intensity: 1000 } });
-}
+const getRoot = setUpGpuRoot();
 
 function createSphereMask(radius: number) {
   return createMask((voxelIndex) => computeDistance(voxelIndex, SPHERE_CENTER) <= radius);
-}
-
-function listRadii(triangles: readonly StlTriangle[], center: Vec3) {
-  return triangles.flatMap(({ corners }) =>
-    corners.map((corner) => computeDistance(corner, center)),
-  );
 }
 
 function computeMean(values: readonly number[]) {
@@ -115,7 +77,7 @@ describe("random masks on random grids", () => {
   beforeAll(async () => {
     for (const sample of samples) {
       for (const style of styles)
-        sample[style] = await exportTriangles({ mask: sample.mask, style });
+        sample[style] = await exportTriangles(getRoot(), { mask: sample.mask, style });
     }
   });
 
@@ -170,7 +132,7 @@ describe("mask surfaces", () => {
       orientation: [-1, 0, 0, 0, 1, 0],
     });
 
-    const triangles = await exportTriangles({
+    const triangles = await exportTriangles(getRoot(), {
       mask: createVoxelMask([[2, 3, 4]], grid),
       style: "exact",
     });
@@ -179,14 +141,14 @@ describe("mask surfaces", () => {
   });
 
   test.each([1, 2])("keeps a sphere's radius within 0.1 voxel at stride %i", async (stride) => {
-    const triangles = await exportTriangles({ mask: createSphereMask(12), stride });
+    const triangles = await exportTriangles(getRoot(), { mask: createSphereMask(12), stride });
 
     const errors = listRadii(triangles, SPHERE_CENTER).map((radius) => Math.abs(radius - 12));
     expect(computeMean(errors)).toBeLessThan(0.1);
   });
 
   test("leaves no staircase on a sphere", async () => {
-    const triangles = await exportTriangles({ mask: createSphereMask(12) });
+    const triangles = await exportTriangles(getRoot(), { mask: createSphereMask(12) });
 
     const cosines = triangles.map(({ normal, corners }) =>
       computeDot(normal, normalizeVector(subtractVectors(corners[0], SPHERE_CENTER))),
@@ -198,17 +160,41 @@ describe("mask surfaces", () => {
   test("keeps a canal one voxel wide that leaves a large chamber", async () => {
     const mask = createMask(([x, y, z]) => z < 12 || (x === 20 && y === 20));
 
-    const triangles = await exportTriangles({ mask });
+    const triangles = await exportTriangles(getRoot(), { mask });
 
     const canal = triangles.filter(({ corners }) => corners[0][2] > 20);
     const { min, max } = computeBoundsMm(canal);
     expect(max[0] - min[0]).toBeGreaterThan(1);
   });
 
+  test.each([
+    ["smooth", 1],
+    ["smooth", 3],
+    ["smooth", 6],
+    ["exact", 3],
+  ] as const)(
+    "keeps the volume of a reduced %s canal %i voxels wide within 2%%",
+    async (style, width) => {
+      const mask = createBoxMask([9, 9, 3], [9 + width, 9 + width, 33]);
+
+      const triangles = await exportTriangles(getRoot(), { mask, style, stride: 2 });
+
+      expect(Math.abs(computeEnclosedVolumeMm3(triangles) / (30 * width ** 2) - 1)).toBeLessThan(
+        0.02,
+      );
+    },
+  );
+
+  test("reduces a surface that is thick enough", async () => {
+    const request = { mask: createSphereMask(5), style: "smooth", stride: 2 } as const;
+
+    expect((await planStlSurface(getRoot(), request)).request.stride).toBe(2);
+  });
+
   test("closes a reduced surface at the edge of the grid", async () => {
     const mask = createBoxMask([0, 0, 0], [70, 5, 5], createMaskGrid({ dims: [70, 5, 5] }));
 
-    const triangles = await exportTriangles({ mask, stride: 2 });
+    const triangles = await exportTriangles(getRoot(), { mask, stride: 2 });
 
     expect(countFaultyEdges(triangles)).toEqual({ unmatched: 0, nonManifold: 0 });
   });
@@ -219,70 +205,27 @@ describe("mask surfaces", () => {
       createMaskGrid({ dims: [1100, 31, 31] }),
     );
 
-    const triangles = await exportTriangles({ mask });
+    const triangles = await exportTriangles(getRoot(), { mask });
 
     // Marching cubes gives a line of n voxels 8 triangles between neighbors and 4 at each end.
     expect([triangles.length, countFaultyEdges(triangles).unmatched]).toEqual([8 * 1100, 0]);
   });
 
   test("writes no triangle for an empty mask", async () => {
-    expect(await exportTriangles({ mask: createVoxelMask([]) })).toEqual([]);
+    expect(await exportTriangles(getRoot(), { mask: createVoxelMask([]) })).toEqual([]);
   });
 
   test("stops writing when canceled", async () => {
     const controller = new AbortController();
-    const plan = await planSurface(root, { mask: createSphereMask(4), style: "exact", stride: 1 });
+    const plan = await planSurface(getRoot(), {
+      mask: createSphereMask(4),
+      style: "exact",
+      stride: 1,
+    });
     const writer = { append: () => Promise.resolve(controller.abort()) };
 
-    await expect(writeStl(root, plan, writer, controller)).rejects.toBeInstanceOf(CanceledError);
-  });
-});
-
-describe("threshold surfaces", () => {
-  test("interpolates a sphere's radius within 0.1 voxel", async () => {
-    const triangles = await exportThreshold(
-      (pointMm) => 1000 + 100 * (10.3 - computeLength(pointMm)),
+    await expect(writeStl(getRoot(), plan, writer, controller)).rejects.toBeInstanceOf(
+      CanceledError,
     );
-
-    const errors = listRadii(triangles, [0, 0, 0]).map((radius) => Math.abs(radius - 10.3));
-    expect(Math.max(...errors)).toBeLessThan(0.1);
-  });
-
-  test("closes on the outer faces of the scan", async () => {
-    const triangles = await exportThreshold(([x]) => 2000 + 2 * x);
-
-    expect(computeBoundsMm(triangles)).toEqual({ min: [-16, -16, -16], max: [16, 16, 16] });
-  });
-
-  test("closes on the faces of the crop box", async () => {
-    const triangles = await exportThreshold(
-      ([x]) => 2000 + 2 * x,
-      {},
-      { start: [1, 2, 3], end: [20, 21, 22] },
-    );
-
-    expect(computeBoundsMm(triangles)).toEqual({ min: [-15, -14, -13], max: [4, 5, 6] });
-  });
-
-  test("makes no surface of padding above the threshold", async () => {
-    const triangles = await exportThreshold(([x]) => (x > 0 ? 30000 : 2000 + 2 * x), {
-      paddingValue: 30000,
-    });
-
-    expect(computeBoundsMm(triangles).max[0]).toBe(0);
-  });
-
-  test("selects both ends of an intensity range", async () => {
-    const volume = await createPhantomVolume(root, ([x]) => x, {
-      dims: [40, 1, 1],
-      originMm: [0, 0, 0],
-    });
-
-    const mask = await computeThresholdMask(volume, { minIntensity: 31, maxIntensity: 32 });
-
-    expect(listMaskVoxels(mask)).toEqual([
-      [31, 0, 0],
-      [32, 0, 0],
-    ]);
   });
 });
