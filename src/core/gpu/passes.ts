@@ -5,9 +5,16 @@ import {
   type TgpuCommandEncoder,
   type TgpuComputePipeline,
   type TgpuRenderPipeline,
+  type TgpuRoot,
 } from "typegpu";
 
 type ColorAttachments = Parameters<TgpuCommandEncoder["beginRenderPass"]>[0]["colorAttachments"];
+
+/** Draws a translucent color over an opaque target. */
+export const OVERLAY_BLEND: GPUBlendState = {
+  color: { srcFactor: "src-alpha", dstFactor: "one-minus-src-alpha" },
+  alpha: { srcFactor: "zero", dstFactor: "one" },
+};
 
 /** The workgroup size of every kernel that `dispatchGrid` runs. */
 export const GRID_WORKGROUP_SIZE = [8, 8];
@@ -63,4 +70,11 @@ export function drawFullScreen(
   for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
   pass.draw(3);
   pass.end();
+}
+
+/** Submits a pass that makes `view` transparent black. */
+export function clearView(root: TgpuRoot, view: GPUTextureView): void {
+  const encoder = root.createCommandEncoder();
+  encoder.beginRenderPass({ colorAttachments: { view } }).end();
+  encoder.submit();
 }

@@ -19,15 +19,16 @@ export function cachePerRoot<Value extends object>(
   return cachePerKey(createValue);
 }
 
-/** Returns a getter that calls `createValue` once for each device and render target format. */
-export function cachePerFormat<Value extends object>(
-  createValue: (root: TgpuRoot, format: GPUTextureFormat) => Value,
-): (root: TgpuRoot, format: GPUTextureFormat) => Value {
-  const getValues = cachePerRoot(() => new Map<GPUTextureFormat, Value>());
-  return (root, format) => {
+/** Returns a getter that calls `createValue` once for each device and list of further arguments. */
+export function cachePerVariant<Variant extends (string | boolean)[], Value extends object>(
+  createValue: (root: TgpuRoot, ...variant: Variant) => Value,
+): (root: TgpuRoot, ...variant: Variant) => Value {
+  const getValues = cachePerRoot(() => new Map<string, Value>());
+  return (root, ...variant) => {
     const values = getValues(root);
-    const value = values.get(format) ?? createValue(root, format);
-    values.set(format, value);
+    const key = variant.join();
+    const value = values.get(key) ?? createValue(root, ...variant);
+    values.set(key, value);
     return value;
   };
 }

@@ -1,13 +1,10 @@
-import type { SkImage } from "@shopify/react-native-skia";
 import { readPixels } from "@/core/gpu/read-back";
 import { waitUntilResumed } from "@/core/gpu/submissions";
 import type { SkiaApi } from "@/core/services";
 import type { Renderer } from "./renderer";
 import { createSkiaImage } from "./skia-image";
-import type { PixelSize } from "./view-renderer";
+import { OFFSCREEN_FORMAT, type PixelSize } from "./view-renderer";
 import type { ViewSpec } from "./view-spec";
-
-const CAPTURE_FORMAT = "rgba8unorm";
 
 /** Draws the complete view offscreen and returns its tightly packed RGBA rows. */
 export async function renderToPixels(
@@ -16,17 +13,20 @@ export async function renderToPixels(
   { widthPx, heightPx }: PixelSize,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { root } = renderer.volume;
-  await renderer.prepareView(spec);
+  if ("enhancement" in spec && spec.enhancement?.metalReductionStrength) {
+    await renderer.metalReducer.correctSlices();
+  }
+  await renderer.prepareView(spec, OFFSCREEN_FORMAT);
   await waitUntilResumed(root);
   const texture = root.device.createTexture({
     size: [widthPx, heightPx],
-    format: CAPTURE_FORMAT,
+    format: OFFSCREEN_FORMAT,
     usage: GPUTextureUsage.RENDER_ATTACHMENT | GPUTextureUsage.COPY_SRC,
   });
   try {
     const target = {
       view: texture.createView(),
-      format: CAPTURE_FORMAT,
+      format: OFFSCREEN_FORMAT,
       widthPx,
       heightPx,
     } as const;
@@ -37,23 +37,13 @@ export async function renderToPixels(
   }
 }
 
-/** The caller disposes of the image. */
-async function renderToImage(
-  renderer: Renderer,
-  spec: ViewSpec,
-  size: PixelSize,
-  skia: SkiaApi,
-): Promise<SkImage> {
-  return createSkiaImage(skia, await renderToPixels(renderer, spec, size), size);
-}
-
 export async function renderToPng(
   renderer: Renderer,
   spec: ViewSpec,
   size: PixelSize,
   skia: SkiaApi,
 ): Promise<Uint8Array> {
-  const image = await renderToImage(renderer, spec, size, skia);
+  const image = createSkiaImage(skia, await renderToPixels(renderer, spec, size), size);
   try {
     return image.encodeToBytes();
   } finally {

@@ -3,6 +3,8 @@ export interface PixelSize {
   readonly heightPx: number;
 }
 
+export const OFFSCREEN_FORMAT = "rgba8unorm";
+
 /** A canvas texture or an offscreen one. The view's whole viewport is drawn onto it. */
 export interface RenderTarget extends PixelSize {
   readonly view: GPUTextureView;
@@ -13,6 +15,6 @@ export interface RenderTarget extends PixelSize {
 export interface ViewRenderer<Spec> {
   /** Submits one frame. Returns false when the frame lacks something that `prepare` builds. */
   render(spec: Spec, target: RenderTarget): boolean;
-  prepare(spec: Spec): Promise<void>;
+  prepare(spec: Spec, format: GPUTextureFormat): Promise<void>;
   destroy(): void;
 }

@@ -38,9 +38,6 @@ export const applyMetalCorrection = tgpu.fn(
   d.f32,
 )((intensity, voxelIndex, strength) => {
   "use gpu";
-  if (strength === 0) {
-    return intensity;
-  }
   const placement = layout.$.placement;
   const gridIndex = transformPoint(placement.voxelToGrid, voxelIndex);
   const uvw = gridIndex.add(0.5).div(d.vec3f(std.textureDimensions(layout.$.contrasts)));

@@ -1,5 +1,6 @@
 import { d, std, tgpu } from "typegpu";
 import { convertVoxelToPatient, getGridAxes, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { defineGridKernel, dispatchGrid } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
@@ -76,7 +77,6 @@ export async function readEnhancedSlices(
   const { root, study } = volume;
   const metalShare = enhancement.metalReductionStrength > 0 ? METAL_PROGRESS_SHARE : 0;
   if (metalShare > 0) await metalReducer.correctSlices(createStageOptions(options, 0, metalShare));
-  await getPipeline(root).initAsync();
 
   const [width, height, sliceCount] = getEnhancedGrid(study, enhancement).dims;
   const planeMapper = createPlaneMapper(root, study);
@@ -101,7 +101,7 @@ export async function readEnhancedSlices(
       enhancement,
       slab: { thicknessMm: 0, mode: "average" },
     };
-    await reslicer.prepare(request);
+    await compilePipelines([getPipeline(root), ...reslicer.listPipelines(request)]);
     packing.patch({ sliceIndex });
     const encoder = root.createCommandEncoder();
     const image = reslicer.reslice(encoder, request, {

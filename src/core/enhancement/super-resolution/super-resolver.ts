@@ -5,9 +5,8 @@ import { createScratchResources } from "@/core/gpu/scratch-resources";
 import {
   createIntensityTexture,
   type IntensityImage,
-  type SampleLattice,
 } from "@/core/rendering/image/intensity-image";
-import { createTimeSlicer } from "@/core/tasks/time-slicer";
+import type { SampleLattice } from "@/core/rendering/image/sample-lattice";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import {
   applyUpdates,
@@ -20,7 +19,6 @@ import {
 
 /** Doubles the resolution of an image. Each result is valid until the next one. */
 interface SuperResolver {
-  prepare(): Promise<void>;
   upscale(encoder: TgpuCommandEncoder, image: IntensityImage, strength: number): IntensityImage;
   destroy(): void;
 }
@@ -32,7 +30,7 @@ const MAX_GAIN = 1.9;
 const NOISE_CONTRAST = 0.005;
 
 /** In the order in which they run. */
-const getPipelines = cachePerRoot((root) => {
+export const getSuperResolutionPipelines = cachePerRoot((root) => {
   const [initialize, compare, apply] = [initializeEstimate, computeUpdates, applyUpdates].map(
     (compute) => root.createComputePipeline({ compute }),
   );
@@ -78,13 +76,6 @@ export function createSuperResolver({ root, levels }: GpuVolume): SuperResolver 
   });
 
   return {
-    async prepare() {
-      const yieldIfDue = createTimeSlicer();
-      for (const pipeline of getPipelines(root)) {
-        pipeline.initSync();
-        await yieldIfDue();
-      }
-    },
     upscale(encoder, image, strength) {
       const { size } = image.lattice;
       const lattice = subdivideLattice(image.lattice);
@@ -97,9 +88,9 @@ export function createSuperResolver({ root, levels }: GpuVolume): SuperResolver 
       dispatchGrids(
         encoder,
         bindGroups,
-        getPipelines(root).map((pipeline): GridDispatch => [pipeline, size]),
+        getSuperResolutionPipelines(root).map((pipeline): GridDispatch => [pipeline, size]),
       );
-      return { lattice, bindGroup: output.inputBindGroup };
+      return { lattice, textureSize: output.size, bindGroup: output.inputBindGroup };
     },
     destroy() {
       scratch.destroy();

@@ -110,6 +110,31 @@ test("a tint covers only the part of the crop box that reaches the threshold", a
   expect([15, 16, 19, 20].map(isTinted)).toEqual([false, true, true, false]);
 });
 
+test("a tint does not mark a sharp edge that no voxel lifts to the threshold", async () => {
+  const region = { intensity: 205, cropBox: { start: [0, 0, 0], end: [32, 32, 32] } } as const;
+  const viewport = createTestViewport(AXIAL_PLANE, 32, 0.2);
+
+  const view = await drawPhantom(([x]) => (x > 0 && x < 9 ? 200 : 0), {
+    viewport,
+    tint: { region, color: "#FF0000" },
+  });
+
+  expect(view.getRow(16).filter((green, x) => view.getColor(x, 16)[0] > green)).toEqual([]);
+});
+
+test("a tilted grid that is finer than the pixels shows the intensity at each pixel's center", async () => {
+  const [, tiltedGrid] = GRID_VARIANTS[3];
+  const viewport = createTestViewport(AXIAL_PLANE, 4, 2.5);
+
+  const view = await drawPhantom(
+    ([x]) => 1000 + 80 * x,
+    { viewport, window: { center: 1275, width: 2550, isInverted: false } },
+    tiltedGrid,
+  );
+
+  expect(view.getRow(2)).toEqual([70, 90, 110, 130]);
+});
+
 test("the thumbnail projects the whole volume from the front", async () => {
   const renderer = await createPhantomRenderer(MARKER);
 

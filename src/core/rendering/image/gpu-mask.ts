@@ -1,5 +1,5 @@
 import { d, std, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
-import { countVoxels } from "@/core/geometry/voxel-grid";
+import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { parseColor } from "@/core/gpu/color";
 import {
   getBlockCounts,
@@ -8,7 +8,7 @@ import {
   type Mask,
   type MaskBlock,
 } from "@/core/mask/mask";
-import { createVoxelTransform, PATIENT_GRID } from "@/core/volume/voxel-transform";
+import { createVoxelTransform } from "@/core/volume/voxel-transform";
 import type { MaskLayer } from "../view-spec";
 
 /** A mask layer on the GPU: a pool of blocks, and a table from block key to pool slot. */
@@ -28,7 +28,7 @@ const EMPTY_SLOT = 0;
 const SPARE_SLOT_COUNT = 64;
 
 const Layer = d.struct({
-  patientToVoxel: d.mat4x4f,
+  studyToMask: d.mat4x4f,
   blockCounts: d.vec3u,
   isDashed: d.u32,
   color: d.vec3f,
@@ -60,7 +60,7 @@ export const loadMaskVoxel = tgpu.fn(
   return d.f32((word >>> local.x) & 1);
 });
 
-export function createGpuMask(root: TgpuRoot, initialMask: Mask): GpuMask {
+export function createGpuMask(root: TgpuRoot, study: VoxelGrid, initialMask: Mask): GpuMask {
   const { queue } = root.device;
   const countKeys = (mask: Mask): number => countVoxels({ dims: getBlockCounts(mask.grid) });
   const capacity = initialMask.blocks.size + SPARE_SLOT_COUNT;
@@ -95,7 +95,7 @@ export function createGpuMask(root: TgpuRoot, initialMask: Mask): GpuMask {
       const { mask, color, opacity, isDashed = false } = maskLayer;
       if (mask !== uploadedLayer?.mask) uploadChangedBlocks(mask.blocks);
       layer.write({
-        patientToVoxel: createVoxelTransform(PATIENT_GRID, mask.grid),
+        studyToMask: createVoxelTransform(study, mask.grid),
         blockCounts: getBlockCounts(mask.grid),
         isDashed: Number(isDashed),
         color: parseColor(color),

@@ -1,22 +1,21 @@
-import { common, d, std, tgpu, type TgpuCommandEncoder } from "typegpu";
-import { parseColor } from "@/core/gpu/color";
-import { drawFullScreen } from "@/core/gpu/passes";
-import { cachePerFormat, cachePerKey } from "@/core/gpu/root-cache";
+import type { TgpuCommandEncoder } from "typegpu";
+import type { Pipeline } from "@/core/gpu/compile-pipelines";
+import { cachePerKey, cachePerVariant } from "@/core/gpu/root-cache";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
-import { isInsideVolume } from "@/core/volume/volume-sampling";
-import { createVoxelTransform, PATIENT_GRID, transformPoint } from "@/core/volume/voxel-transform";
 import type { RenderTarget } from "../view-renderer";
 import {
-  getFrameRect,
-  imageRaySlot,
-  ImageRect,
-  type ImageView,
-  type RayFunction,
-} from "./image-mapping";
-import { sampleImageIntensity, type IntensityImage } from "./intensity-image";
+  Display,
+  displayLayout,
+  isTonedSlot,
+  placeCellCorner,
+  shadeImage,
+} from "./display-shaders";
+import { getFrameRect, imageRaySlot, type ImageView, type RayFunction } from "./image-mapping";
+import type { IntensityImage } from "./intensity-image";
 
-/** Magnifies an `IntensityImage` to the target and applies the window and the tint. */
+/** Magnifies an `IntensityImage` to the target and applies the window. */
 interface ImageDisplay {
+  listPipelines(view: ImageView, format: GPUTextureFormat): Pipeline[];
   draw(
     encoder: TgpuCommandEncoder,
     view: ImageView,
@@ -26,92 +25,58 @@ interface ImageDisplay {
   destroy(): void;
 }
 
-const TINT_OPACITY = 0.45;
-
-const Tint = d.struct({ color: d.vec4f, start: d.vec3f, intensity: d.f32, end: d.vec3f });
-
-const Display = d.struct({
-  patientToVoxel: d.mat4x4f,
-  frame: ImageRect,
-  tint: Tint,
-  minMm: d.vec2f,
-  maxMm: d.vec2f,
-  latticeOriginMm: d.vec2f,
-  latticePitchMm: d.vec2f,
-  blackIntensity: d.f32,
-  whiteIntensity: d.f32,
-  sharpening: d.f32,
-});
-
-const layout = tgpu.bindGroupLayout({ display: { uniform: Display } });
-
-const computeTintOpacity = tgpu.fn(
-  [d.f32, d.vec3f],
-  d.f32,
-)((intensity, voxelIndex) => {
-  "use gpu";
-  const tint = layout.$.display.tint;
-  const coverage = (intensity - tint.intensity) / std.max(std.fwidth(intensity), 0.001) + 0.5;
-  const position = voxelIndex.add(0.5);
-  const isInBox = std.all(std.ge(position, tint.start)) && std.all(std.le(position, tint.end));
-  return std.select(0, std.saturate(coverage) * tint.color.w, isInBox);
-});
-
-const shadeImage = tgpu.fragmentFn({ in: { uv: d.vec2f }, out: d.vec4f })(({ uv }) => {
-  "use gpu";
-  const display = layout.$.display;
-  const pointMm = display.frame.minMm.add(uv.mul(display.frame.sizeMm));
-  const position = pointMm.sub(display.latticeOriginMm).div(display.latticePitchMm);
-  const intensity = sampleImageIntensity(position, display.sharpening);
-  const gray = std.saturate(
-    (intensity - display.blackIntensity) / (display.whiteIntensity - display.blackIntensity),
-  );
-  const voxelIndex = transformPoint(display.patientToVoxel, imageRaySlot.$(pointMm).originMm);
-  const tintOpacity = computeTintOpacity(intensity, voxelIndex);
-  const color = std.mix(d.vec3f(gray), display.tint.color.xyz, tintOpacity);
-  const isInImage = std.allEq(pointMm, std.clamp(pointMm, display.minMm, display.maxMm));
-  return d.vec4f(std.select(d.vec3f(), color, isInImage && isInsideVolume(voxelIndex)), 1);
-});
+const CORNERS_PER_CELL = 4;
+const OPAQUE_BLACK = [0, 0, 0, 1];
+const NO_TONING = { sharpening: 0, shadowGain: 1 };
 
 export const getDisplayPipeline = cachePerKey((computeRay: RayFunction) =>
-  cachePerFormat((root, format) =>
-    root.with(imageRaySlot, computeRay).createRenderPipeline({
-      vertex: common.fullScreenTriangle,
-      fragment: shadeImage,
-      targets: { format },
-    }),
+  cachePerVariant((root, format: GPUTextureFormat, isToned: boolean) =>
+    root
+      .with(imageRaySlot, computeRay)
+      .with(isTonedSlot, isToned)
+      .createRenderPipeline({
+        vertex: placeCellCorner,
+        fragment: shadeImage,
+        primitive: { topology: "triangle-strip" },
+        targets: { format },
+      }),
   ),
 );
 
-function encodeTint(tint: ImageView["tint"]): d.InferInput<typeof Tint> {
-  if (!tint) return { color: [0, 0, 0, 0], start: [0, 0, 0], end: [0, 0, 0], intensity: 0 };
-  const { intensity, cropBox } = tint.region;
-  return { color: [...parseColor(tint.color), TINT_OPACITY], ...cropBox, intensity };
-}
-
 export function createImageDisplay(volume: GpuVolume): ImageDisplay {
   const { root } = volume;
-  const patientToVoxel = createVoxelTransform(PATIENT_GRID, volume.study);
   const display = root.createUniform(Display);
-  const bindGroup = root.createBindGroup(layout, { display });
+  const displayBindGroup = root.createBindGroup(displayLayout, { display });
   return {
-    draw(encoder, { mapping, frame, window, tint }, image, target) {
-      const halfWidth = (window.isInverted ? -0.5 : 0.5) * window.width;
+    listPipelines: ({ mapping, toning }, format) => [
+      getDisplayPipeline(mapping.computeRay)(root, format, Boolean(toning)),
+    ],
+    draw(encoder, { mapping, frame, window, toning }, image, target) {
+      const { minMm, maxMm, cellCounts } = mapping;
       display.write({
-        patientToVoxel,
         frame: getFrameRect(frame),
-        tint: encodeTint(tint),
-        minMm: mapping.minMm,
-        maxMm: mapping.maxMm,
+        targetSize: [target.widthPx, target.heightPx],
+        minMm,
+        maxMm,
+        cellCounts,
         latticeOriginMm: image.lattice.originMm,
         latticePitchMm: image.lattice.pitchMm,
-        blackIntensity: window.center - halfWidth,
-        whiteIntensity: window.center + halfWidth,
-        sharpening: mapping.sharpening,
+        texelSize: [1 / image.textureSize[0], 1 / image.textureSize[1]],
+        blackIntensity: window.center - window.width / 2,
+        grayPerIntensity: 1 / window.width,
+        blackGray: Number(window.isInverted),
+        ...(toning ?? NO_TONING),
       });
-      const pipeline = getDisplayPipeline(mapping.computeRay)(root, target.format);
-      const bindGroups = [volume.bindGroup, mapping.bindGroup, image.bindGroup, bindGroup];
-      drawFullScreen(encoder, pipeline, bindGroups, { view: target.view });
+      const pass = encoder.beginRenderPass({
+        colorAttachments: { view: target.view, clearValue: OPAQUE_BLACK },
+      });
+      pass.setPipeline(
+        getDisplayPipeline(mapping.computeRay)(root, target.format, Boolean(toning)),
+      );
+      for (const { bindGroup } of [volume, mapping, image]) pass.setBindGroup(bindGroup);
+      pass.setBindGroup(displayBindGroup);
+      pass.draw(CORNERS_PER_CELL, cellCounts[0] * cellCounts[1]);
+      pass.end();
     },
     destroy: () => display.buffer.destroy(),
   };

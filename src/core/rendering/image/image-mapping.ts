@@ -3,8 +3,8 @@ import type { Vec2, Vec3 } from "@/core/geometry/vector";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { ImageAppearance, SliceViewSpec } from "../view-spec";
 
-/** The patient point that an image point shows, and the unit direction of its slab. */
-export const ImageRay = d.struct({ originMm: d.vec3f, direction: d.vec3f });
+/** The point of the study that an image point shows, and the direction of its slab. */
+export const ImageRay = d.struct({ voxelIndex: d.vec3f, voxelsPerMm: d.vec3f });
 
 export type RayFunction = (imagePointMm: d.v2f) => d.InferGPU<typeof ImageRay>;
 
@@ -25,8 +25,8 @@ export interface ImageMapping {
   readonly pitchMm: Vec3;
   /** True when those samples are centered on voxel columns, so that they need no filtering. */
   readonly isVoxelAligned: boolean;
-  /** The weight of an unsharp mask; 0 for none. */
-  readonly sharpening: number;
+  /** The number of columns and rows of cells within which `computeRay` is close to linear. */
+  readonly cellCounts: Vec2;
 }
 
 /** The part of an image that a view shows. */
@@ -36,9 +36,18 @@ interface ImageFrame {
   readonly mmPerPt: number;
 }
 
+/** Makes a thick slab read like a radiograph. */
+interface Toning {
+  /** The weight of an unsharp mask. */
+  readonly sharpening: number;
+  /** The slope at black of a tone curve that keeps black and white; 1 is linear. */
+  readonly shadowGain: number;
+}
+
 export interface ImageView extends ImageAppearance, Pick<SliceViewSpec, "tint"> {
   readonly mapping: ImageMapping;
   readonly frame: ImageFrame;
+  readonly toning?: Toning;
 }
 
 export const ImageRect = d.struct({ minMm: d.vec2f, sizeMm: d.vec2f });

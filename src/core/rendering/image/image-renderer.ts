@@ -1,34 +1,23 @@
 import type { MetalReducer } from "@/core/enhancement/metal/metal-reducer";
-import { clampValue } from "@/core/geometry/scalar";
+import {
+  arePipelinesCompiled,
+  compilePipelines,
+  type Pipeline,
+} from "@/core/gpu/compile-pipelines";
+import { clearView } from "@/core/gpu/passes";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
-import type { PixelSize, ViewRenderer } from "../view-renderer";
+import type { RenderTarget, ViewRenderer } from "../view-renderer";
 import { createImageDisplay } from "./image-display";
-import { getFrameRect, type ImageView } from "./image-mapping";
-import type { SampleLattice } from "./intensity-image";
+import type { ImageView } from "./image-mapping";
 import { createMaskOverlay } from "./mask-overlay";
 import { createReslicer } from "./reslicer";
+import { planLattice } from "./sample-lattice";
+import { createThresholdTint } from "./threshold-tint";
 
-/** Samples beyond the visible ones, for the filters that follow to read. */
-const LATTICE_MARGIN = 4;
-
-/** Covers the visible part of the image with one sample a voxel, or a pixel where that is larger. */
-function planLattice({ mapping, frame }: ImageView, { widthPx }: PixelSize): SampleLattice {
-  const { minMm, sizeMm } = getFrameRect(frame);
-  const mmPerPx = sizeMm[0] / widthPx;
-  const [x, y] = [0, 1].map((axis) => {
-    const stride = Math.max(1, Math.floor(mmPerPx / mapping.pitchMm[axis]));
-    const pitchMm = mapping.pitchMm[axis] * stride;
-    const getIndex = (positionMm: number): number =>
-      Math.floor(clampValue(positionMm, mapping.minMm[axis], mapping.maxMm[axis]) / pitchMm);
-    const startIndex = getIndex(minMm[axis]) - LATTICE_MARGIN;
-    const endIndex = getIndex(minMm[axis] + sizeMm[axis]) + LATTICE_MARGIN + 2;
-    return { originMm: startIndex * pitchMm, pitchMm, count: endIndex - startIndex };
-  });
-  return {
-    originMm: [x.originMm, y.originMm],
-    pitchMm: [x.pitchMm, y.pitchMm],
-    size: [x.count, y.count],
-  };
+/** A plain slice, which stands in for the few frames in which a view's own pipelines compile. */
+function createDraftView({ mapping, frame, window }: ImageView): ImageView {
+  const slab = { thicknessMm: 0, mode: "average" } as const;
+  return { mapping: { ...mapping, isVoxelAligned: true }, frame, window, slab };
 }
 
 /**
@@ -41,21 +30,35 @@ export function createImageRenderer(
 ): ViewRenderer<ImageView> {
   const reslicer = createReslicer(volume, metalReducer);
   const display = createImageDisplay(volume);
-  const maskOverlay = createMaskOverlay(volume.root);
+  const tint = createThresholdTint(volume);
+  const maskOverlay = createMaskOverlay(volume);
+  const stages = [reslicer, display, tint, maskOverlay] as const;
+
+  function listPipelines(view: ImageView, format: GPUTextureFormat): Pipeline[] {
+    return stages.flatMap((stage) => stage.listPipelines(view, format));
+  }
+
+  /** Returns false, having drawn nothing, when a pipeline is not compiled. */
+  function drawView(view: ImageView, target: RenderTarget): boolean {
+    if (!arePipelinesCompiled(listPipelines(view, target.format))) return false;
+    const encoder = volume.root.createCommandEncoder();
+    const image = reslicer.reslice(encoder, view, planLattice(view, target));
+    display.draw(encoder, view, image, target);
+    tint.draw(encoder, view, target);
+    maskOverlay.draw(encoder, view, target);
+    encoder.submit();
+    return true;
+  }
+
   return {
-    prepare: (view) => reslicer.prepare(view),
+    prepare: (view, format) => compilePipelines(listPipelines(view, format)),
     render(view, target) {
-      const encoder = volume.root.createCommandEncoder();
-      const image = reslicer.reslice(encoder, view, planLattice(view, target));
-      display.draw(encoder, view, image, target);
-      maskOverlay.draw(encoder, view, target);
-      encoder.submit();
-      return true;
+      if (drawView(view, target)) return true;
+      if (!drawView(createDraftView(view), target)) clearView(volume.root, target.view);
+      return false;
     },
     destroy() {
-      reslicer.destroy();
-      display.destroy();
-      maskOverlay.destroy();
+      for (const stage of stages) stage.destroy();
     },
   };
 }

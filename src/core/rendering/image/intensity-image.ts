@@ -1,18 +1,13 @@
 import { d, std, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
 import type { Vec2 } from "@/core/geometry/vector";
 import { getNearestSampler } from "@/core/gpu/samplers";
-import { computeBSplineWeights, computeCatmullRomWeights } from "./cubic-filter";
-
-/** Regularly spaced points in image coordinates. */
-export interface SampleLattice {
-  readonly originMm: Vec2;
-  readonly pitchMm: Vec2;
-  readonly size: Vec2;
-}
+import type { SampleLattice } from "./sample-lattice";
 
 /** Intensities on a lattice, before windowing. */
 export interface IntensityImage {
   readonly lattice: SampleLattice;
+  /** At least the lattice's size. */
+  readonly textureSize: Vec2;
   /** Fills `intensityInputLayout`. */
   readonly bindGroup: TgpuBindGroup;
 }
@@ -27,6 +22,7 @@ export const INTENSITY_OUTPUT = { storageTexture: d.textureStorage2d("r32float",
 
 interface IntensityTexture {
   readonly view: GPUTextureView;
+  readonly size: Vec2;
   readonly inputBindGroup: TgpuBindGroup;
   readonly destroy: () => void;
 }
@@ -39,7 +35,7 @@ export function createIntensityTexture(root: TgpuRoot, size: [number, number]): 
     intensities: view,
     nearestSampler: getNearestSampler(root),
   });
-  return { view, inputBindGroup, destroy: () => texture.destroy() };
+  return { view, size, inputBindGroup, destroy: () => texture.destroy() };
 }
 
 export const loadImageIntensity = tgpu.fn(
@@ -64,37 +60,24 @@ const gatherIntensities = tgpu.fn(
   ).wzxy;
 });
 
-/** Interpolates bicubically without undershoot, and adds an unsharp mask times `sharpening`. */
-export const sampleImageIntensity = tgpu.fn(
-  [d.vec2f, d.f32],
-  d.f32,
-)((position, sharpening) => {
+/** Returns the 4 × 4 texels around `position`, each row of them as a column of the matrix. */
+export const gatherNeighborhood = tgpu.fn(
+  [d.vec2f, d.vec2f],
+  d.mat4x4f,
+)((position, texelSize) => {
   "use gpu";
-  const size = d.vec2f(std.textureDimensions(intensityInputLayout.$.intensities));
   const uvs = std
     .floor(position)
     .xyxy.add(d.vec4f(0, 0, 2, 2))
-    .div(size.xyxy);
+    .mul(texelSize.xyxy);
   const topLeft = gatherIntensities(uvs.xy);
   const topRight = gatherIntensities(uvs.zy);
   const bottomLeft = gatherIntensities(uvs.xw);
   const bottomRight = gatherIntensities(uvs.zw);
-  const rows = d.mat4x4f(
+  return d.mat4x4f(
     d.vec4f(topLeft.xy, topRight.xy),
     d.vec4f(topLeft.zw, topRight.zw),
     d.vec4f(bottomLeft.xy, bottomRight.xy),
     d.vec4f(bottomLeft.zw, bottomRight.zw),
   );
-  const fraction = std.fract(position);
-  const intensity = std.dot(
-    rows.mul(computeCatmullRomWeights(fraction.y)),
-    computeCatmullRomWeights(fraction.x),
-  );
-  const blurred = std.dot(
-    rows.mul(computeBSplineWeights(fraction.y)),
-    computeBSplineWeights(fraction.x),
-  );
-  const minima = std.min(topLeft, topRight, bottomLeft, bottomRight);
-  const sharpened = intensity + sharpening * (intensity - blurred);
-  return std.max(sharpened, std.min(minima.x, minima.y, minima.z, minima.w));
 });

@@ -1,9 +1,11 @@
-import { common, type TgpuCommandEncoder, type TgpuRoot } from "typegpu";
+import { common, type TgpuCommandEncoder } from "typegpu";
 import type { Vec2 } from "@/core/geometry/vector";
-import { drawFullScreen } from "@/core/gpu/passes";
-import { cachePerFormat, cachePerKey, cachePerRoot } from "@/core/gpu/root-cache";
+import type { Pipeline } from "@/core/gpu/compile-pipelines";
+import { drawFullScreen, OVERLAY_BLEND } from "@/core/gpu/passes";
+import { cachePerKey, cachePerRoot, cachePerVariant } from "@/core/gpu/root-cache";
 import { getLinearSampler } from "@/core/gpu/samplers";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
+import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { RenderTarget } from "../view-renderer";
 import type { MaskLayer } from "../view-spec";
 import { createGpuMask, type GpuMask } from "./gpu-mask";
@@ -19,6 +21,7 @@ import { countSlabSteps } from "./reslicer";
 
 /** Draws a view's masks over its image. */
 interface MaskOverlay {
+  listPipelines(view: ImageView, format: GPUTextureFormat): Pipeline[];
   draw(encoder: TgpuCommandEncoder, view: ImageView, target: RenderTarget): void;
   destroy(): void;
 }
@@ -36,21 +39,15 @@ const getCoveragePipeline = cachePerKey((computeRay: RayFunction) =>
   ),
 );
 
-const getOutlinePipeline = cachePerFormat((root, format) =>
+const getOutlinePipeline = cachePerVariant((root, format: GPUTextureFormat) =>
   root.createRenderPipeline({
     vertex: common.fullScreenTriangle,
     fragment: shadeOutline,
-    targets: {
-      format,
-      blend: {
-        color: { srcFactor: "src-alpha", dstFactor: "one-minus-src-alpha" },
-        alpha: { srcFactor: "zero", dstFactor: "one" },
-      },
-    },
+    targets: { format, blend: OVERLAY_BLEND },
   }),
 );
 
-export function createMaskOverlay(root: TgpuRoot): MaskOverlay {
+export function createMaskOverlay({ root, study }: GpuVolume): MaskOverlay {
   const frameUniform = root.createUniform(MaskFrame);
   const frameBindGroup = root.createBindGroup(maskFrameLayout, { frame: frameUniform });
   const scratch = createScratchResources((size) => {
@@ -69,7 +66,7 @@ export function createMaskOverlay(root: TgpuRoot): MaskOverlay {
     let gpuMask = gpuMasks.get(layer.id);
     if (!gpuMask?.canHold(layer.mask)) {
       gpuMask?.destroy();
-      gpuMask = createGpuMask(root, layer.mask);
+      gpuMask = createGpuMask(root, study, layer.mask);
     }
     gpuMasks.delete(layer.id);
     gpuMasks.set(layer.id, gpuMask);
@@ -86,6 +83,10 @@ export function createMaskOverlay(root: TgpuRoot): MaskOverlay {
   }
 
   return {
+    listPipelines: ({ mapping, masks = [] }, format) =>
+      masks.length > 0
+        ? [getCoveragePipeline(mapping.computeRay)(root), getOutlinePipeline(root, format)]
+        : [],
     draw(encoder, { mapping, frame, slab, masks = [] }, target) {
       if (masks.length === 0) return;
       const coverageSize: Vec2 = [Math.ceil(frame.size.widthPt), Math.ceil(frame.size.heightPt)];

@@ -44,8 +44,8 @@ export const shadeCoverage = tgpu.fragmentFn({ in: { uv: d.vec2f }, out: d.vec4f
   "use gpu";
   const frame = maskFrameLayout.$.frame;
   const ray = imageRaySlot.$(frame.rect.minMm.add(uv.mul(frame.rect.sizeMm)));
-  const center = transformPoint(maskLayout.$.layer.patientToVoxel, ray.originMm);
-  const step = transformVector(maskLayout.$.layer.patientToVoxel, ray.direction.mul(frame.stepMm));
+  const center = transformPoint(maskLayout.$.layer.studyToMask, ray.voxelIndex);
+  const step = transformVector(maskLayout.$.layer.studyToMask, ray.voxelsPerMm.mul(frame.stepMm));
   let coverage = sampleMask(center);
   for (let index = d.f32(1); index <= frame.halfStepCount && coverage < 1; index += 1) {
     const behind = loadMaskVoxel(d.vec3i(std.round(center.add(step.mul(index)))));

@@ -1,4 +1,4 @@
-import { d, std, tgpu, type TgpuRoot } from "typegpu";
+import { d, tgpu, type TgpuRoot } from "typegpu";
 import {
   convertPatientToPlane,
   getPlaneNormal,
@@ -8,6 +8,7 @@ import {
 import { computeDot, computeLength, type Vec2, type Vec3 } from "@/core/geometry/vector";
 import {
   computeGridExtentMm,
+  convertPatientToVoxel,
   convertVectorToVoxel,
   getGridAxes,
   getGridCenterMm,
@@ -25,9 +26,15 @@ interface PlaneMapper {
 /** Over 1,000 voxels, an axis within this cosine of a grid axis drifts by under 0.05 voxel. */
 const MIN_ALIGNED_COSINE = 1 - 1e-9;
 
-const Plane = d.struct({ originMm: d.vec3f, rightAxis: d.vec3f, downAxis: d.vec3f });
+/** A voxel index, and the change in it over 1 mm in each direction. */
+export const VoxelPlane = d.struct({
+  origin: d.vec3f,
+  right: d.vec3f,
+  down: d.vec3f,
+  normal: d.vec3f,
+});
 
-const layout = tgpu.bindGroupLayout({ plane: { uniform: Plane } });
+const layout = tgpu.bindGroupLayout({ plane: { uniform: VoxelPlane } });
 
 export const computePlaneRay = tgpu.fn(
   [d.vec2f],
@@ -36,13 +43,25 @@ export const computePlaneRay = tgpu.fn(
   "use gpu";
   const plane = layout.$.plane;
   return ImageRay({
-    originMm: plane.originMm.add(plane.rightAxis.mul(pointMm.x)).add(plane.downAxis.mul(pointMm.y)),
-    direction: std.cross(plane.rightAxis, plane.downAxis),
+    voxelIndex: plane.origin.add(plane.right.mul(pointMm.x)).add(plane.down.mul(pointMm.y)),
+    voxelsPerMm: plane.normal,
   });
 });
 
+export function encodeVoxelPlane(
+  grid: VoxelGrid,
+  plane: SlicePlane,
+): d.InferInput<typeof VoxelPlane> {
+  return {
+    origin: convertPatientToVoxel(grid, plane.originMm),
+    right: convertVectorToVoxel(grid, plane.rightAxis),
+    down: convertVectorToVoxel(grid, plane.downAxis),
+    normal: convertVectorToVoxel(grid, getPlaneNormal(plane)),
+  };
+}
+
 export function createPlaneMapper(root: TgpuRoot, grid: VoxelGrid): PlaneMapper {
-  const uniform = root.createUniform(Plane);
+  const uniform = root.createUniform(VoxelPlane);
   const bindGroup = root.createBindGroup(layout, { plane: uniform });
   const gridAxes = getGridAxes(grid);
   const gridCenterMm = getGridCenterMm(grid);
@@ -56,7 +75,7 @@ export function createPlaneMapper(root: TgpuRoot, grid: VoxelGrid): PlaneMapper 
       // With the first voxel at the image's origin, the samples of an aligned plane are voxels.
       const anchorMm = projectOnPlane(plane, grid.originMm);
       const imagePlane = { originMm: anchorMm, rightAxis, downAxis };
-      uniform.write(imagePlane);
+      uniform.write(encodeVoxelPlane(grid, imagePlane));
       const [centerX, centerY] = convertPatientToPlane(imagePlane, gridCenterMm);
       const halfWidthMm = computeGridExtentMm(grid, rightAxis) / 2;
       const halfHeightMm = computeGridExtentMm(grid, downAxis) / 2;
@@ -69,7 +88,7 @@ export function createPlaneMapper(root: TgpuRoot, grid: VoxelGrid): PlaneMapper 
           maxMm: [centerX + halfWidthMm, centerY + halfHeightMm],
           pitchMm: [getPitchMm(rightAxis), getPitchMm(downAxis), getPitchMm(getPlaneNormal(plane))],
           isVoxelAligned: isGridAxis(rightAxis) && isGridAxis(downAxis),
-          sharpening: 0,
+          cellCounts: [1, 1],
         },
       };
     },

@@ -7,7 +7,6 @@ import {
   sampleIntensityOnAxis,
   volumeLayout,
 } from "@/core/volume/volume-sampling";
-import { transformPoint, transformVector } from "@/core/volume/voxel-transform";
 import { intersectBox } from "../ray-box";
 import { sampleIntensityCubic } from "./cubic-filter";
 import { imageRaySlot } from "./image-mapping";
@@ -21,9 +20,10 @@ import { INTENSITY_OUTPUT } from "./intensity-image";
 export type VoxelFilter = "aligned" | "linear" | "cubic" | "dithered";
 
 export const voxelFilterSlot = tgpu.slot<VoxelFilter>();
+export const isSlabSlot = tgpu.slot<boolean>();
+export const reducesMetalSlot = tgpu.slot<boolean>();
 
 export const Reslicing = d.struct({
-  patientToVoxel: d.mat4x4f,
   originMm: d.vec2f,
   pitchMm: d.vec2f,
   size: d.vec2u,
@@ -44,7 +44,7 @@ const DITHER_INCREMENT = d.vec3f(0.8191725, 0.6710436, 0.5497005);
 /** Keeps a sample on an outermost voxel center inside the volume despite rounding. */
 const EDGE_TOLERANCE = 0.01;
 
-const sampleRay = tgpu.fn(
+const filterVoxels = tgpu.fn(
   [d.vec3f, d.f32],
   d.f32,
 )((voxelIndex, stepIndex) => {
@@ -62,6 +62,19 @@ const sampleRay = tgpu.fn(
   return sampleIntensity(voxelIndex);
 });
 
+const sampleRay = tgpu.fn(
+  [d.vec3f, d.f32],
+  d.f32,
+)((voxelIndex, stepIndex) => {
+  "use gpu";
+  const intensity = filterVoxels(voxelIndex, stepIndex);
+  if (reducesMetalSlot.$) {
+    const strength = resliceLayout.$.reslicing.metalReductionStrength;
+    return applyMetalCorrection(intensity, voxelIndex, strength);
+  }
+  return intensity;
+});
+
 /** Combines the part of the slab that is inside the volume. `center` is inside it. */
 const projectSlab = tgpu.fn(
   [d.vec3f, d.vec3f],
@@ -69,7 +82,6 @@ const projectSlab = tgpu.fn(
 )((center, step) => {
   "use gpu";
   const halfStepCount = resliceLayout.$.reslicing.halfStepCount;
-  const strength = resliceLayout.$.reslicing.metalReductionStrength;
   const maxCorner = d.vec3f(volumeLayout.$.format.dims).sub(1 - EDGE_TOLERANCE);
   const inside = intersectBox(center, step, d.vec3f(-EDGE_TOLERANCE), maxCorner);
   const reach = std.ceil(halfStepCount - 0.5 - EDGE_TOLERANCE);
@@ -78,8 +90,7 @@ const projectSlab = tgpu.fn(
   let weightSum = d.f32(0);
   let maximum = d.f32(-65536);
   for (let index = std.max(-reach, std.ceil(inside.x)); index <= lastIndex; index += 1) {
-    const voxelIndex = center.add(step.mul(index));
-    const intensity = applyMetalCorrection(sampleRay(voxelIndex, index), voxelIndex, strength);
+    const intensity = sampleRay(center.add(step.mul(index)), index);
     const weight = std.min(halfStepCount + 0.5 - std.abs(index), 1);
     sum += intensity * weight;
     weightSum += weight;
@@ -95,8 +106,9 @@ export const resliceVolume = defineGridKernel(({ id }) => {
     return;
   }
   const ray = imageRaySlot.$(reslicing.originMm.add(d.vec2f(id.xy).mul(reslicing.pitchMm)));
-  const voxelIndex = transformPoint(reslicing.patientToVoxel, ray.originMm);
-  const center = std.clamp(voxelIndex, d.vec3f(), d.vec3f(volumeLayout.$.format.dims).sub(1));
-  const step = transformVector(reslicing.patientToVoxel, ray.direction.mul(reslicing.stepMm));
-  std.textureStore(resliceLayout.$.output, id.xy, d.vec4f(projectSlab(center, step)));
+  const center = std.clamp(ray.voxelIndex, d.vec3f(), d.vec3f(volumeLayout.$.format.dims).sub(1));
+  const intensity = isSlabSlot.$
+    ? projectSlab(center, ray.voxelsPerMm.mul(reslicing.stepMm))
+    : sampleRay(center, 0);
+  std.textureStore(resliceLayout.$.output, id.xy, d.vec4f(intensity));
 });

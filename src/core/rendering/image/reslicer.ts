@@ -1,27 +1,33 @@
 import type { TgpuCommandEncoder, TgpuComputePipeline } from "typegpu";
 import type { MetalReducer } from "@/core/enhancement/metal/metal-reducer";
-import { createSuperResolver } from "@/core/enhancement/super-resolution/super-resolver";
+import {
+  createSuperResolver,
+  getSuperResolutionPipelines,
+} from "@/core/enhancement/super-resolution/super-resolver";
+import type { Pipeline } from "@/core/gpu/compile-pipelines";
 import { dispatchGrid } from "@/core/gpu/passes";
-import { cachePerKey, cachePerRoot } from "@/core/gpu/root-cache";
+import { cachePerKey, cachePerVariant } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
-import { createVoxelTransform, PATIENT_GRID } from "@/core/volume/voxel-transform";
 import type { Enhancement, Slab } from "../view-spec";
 import { imageRaySlot, type ImageMapping, type ImageView, type RayFunction } from "./image-mapping";
-import { createIntensityTexture, type IntensityImage, type SampleLattice } from "./intensity-image";
+import { createIntensityTexture, type IntensityImage } from "./intensity-image";
 import {
+  isSlabSlot,
+  reducesMetalSlot,
   resliceLayout,
   resliceVolume,
   Reslicing,
   voxelFilterSlot,
   type VoxelFilter,
 } from "./reslice-kernel";
+import type { SampleLattice } from "./sample-lattice";
 
 export type ResliceRequest = Pick<ImageView, "mapping" | "slab" | "enhancement">;
 
 /** Samples the volume along a mapping's rays and enhances it. Each result is valid until the next one. */
 interface Reslicer {
-  prepare(request: ResliceRequest): Promise<void>;
+  listPipelines(request: ResliceRequest): Pipeline[];
   reslice(
     encoder: TgpuCommandEncoder,
     request: ResliceRequest,
@@ -33,20 +39,15 @@ interface Reslicer {
 const MIN_DITHERED_STEP_COUNT = 24;
 const NO_ENHANCEMENT: Enhancement = { superResolutionStrength: 0, metalReductionStrength: 0 };
 
-export const getReslicePipelines = cachePerKey((computeRay: RayFunction) =>
-  cachePerRoot((root) => {
-    const createPipeline = (filter: VoxelFilter): TgpuComputePipeline =>
-      root
-        .with(imageRaySlot, computeRay)
-        .with(voxelFilterSlot, filter)
-        .createComputePipeline({ compute: resliceVolume });
-    return {
-      aligned: createPipeline("aligned"),
-      linear: createPipeline("linear"),
-      cubic: createPipeline("cubic"),
-      dithered: createPipeline("dithered"),
-    };
-  }),
+export const getReslicePipeline = cachePerKey((computeRay: RayFunction) =>
+  cachePerVariant((root, filter: VoxelFilter, isSlab: boolean, reducesMetal: boolean) =>
+    root
+      .with(imageRaySlot, computeRay)
+      .with(voxelFilterSlot, filter)
+      .with(isSlabSlot, isSlab)
+      .with(reducesMetalSlot, reducesMetal)
+      .createComputePipeline({ compute: resliceVolume }),
+  ),
 );
 
 /** A slab is at least one voxel thick. */
@@ -64,7 +65,6 @@ function selectFilter({ mapping, slab }: ResliceRequest): VoxelFilter {
 
 export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): Reslicer {
   const { root } = volume;
-  const patientToVoxel = createVoxelTransform(PATIENT_GRID, volume.study);
   const reslicing = root.createUniform(Reslicing);
   const scratch = createScratchResources((size) => {
     const texture = createIntensityTexture(root, size);
@@ -74,18 +74,24 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
     };
   });
   const superResolver = createSuperResolver(volume);
-  const getPipeline = (request: ResliceRequest): TgpuComputePipeline =>
-    getReslicePipelines(request.mapping.computeRay)(root)[selectFilter(request)];
+
+  function getPipeline(request: ResliceRequest): TgpuComputePipeline {
+    const { mapping, slab, enhancement = NO_ENHANCEMENT } = request;
+    const isSlab = countSlabSteps(mapping, slab) > 1;
+    const reducesMetal = enhancement.metalReductionStrength > 0;
+    return getReslicePipeline(mapping.computeRay)(
+      root,
+      selectFilter(request),
+      isSlab,
+      reducesMetal,
+    );
+  }
 
   return {
-    async prepare(request) {
-      const { superResolutionStrength, metalReductionStrength } =
-        request.enhancement ?? NO_ENHANCEMENT;
-      // A pane may draw with this pipeline at any moment, which `initAsync` would make throw.
-      getPipeline(request).initSync();
-      if (superResolutionStrength > 0) await superResolver.prepare();
-      if (metalReductionStrength > 0) await metalReducer.correctSlices();
-    },
+    listPipelines: (request) => [
+      getPipeline(request),
+      ...(request.enhancement?.superResolutionStrength ? getSuperResolutionPipelines(root) : []),
+    ],
     reslice(encoder, request, lattice) {
       const { mapping, slab } = request;
       const { superResolutionStrength, metalReductionStrength } =
@@ -93,7 +99,6 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
       const output = scratch.reserve(...lattice.size);
       reslicing.write({
         ...lattice,
-        patientToVoxel,
         stepMm: mapping.pitchMm[2],
         halfStepCount: countSlabSteps(mapping, slab) / 2,
         isMaximum: Number(slab.mode === "maximum"),
@@ -106,7 +111,7 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
         output.bindGroup,
       ];
       dispatchGrid(encoder, getPipeline(request), bindGroups, lattice.size);
-      const image = { lattice, bindGroup: output.inputBindGroup };
+      const image = { lattice, textureSize: output.size, bindGroup: output.inputBindGroup };
       return superResolutionStrength > 0
         ? superResolver.upscale(encoder, image, superResolutionStrength)
         : image;

@@ -6,13 +6,13 @@ import type { SliceViewSpec } from "../view-spec";
 import { getDisplayPipeline } from "./image-display";
 import type { ImageView } from "./image-mapping";
 import { computePlaneRay, createPlaneMapper } from "./plane-mapping";
-import { getReslicePipelines } from "./reslicer";
+import { getReslicePipeline } from "./reslicer";
 
 /** Compiles what an orthogonal slice needs. No slice may be drawn until this resolves. */
 export function compileSlicePipelines(root: TgpuRoot, format: GPUTextureFormat): Promise<void> {
   return compilePipelines([
-    getReslicePipelines(computePlaneRay)(root).aligned,
-    getDisplayPipeline(computePlaneRay)(root, format),
+    getReslicePipeline(computePlaneRay)(root, "aligned", false, false),
+    getDisplayPipeline(computePlaneRay)(root, format, false),
   ]);
 }
 
@@ -30,7 +30,7 @@ export function createSliceRenderer(
   }
 
   return {
-    prepare: (spec) => imageRenderer.prepare(createImageView(spec)),
+    prepare: (spec, format) => imageRenderer.prepare(createImageView(spec), format),
     render: (spec, target) => imageRenderer.render(createImageView(spec), target),
     destroy: () => planeMapper.destroy(),
   };

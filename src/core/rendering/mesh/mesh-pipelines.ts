@@ -1,5 +1,5 @@
 import { common } from "typegpu";
-import { cachePerFormat, cachePerRoot } from "@/core/gpu/root-cache";
+import { cachePerRoot, cachePerVariant } from "@/core/gpu/root-cache";
 import { compositeLayers } from "./composite-shader";
 import { DEPTH_FORMAT, LAYER_FORMAT } from "./layer-targets";
 import {
@@ -42,7 +42,7 @@ export const getMeshPipelines = cachePerRoot((root) => {
   };
 });
 
-export const getCompositePipeline = cachePerFormat((root, format) =>
+export const getCompositePipeline = cachePerVariant((root, format: GPUTextureFormat) =>
   root.createRenderPipeline({
     vertex: common.fullScreenTriangle,
     fragment: compositeLayers,

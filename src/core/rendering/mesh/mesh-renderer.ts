@@ -1,8 +1,12 @@
 import { d, type TgpuBindGroup, type TgpuRoot } from "typegpu";
 import { scaleVector } from "@/core/geometry/vector";
 import { parseColor } from "@/core/gpu/color";
-import { compilePipelines } from "@/core/gpu/compile-pipelines";
-import { drawFullScreen } from "@/core/gpu/passes";
+import {
+  arePipelinesCompiled,
+  compilePipelines,
+  type Pipeline,
+} from "@/core/gpu/compile-pipelines";
+import { clearView, drawFullScreen } from "@/core/gpu/passes";
 import type { RenderTarget, ViewRenderer } from "../view-renderer";
 import type { MeshViewSpec } from "../view-spec";
 import { createLayerTargets, type LayerTargets } from "./layer-targets";
@@ -51,8 +55,10 @@ function createFrameBuffers(
 export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
   const surfaceCache = createSurfaceCache(root);
   let cachedTargets: LayerTargets | undefined;
-  /** A pipeline throws when it is used while it compiles. */
-  let isCompiled = false;
+
+  function listPipelines(format: GPUTextureFormat): Pipeline[] {
+    return [...Object.values(getMeshPipelines(root)), getCompositePipeline(root, format)];
+  }
 
   function reserveTargets(target: RenderTarget): LayerTargets {
     if (cachedTargets?.widthPx !== target.widthPx || cachedTargets.heightPx !== target.heightPx) {
@@ -64,12 +70,11 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
 
   return {
     render(spec, target) {
-      const encoder = root.createCommandEncoder();
-      if (!isCompiled) {
-        encoder.beginRenderPass({ colorAttachments: { view: target.view } }).end();
-        encoder.submit();
+      if (!arePipelinesCompiled(listPipelines(target.format))) {
+        clearView(root, target.view);
         return false;
       }
+      const encoder = root.createCommandEncoder();
       const meshes = spec.masks.map(({ id, opacity }, colorIndex) => ({
         colorIndex,
         opacity,
@@ -90,9 +95,8 @@ export function createMeshRenderer(root: TgpuRoot): ViewRenderer<MeshViewSpec> {
       buffers.destroy();
       return spec.masks.every(({ id, mask }) => surfaceCache.getSurface(id)?.mask === mask);
     },
-    async prepare({ masks }) {
-      await compilePipelines(Object.values(getMeshPipelines(root)));
-      isCompiled = true;
+    async prepare({ masks }, format) {
+      await compilePipelines(listPipelines(format));
       await surfaceCache.updateLayers(masks);
     },
     destroy() {

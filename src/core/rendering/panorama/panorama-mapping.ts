@@ -11,6 +11,7 @@ import { computeVoxelStepMm } from "@/core/geometry/slice-stack";
 import { computeGridExtentMm, getGridCenterMm, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { TROUGH_STATION_COUNT, type FocalTrough } from "@/core/study/records/arch";
 import { ImageRay, type ImageMapping } from "../image/image-mapping";
+import { encodeVoxelPlane, VoxelPlane } from "../image/plane-mapping";
 import type { PanoramaViewSpec } from "../view-spec";
 
 /** Maps panoramas. They share their uniform buffers, so submit each before mapping the next. */
@@ -20,17 +21,14 @@ interface PanoramaMapper {
 }
 
 const LAST_SEGMENT_INDEX = ARCH_SAMPLE_COUNT - 2;
-/** The unsharp mask is one voxel wide, so finer voxels need more of it to look as crisp. */
-const SHARPENING_MM = 1;
-const MAX_SHARPENING = 4;
+/** About 2 mm wide, over which the arch strays under 0.05 mm from a line. */
+const CELL_COUNTS = [96, 8] as const;
 const LEVELS = d.vec4f(...TROUGH_LEVELS);
 
 const Surface = d.struct({
-  originMm: d.vec3f,
+  plane: VoxelPlane,
   startMm: d.f32,
-  rightAxis: d.vec3f,
   stepMm: d.f32,
-  downAxis: d.vec3f,
   buccalOffsetMm: d.f32,
 });
 
@@ -77,18 +75,16 @@ const computePanoramaRay = tgpu.fn(
     layout.$.samples[index + 1],
     position - d.f32(index),
   );
-  const buccal = std.normalize(
-    surface.rightAxis.mul(curveSample.w).sub(surface.downAxis.mul(curveSample.z)),
-  );
-  const inferior = std.cross(surface.downAxis, surface.rightAxis);
-  const archPointMm = surface.originMm
-    .add(surface.rightAxis.mul(curveSample.x))
-    .add(surface.downAxis.mul(curveSample.y));
+  const plane = surface.plane;
+  const tangent = std.normalize(curveSample.zw);
+  const buccal = plane.right.mul(tangent.y).sub(plane.down.mul(tangent.x));
   return ImageRay({
-    originMm: archPointMm
+    voxelIndex: plane.origin
+      .add(plane.right.mul(curveSample.x))
+      .add(plane.down.mul(curveSample.y))
       .add(buccal.mul(surface.buccalOffsetMm + sampleTrough(imagePointMm)))
-      .add(inferior.mul(imagePointMm.y)),
-    direction: buccal,
+      .sub(plane.normal.mul(imagePointMm.y)),
+    voxelsPerMm: buccal,
   });
 });
 
@@ -117,7 +113,7 @@ export function createPanoramaMapper(root: TgpuRoot, grid: VoxelGrid): PanoramaM
     mapPanorama(spec) {
       const { curve, buccalOffsetMm } = spec;
       const { plane, startMm, endMm, stepMm } = curve;
-      surface.write({ ...plane, startMm, stepMm, buccalOffsetMm });
+      surface.write({ plane: encodeVoxelPlane(grid, plane), startMm, stepMm, buccalOffsetMm });
       samples.buffer.write(encodeSamples(curve));
       trough.buffer.write(encodeTrough(spec.trough));
       const superior = getPlaneNormal(plane);
@@ -134,7 +130,7 @@ export function createPanoramaMapper(root: TgpuRoot, grid: VoxelGrid): PanoramaM
         maxMm: [endMm, centerDepthMm + halfHeightMm],
         pitchMm: [axialPitchMm, computeVoxelStepMm(grid, superior), axialPitchMm],
         isVoxelAligned: false,
-        sharpening: Math.min(SHARPENING_MM / axialPitchMm, MAX_SHARPENING),
+        cellCounts: CELL_COUNTS,
       };
     },
     destroy() {

@@ -57,7 +57,7 @@ const shadeCapsule = tgpu.fragmentFn({
 /** A capsule is brightest on its axis, so keeping the maximum joins capsules without seams. */
 const KEEP_MAXIMUM = { operation: "max", srcFactor: "one", dstFactor: "one" } as const;
 
-const getPipeline = cachePerRoot((root) =>
+export const getTubePipeline = cachePerRoot((root) =>
   root.createRenderPipeline({
     attribs: capsuleLayout.attrib,
     vertex: placeCapsuleQuad,
@@ -90,7 +90,7 @@ export function createTubeLayer(root: TgpuRoot): TubeLayer {
       if (capsules.length === 0) return;
       const buffer = scratch.reserve(capsules.length, 1);
       buffer.write(capsules);
-      pass.setPipeline(getPipeline(root));
+      pass.setPipeline(getTubePipeline(root));
       pass.setVertexBuffer(capsuleLayout, buffer);
       for (const bindGroup of bindGroups) pass.setBindGroup(bindGroup);
       pass.draw(QUAD_VERTEX_COUNT, capsules.length);

@@ -1,5 +1,5 @@
 import { common, type TgpuRenderPipeline } from "typegpu";
-import { cachePerFormat, cachePerRoot } from "@/core/gpu/root-cache";
+import { cachePerRoot, cachePerVariant } from "@/core/gpu/root-cache";
 import { shadeComposite } from "./composite-shader";
 import { shadeOcclusion } from "./occlusion-shader";
 import { shadeSurface } from "./surface-shader";
@@ -41,6 +41,6 @@ export const getOcclusionPipeline = cachePerRoot((root) =>
   }),
 );
 
-export const getCompositePipeline = cachePerFormat((root, format) =>
+export const getCompositePipeline = cachePerVariant((root, format: GPUTextureFormat) =>
   root.createRenderPipeline({ vertex, fragment: shadeComposite, targets: { format } }),
 );

@@ -1,6 +1,11 @@
 import type { TgpuBindGroup, TgpuCommandEncoder, TgpuRenderPipeline, TgpuRoot } from "typegpu";
 import type { Vec2, Vec3 } from "@/core/geometry/vector";
-import { drawFullScreen } from "@/core/gpu/passes";
+import {
+  arePipelinesCompiled,
+  compilePipelines,
+  type Pipeline,
+} from "@/core/gpu/compile-pipelines";
+import { clearView, drawFullScreen } from "@/core/gpu/passes";
 import { getLinearSampler } from "@/core/gpu/samplers";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
@@ -10,7 +15,7 @@ import { compositeLayout } from "./composite-shader";
 import { createDensityField, type DensityField } from "./density-field";
 import { geometryLayout } from "./occlusion-shader";
 import { pickSurface } from "./pick-surface";
-import { createTubeLayer } from "./tube-layer";
+import { createTubeLayer, getTubePipeline } from "./tube-layer";
 import {
   COLOR_FORMAT,
   GEOMETRY_FORMAT,
@@ -60,8 +65,6 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
   const scratch = createScratchResources((size) => createFrameTextures(root, size));
   const tubeLayer = createTubeLayer(root);
   const lifetime = new AbortController();
-  /** A pipeline throws when it is used while it compiles. */
-  const compiledRayPipelines = new Set<TgpuRenderPipeline>();
   let field: DensityField | undefined;
   let pendingField: Promise<DensityField> | undefined;
 
@@ -78,6 +81,15 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
 
   function getRayPipeline({ preset, region }: VolumeViewSpec): TgpuRenderPipeline {
     return getRayPipelines(root)[region ? "bone" : preset];
+  }
+
+  function listPipelines(spec: VolumeViewSpec, format: GPUTextureFormat): Pipeline[] {
+    return [
+      getRayPipeline(spec),
+      getOcclusionPipeline(root),
+      getTubePipeline(root),
+      getCompositePipeline(root, format),
+    ];
   }
 
   function encodeFrame(
@@ -108,19 +120,18 @@ export function createVolumeRenderer(volume: GpuVolume): VolumeRenderer {
   }
 
   return {
-    async prepare(spec) {
-      await loadField();
-      await getRayPipeline(spec).initAsync();
-      await getOcclusionPipeline(root).initAsync();
-      compiledRayPipelines.add(getRayPipeline(spec));
+    async prepare(spec, format) {
+      await Promise.all([loadField(), compilePipelines(listPipelines(spec, format))]);
     },
     render(spec, target) {
+      if (!field || !arePipelinesCompiled(listPipelines(spec, target.format))) {
+        clearView(root, target.view);
+        return false;
+      }
       const encoder = root.createCommandEncoder();
-      const isPrepared = compiledRayPipelines.has(getRayPipeline(spec));
-      if (field && isPrepared) encodeFrame(encoder, field, spec, target);
-      else encoder.beginRenderPass({ colorAttachments: { view: target.view } }).end();
+      encodeFrame(encoder, field, spec, target);
       encoder.submit();
-      return isPrepared;
+      return true;
     },
     pickSurface: async (spec, positionPt) =>
       pickSurface(volume, await loadField(), spec, positionPt),

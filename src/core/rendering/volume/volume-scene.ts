@@ -43,7 +43,6 @@ export const VolumeScene = d.struct({
   sizePx: d.vec2f,
   softTissueDensity: d.f32,
   boneDensity: d.f32,
-  enamelDensity: d.f32,
 });
 
 export const sceneLayout = tgpu.bindGroupLayout({ scene: { uniform: VolumeScene } });
@@ -106,6 +105,5 @@ export function encodeScene(
     ],
     softTissueDensity: convertToDensity(volume, levels.softTissue),
     boneDensity: convertToDensity(volume, levels.bone),
-    enamelDensity: convertToDensity(volume, levels.enamel),
   };
 }
