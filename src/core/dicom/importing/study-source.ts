@@ -1,4 +1,6 @@
 import { computeDistance } from "@/core/geometry/vector";
+import type { Services } from "@/core/services";
+import { locateStudySources } from "@/core/study/library/sample-source";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { DicomError } from "../dicom-error";
@@ -52,11 +54,11 @@ export function isSourceOfStudy(series: Series, study: Study): boolean {
 
 /** Rereads the headers of a study's source. Rejects when the source no longer holds the series. */
 export async function readStudySource(
-  services: ImportServices,
+  services: ImportServices & Pick<Services, "getAssetPath">,
   study: Study,
   options: JobOptions = {},
 ): Promise<StudySourceDetails> {
-  const scan = await scanSources(services, study.sources, options);
+  const scan = await scanSources(services, await locateStudySources(services, study), options);
   const matches = scan.series.filter((candidate) => isSourceOfStudy(candidate, study));
   const patientCount = new Set(matches.map(({ patient }) => JSON.stringify(patient))).size;
   if (patientCount !== 1) {
