@@ -32,6 +32,12 @@ export function scanPath(path: string): Promise<SourceScan> {
   return scanSources(createNodeServices(), [createSource(path)]);
 }
 
+/** Lists the series at `path` in rank order. */
+export async function listSliceCounts(path: string): Promise<(number | "reject")[]> {
+  const { series } = await scanPath(path);
+  return series.map((entry) => (entry.outcome === "accept" ? entry.grid.dims[2] : "reject"));
+}
+
 /** Returns every stored value of a small study, columns fastest. */
 export async function readStoredValues(files: FileService, study: Study): Promise<number[]> {
   const slices = await Promise.all(

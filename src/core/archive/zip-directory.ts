@@ -34,7 +34,7 @@ const CENTRAL_HEADER_BYTE_LENGTH = 46;
 const MAX_COMMENT_BYTE_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTE_LENGTH = 32 * 1024 * 1024;
 const ENCRYPTED_FLAG = 1;
-const PARENT_SEGMENT_PATTERN = /(^|[/\\])\.\.([/\\]|$)/;
+const PARENT_SEGMENT_PATTERN = /(^|\/)\.\.(\/|$)/;
 
 /** Throws `ZipError` when the range is not inside the file. */
 export async function readZipRecord(reader: FileReader, range: ByteRange): Promise<DataView> {
@@ -123,7 +123,9 @@ function parseCentralHeader(header: DataView): { entry: ZipEntry; headerByteLeng
   const commentLength = header.getUint16(32, true);
   const headerByteLength = CENTRAL_HEADER_BYTE_LENGTH + nameLength + extraLength + commentLength;
   requireBytes(header, headerByteLength);
-  const name = new TextDecoder().decode(new Uint8Array(header.buffer, nameOffset, nameLength));
+  const nameBytes = new Uint8Array(header.buffer, nameOffset, nameLength);
+  // Windows PowerShell and older .NET versions separate directories with backslashes.
+  const name = new TextDecoder().decode(nameBytes).replaceAll("\\", "/");
   if (PARENT_SEGMENT_PATTERN.test(name)) {
     throw new ZipError("unsafe-path", 'An entry name has a ".." segment');
   }

@@ -1,52 +1,59 @@
 /**
  * A damaged first or last slice leaves no gap in the stack, and may have no header to name its
- * series. It is recognized by its path, which continues the numbering of the series' files.
+ * series. It is recognized by what is left of its header, and by its path.
  */
-import type { Frame } from "./frame";
-import { getInputPath, type InputFile } from "./input-file";
-import { isVolume, rejectFrames, type Series } from "./series";
+import type { DataSet } from "../parsing/data-set";
+import { describeFileNaming } from "./file-naming";
+import { getInputByteLength, getInputPath, type InputFile } from "./input-file";
+import type { Series } from "./series";
 
-interface NumberedPath {
-  /** The path without its last run of digits. */
-  readonly template: string;
-  /** NaN when the path has no digit. */
-  readonly number: number;
+/** A file that gave no image, and that is not known to be something else. */
+export interface UnreadFile {
+  readonly file: InputFile;
+  /** False when its content is only unknown, which is also how an overwritten slice looks. */
+  readonly isDamaged: boolean;
+  /** The header of a DICOM file, as far as it goes. */
+  readonly dataSet?: DataSet;
 }
 
-/** At most nine digits, so that the end of a UID is still an exact number. */
-const LAST_DIGITS_PATTERN = /\d{1,9}(?=\D*$)/;
+/** Whether a volume has lost a slice: "possible" when the file could as well be another series'. */
+type SliceLoss = "none" | "possible" | "probable";
 
-function parseNumberedPath(file: InputFile): NumberedPath {
-  const path = getInputPath(file);
-  return {
-    template: path.replace(LAST_DIGITS_PATTERN, "#"),
-    number: Number(LAST_DIGITS_PATTERN.exec(path)?.[0]),
-  };
-}
+const FILE_SIZE_TOLERANCE = 0.02;
 
-/** Returns the path that follows those of `innerFrame` and `endFrame`. */
-function extrapolatePath(innerFrame: Frame, endFrame: Frame): NumberedPath {
-  const inner = parseNumberedPath(innerFrame.instance.file);
-  const end = parseNumberedPath(endFrame.instance.file);
-  return { template: end.template, number: end.number + (end.number - inner.number) };
-}
-
-/** Rejects each volume in `seriesList` whose first or last slice is one of `damagedFiles`. */
-export function rejectShortenedVolumes(
-  seriesList: readonly Series[],
-  damagedFiles: readonly InputFile[],
-): Series[] {
-  const damagedPaths = damagedFiles.map(parseNumberedPath);
-  const isDamaged = ({ template, number }: NumberedPath): boolean =>
-    damagedPaths.some((path) => path.number === number && path.template === template);
-
-  return seriesList.map((series) => {
-    if (!isVolume(series)) return series;
-    const { frames } = series;
-    const outerPaths = [
-      extrapolatePath(frames[1], frames[0]),
-      extrapolatePath(frames[frames.length - 2], frames[frames.length - 1]),
-    ];
-    return outerPaths.some(isDamaged) ? rejectFrames(frames, { reason: "truncated-file" }) : series;
+function listSuspectFiles(volume: Series, unreadFiles: readonly UnreadFile[]): UnreadFile[] {
+  const byteLengths = volume.frames.map(({ instance }) => getInputByteLength(instance.file));
+  const minByteLength = Math.min(...byteLengths) * (1 - FILE_SIZE_TOLERANCE);
+  const maxByteLength = Math.max(...byteLengths) * (1 + FILE_SIZE_TOLERANCE);
+  return unreadFiles.filter(({ file, isDamaged, dataSet }) => {
+    // A file can end inside its UID.
+    if (isDamaged) return volume.seriesInstanceUid.startsWith(dataSet?.SeriesInstanceUID ?? "");
+    const byteLength = getInputByteLength(file);
+    return byteLength >= minByteLength && byteLength <= maxByteLength;
   });
+}
+
+/** `volume` is one of `seriesList`. */
+export function assessSliceLoss(
+  volume: Series,
+  seriesList: readonly Series[],
+  unreadFiles: readonly UnreadFile[],
+): SliceLoss {
+  const suspectFiles = listSuspectFiles(volume, unreadFiles);
+  const files = new Set(volume.frames.map(({ instance }) => instance.file));
+  if (suspectFiles.length === 0 || files.size === 1) return "none";
+
+  const { isSequential, fitsEndSlice, isSimilar } = describeFileNaming(
+    [...files].map(getInputPath),
+  );
+  const hasOwnNaming =
+    isSequential ||
+    seriesList.every(
+      (series) => series === volume || !fitsEndSlice(getInputPath(series.frames[0].instance.file)),
+    );
+  const isEndSlice = ({ file, dataSet }: UnreadFile): boolean =>
+    fitsEndSlice(getInputPath(file)) &&
+    (hasOwnNaming || dataSet?.SeriesInstanceUID === volume.seriesInstanceUid);
+  if (suspectFiles.some(isEndSlice)) return "probable";
+  return suspectFiles.some(({ file }) => isSimilar(getInputPath(file))) ? "possible" : "none";
 }

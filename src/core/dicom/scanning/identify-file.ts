@@ -8,17 +8,21 @@ import {
 } from "../parsing/read-header";
 import { createReadWindow } from "../parsing/read-window";
 import { convertBytesToString } from "../parsing/text-decoding";
+import type { UnreadFile } from "./damaged-end-slices";
 import { createImageInstance, type ImageInstance } from "./image-instance";
 import { getInputPath, openInputFile, type ImportServices, type InputFile } from "./input-file";
 
 export type FileContent =
   | { readonly kind: "image"; readonly instance: ImageInstance }
   | { readonly kind: "zip" }
-  /** Empty, zero-filled, or cut off before its SOP class. */
-  | { readonly kind: "blank" }
-  | { readonly kind: "other"; readonly refusal: Refusal };
+  | { readonly kind: "other"; readonly refusal: Refusal }
+  | ({ readonly kind: "unread"; readonly refusal: Refusal } & Omit<UnreadFile, "file">);
 
-const ZIP_SIGNATURE = "PK\u0003\u0004";
+const NOT_AN_IMAGE: Refusal = { reason: "not-an-image" };
+/** A local header, or the marker that comes before it in an archive that was allowed to split. */
+const ZIP_SIGNATURES = ["PK\u0003\u0004", "PK\u0007\u0008", "PK00"];
+/** A library of a disc's Java viewer: a ZIP of thousands of files, none of them an image. */
+const JAVA_LIBRARY_PATTERN = /\/[^/]*\.jar$/i;
 const UNSUPPORTED_ARCHIVES = [
   { formatName: "RAR", signature: "Rar!\u001a\u0007" },
   { formatName: "7z", signature: "7z\u00bc\u00af\u0027\u001c" },
@@ -35,18 +39,19 @@ function identifyOtherFormat(file: InputFile, signatureBytes: Uint8Array): FileC
     const { formatName } = archive;
     return { kind: "other", refusal: { reason: "unsupported-archive", formatName } };
   }
-  if (text.startsWith(ZIP_SIGNATURE)) {
+  const path = getInputPath(file);
+  if (JAVA_LIBRARY_PATTERN.test(path)) return { kind: "other", refusal: NOT_AN_IMAGE };
+  if (ZIP_SIGNATURES.some((signature) => text.startsWith(signature))) {
     return file.zipEntry
       ? { kind: "other", refusal: { reason: "nested-archive" } }
       : { kind: "zip" };
   }
-  const name = getInputPath(file);
-  if (name === MANIFEST_FILE_NAME) return { kind: "other", refusal: { reason: "state-file" } };
-  if (VENDOR_PROJECT_PATTERN.test(name)) {
+  if (path === MANIFEST_FILE_NAME) return { kind: "other", refusal: { reason: "state-file" } };
+  if (VENDOR_PROJECT_PATTERN.test(path)) {
     return { kind: "other", refusal: { reason: "vendor-project" } };
   }
-  if (signatureBytes.every((byte) => byte === 0)) return { kind: "blank" };
-  return { kind: "other", refusal: { reason: "not-an-image" } };
+  const isBlank = signatureBytes.every((byte) => byte === 0);
+  return { kind: "unread", refusal: NOT_AN_IMAGE, isDamaged: isBlank };
 }
 
 function identifyWithoutPixels({ fileMeta, dataSet }: DicomHeader): FileContent {
@@ -55,10 +60,11 @@ function identifyWithoutPixels({ fileMeta, dataSet }: DicomHeader): FileContent 
   }
   const isImage =
     dataSet.BitsAllocated !== undefined || CT_SOP_CLASS_PATTERN.test(dataSet.SOPClassUID ?? "");
-  if (isImage) return { kind: "other", refusal: { reason: "truncated-file" } };
   // SOPInstanceUID follows SOPClassUID, so with it the class is known to be complete.
-  if (dataSet.SOPInstanceUID === undefined) return { kind: "blank" };
-  return { kind: "other", refusal: { reason: "not-an-image" } };
+  if (!isImage && dataSet.SOPInstanceUID !== undefined)
+    return { kind: "other", refusal: NOT_AN_IMAGE };
+  const refusal: Refusal = isImage ? { reason: "truncated-file" } : NOT_AN_IMAGE;
+  return { kind: "unread", refusal, isDamaged: true, dataSet };
 }
 
 async function readFileContent(
@@ -93,6 +99,6 @@ export async function identifyFile(
   } catch (error) {
     const refusal = convertErrorToRefusal(error);
     if (!refusal) throw error;
-    return { kind: "other", refusal };
+    return { kind: "unread", refusal, isDamaged: true };
   }
 }

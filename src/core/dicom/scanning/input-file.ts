@@ -13,11 +13,6 @@ export interface InputFile {
   readonly zipEntry?: ZipEntry;
 }
 
-const ZIP_LIMITS = {
-  maxEntryCount: MAX_FILE_COUNT,
-  maxUnpackedByteLength: MAX_INFLATED_BYTE_LENGTH,
-};
-
 export function getInputByteLength({ sourceFile, zipEntry }: InputFile): number {
   return (zipEntry ?? sourceFile).byteLength;
 }
@@ -25,12 +20,6 @@ export function getInputByteLength({ sourceFile, zipEntry }: InputFile): number 
 /** The path may name the patient: never store or log it. */
 export function getInputPath({ sourceFile, zipEntry }: InputFile): string {
   return zipEntry?.name ?? sourceFile.relativePath;
-}
-
-export function enforceFileCount(fileCount: number): void {
-  if (fileCount > MAX_FILE_COUNT) {
-    throw new DicomError("exceeds-limits", `fileCount exceeds ${MAX_FILE_COUNT}`);
-  }
 }
 
 export async function listSourceFiles(
@@ -41,7 +30,9 @@ export async function listSourceFiles(
   for (const source of sources) {
     const sourceFiles = await services.sources.listFiles(source, MAX_FILE_COUNT + 1);
     for (const sourceFile of sourceFiles) files.push({ sourceFile });
-    enforceFileCount(files.length);
+    if (files.length > MAX_FILE_COUNT) {
+      throw new DicomError("exceeds-limits", `fileCount exceeds ${MAX_FILE_COUNT}`);
+    }
   }
   return files;
 }
@@ -49,11 +40,13 @@ export async function listSourceFiles(
 export async function listArchiveFiles(
   services: ImportServices,
   sourceFile: SourceFile,
+  maxEntryCount: number,
   signal?: AbortSignal,
 ): Promise<InputFile[]> {
   const reader = await services.sources.openReader(sourceFile);
   try {
-    const entries = await readZipEntries(reader, ZIP_LIMITS, signal);
+    const limits = { maxEntryCount, maxUnpackedByteLength: MAX_INFLATED_BYTE_LENGTH };
+    const entries = await readZipEntries(reader, limits, signal);
     return entries.map((zipEntry) => ({ sourceFile, zipEntry }));
   } finally {
     await reader.close();

@@ -1,21 +1,21 @@
 import type { Source, SourceFile } from "@/core/services";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { processInOrder } from "@/core/tasks/process-in-order";
-import { createTimeSlicer, yieldToEventLoop } from "@/core/tasks/time-slicer";
+import { createTimeSlicer } from "@/core/tasks/time-slicer";
 import { convertErrorToRefusal, type Refusal } from "../dicom-error";
-import { rejectShortenedVolumes } from "./damaged-end-slices";
+import { MAX_FILE_COUNT } from "../import-limits";
+import { assessSliceLoss, type UnreadFile } from "./damaged-end-slices";
 import { createFrame } from "./frame";
 import { FrameGroups } from "./frame-groups";
 import { identifyFile } from "./identify-file";
 import {
-  enforceFileCount,
   listArchiveFiles,
   listSourceFiles,
   type ImportServices,
   type InputFile,
 } from "./input-file";
-import { indicatesDamage, selectFileRefusals } from "./select-file-refusals";
-import { compareSeries, createSeries, isVolume, type Series } from "./series";
+import { selectFileRefusals } from "./select-file-refusals";
+import { compareSeries, createSeries, isVolume, rejectFrames, type Series } from "./series";
 
 /** It holds patient identity: keep it in memory only. */
 export interface SourceScan {
@@ -30,10 +30,11 @@ interface Findings {
   readonly frameGroups: FrameGroups;
   readonly archives: SourceFile[];
   readonly refusals: Refusal[];
-  readonly damagedFiles: InputFile[];
+  readonly unreadFiles: UnreadFile[];
 }
 
 const CONCURRENT_HEADER_COUNT = 12;
+const TRUNCATED_FILE: Refusal = { reason: "truncated-file" };
 
 function scanFiles(
   services: ImportServices,
@@ -47,11 +48,8 @@ function scanFiles(
     load: (file) => identifyFile(services, file, signal),
     async consume(content, index) {
       if (content.kind === "zip") findings.archives.push(files[index].sourceFile);
-      if (content.kind === "blank") findings.damagedFiles.push(files[index]);
-      if (content.kind === "other") {
-        findings.refusals.push(content.refusal);
-        if (indicatesDamage(content.refusal)) findings.damagedFiles.push(files[index]);
-      }
+      if (content.kind === "unread") findings.unreadFiles.push({ ...content, file: files[index] });
+      if ("refusal" in content) findings.refusals.push(content.refusal);
       if (content.kind === "image") {
         for (let frameIndex = 0; frameIndex < content.instance.frameCount; frameIndex++) {
           findings.frameGroups.addFrame(createFrame(content.instance, frameIndex));
@@ -70,31 +68,39 @@ async function listArchivedFiles(
   signal?: AbortSignal,
 ): Promise<InputFile[]> {
   let files: InputFile[] = [];
-  for (const archive of findings.archives) {
+  // The largest is most likely the scan, so it is the others that meet the limit.
+  for (const archive of findings.archives.sort((a, b) => b.byteLength - a.byteLength)) {
     try {
-      files = files.concat(await listArchiveFiles(services, archive, signal));
+      const maxFileCount = MAX_FILE_COUNT - files.length;
+      files = files.concat(await listArchiveFiles(services, archive, maxFileCount, signal));
     } catch (error) {
       const refusal = convertErrorToRefusal(error);
       if (!refusal) throw error;
       findings.refusals.push(refusal);
     }
-    enforceFileCount(files.length);
   }
   return files;
 }
 
+/** Also adds a refusal to `findings` for a damaged file that a volume opens without. */
 async function rankSeries(
-  { frameGroups, damagedFiles }: Findings,
+  { frameGroups, unreadFiles, refusals }: Findings,
   signal?: AbortSignal,
 ): Promise<Series[]> {
-  await yieldToEventLoop();
   const yieldIfDue = createTimeSlicer(signal);
-  const series: Series[] = [];
+  const seriesList: Series[] = [];
   for (const frames of frameGroups.listGroups()) {
-    series.push(...createSeries(frames));
     await yieldIfDue();
+    seriesList.push(...createSeries(frames));
   }
-  return rejectShortenedVolumes(series, damagedFiles).sort(compareSeries);
+  const checkedSeries: Series[] = [];
+  for (const series of seriesList) {
+    await yieldIfDue();
+    const loss = isVolume(series) ? assessSliceLoss(series, seriesList, unreadFiles) : "none";
+    if (loss === "possible") refusals.push(TRUNCATED_FILE);
+    checkedSeries.push(loss === "probable" ? rejectFrames(series.frames, TRUNCATED_FILE) : series);
+  }
+  return checkedSeries.sort(compareSeries);
 }
 
 /** Finds, groups, validates and ranks the series in `sources`, from their headers alone. */
@@ -107,7 +113,7 @@ export async function scanSources(
     frameGroups: new FrameGroups(),
     archives: [],
     refusals: [],
-    damagedFiles: [],
+    unreadFiles: [],
   };
   const files = await listSourceFiles(services, sources);
   await scanFiles(services, files, findings, options);

@@ -10,7 +10,7 @@ const DAMAGE_REASONS: readonly RefusalReason[] = [
   "exceeds-limits",
 ];
 
-export function indicatesDamage({ reason }: Refusal): boolean {
+function indicatesDamage({ reason }: Refusal): boolean {
   return DAMAGE_REASONS.includes(reason);
 }
 

@@ -7,7 +7,8 @@ const MAX_DECIMAL_STRING_LENGTH = 16;
 const MAX_TEXT_BYTE_LENGTHS: Readonly<Record<string, number | undefined>> = {
   SH: 16,
   LO: 64,
-  PN: 64,
+  // Three groups of 64 characters. Cutting a name at 64 bytes would change who the patient is.
+  PN: 3 * 64 * 4,
   ST: 1024,
   LT: 10_240,
 };

@@ -1,10 +1,12 @@
 import { mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { zipSync } from "fflate";
 import { getStudyDirectory } from "@/core/study/study-paths";
 import { CanceledError } from "@/core/tasks/cancellation";
 import {
   createSeriesDirectory,
   createTemporaryFile,
+  listSliceCounts,
   readStoredValues,
   scanPath,
   zipDirectory,
@@ -60,6 +62,24 @@ test.each([
 
   expect(scan.fileRefusals).toEqual([{ reason }]);
 });
+
+test("opens a ZIP in a directory that also holds one past the limits", async () => {
+  const path = createTemporaryFile("scan.zip", zipDirectory(createSeriesDirectory()));
+  writeFileSync(join(path, "../viewer.zip"), patchCentralHeaders(24, [0, 0, 0, 0xf0]));
+
+  expect(await listSliceCounts(join(path, ".."))).toEqual([4]);
+});
+
+test.each(["viewer/lib/core.jar", "viewer\\lib\\core.jar"])(
+  "does not take %s for a ZIP inside a ZIP",
+  async (name) => {
+    const archive = zipSync({ [name]: zipSync({ "Main.class": new Uint8Array(1) }) });
+
+    const scan = await scanPath(createTemporaryFile("disc.zip", archive));
+
+    expect(scan.fileRefusals).toEqual([{ reason: "not-an-image" }]);
+  },
+);
 
 test("refuses an entry whose pixels fail the CRC-32", async () => {
   const archive = zipDirectory(createSeriesDirectory({ dims: [128, 128, 2] }), { level: 0 });

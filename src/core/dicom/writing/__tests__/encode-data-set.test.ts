@@ -28,6 +28,12 @@ test("truncates long text between characters", () => {
   expect(encodeText({ SeriesDescription: "歯".repeat(30) })).toBe(`${"歯".repeat(21)} `);
 });
 
+test("keeps a patient's name of more than 64 bytes whole", () => {
+  const name = "Константинова^Александра^Владимировна";
+
+  expect(encodeText({ PatientName: name })).toBe(name);
+});
+
 test("creates a UID under the UUID root", () => {
   expect(createDicomUid()).toMatch(/^2\.25\.[1-9]\d{0,38}$/);
 });
