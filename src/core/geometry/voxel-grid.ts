@@ -51,6 +51,12 @@ export function convertPatientToVoxel(grid: VoxelGrid, pointMm: Vec3): Vec3 {
   return convertVectorToVoxel(grid, subtractVectors(pointMm, grid.originMm));
 }
 
+export function isInsideGrid(grid: VoxelGrid, pointMm: Vec3): boolean {
+  return convertPatientToVoxel(grid, pointMm).every(
+    (index, axis) => index >= -0.5 && index <= grid.dims[axis] - 0.5,
+  );
+}
+
 export function getGridCenterMm(grid: VoxelGrid): Vec3 {
   const [columnCount, rowCount, sliceCount] = grid.dims;
   return convertVoxelToPatient(grid, [

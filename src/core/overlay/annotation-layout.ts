@@ -14,6 +14,7 @@ import {
   findLabelCenter,
   getBoundingBox,
   getLabelBox,
+  LABEL_GAP_PT,
   type Box,
 } from "./label-placement";
 import { SIDE_LABEL_HEIGHT_FRACTION } from "./orientation-labels";
@@ -21,10 +22,10 @@ import { OVERLAY_COLORS } from "./overlay-colors";
 import type { LabelShape } from "./overlay-shape";
 
 const ELLIPSE_SEGMENT_COUNT = 64;
-const SHAPE_MARGIN_PT = 14;
 const LABEL_MARGIN_PT = 2;
-const SINGLE_LINE_FONT_SIZE_PT = 13;
-const MULTILINE_FONT_SIZE_PT = 11;
+const FONT_SIZES_PT = { large: 13, small: 11 } as const;
+/** In a narrower view, a large label does not fit beside a line through the center. */
+const MIN_LARGE_LABEL_VIEW_WIDTH_PT = 190;
 /** Centered on the left and right edges, this covers their orientation labels. */
 const EDGE_LABEL_AREA = { widthPt: 72, heightPt: 24 };
 /** Bounds the cost of placing a label on a slice that has hundreds of annotations. */
@@ -90,15 +91,16 @@ function layOutAnnotation(
   const layout = { annotation, handlesPt: annotation.pointsMm.map(project), outlinePt, color };
 
   const lines = isOpenPolygon ? [] : getLabelLines(annotation, valueText);
-  const shapeBox = getBoundingBox(outlinePt, SHAPE_MARGIN_PT);
+  const shapeBox = getBoundingBox(outlinePt, LABEL_GAP_PT);
   const viewBox = { leftPt: 0, topPt: 0, rightPt: size.widthPt, bottomPt: size.heightPt };
   if (lines.length === 0 || computeOverlapArea(shapeBox, viewBox) === 0) {
     return { ...layout, label: null };
   }
-  const fontSizePt = lines.length > 1 ? MULTILINE_FONT_SIZE_PT : SINGLE_LINE_FONT_SIZE_PT;
+  const isLarge = lines.length === 1 && size.widthPt >= MIN_LARGE_LABEL_VIEW_WIDTH_PT;
+  const fontSizePt = FONT_SIZES_PT[isLarge ? "large" : "small"];
   const centerPt = annotation.labelPositionMm
     ? project(annotation.labelPositionMm)
-    : findLabelCenter(measureLabel({ lines, fontSizePt }), shapeBox, obstacles, size);
+    : findLabelCenter(measureLabel({ lines, fontSizePt }), outlinePt, obstacles, size);
   return { ...layout, label: { kind: "label", centerPt, lines, color, fontSizePt } };
 }
 

@@ -41,7 +41,7 @@ function buildLeaderLine({ outlinePt, label, color }: AnnotationLayout): Overlay
   const endPt = clampToBox(startPt, getLabelBox(label, 0));
   if (computeDistance2(startPt, endPt) < POINT_RADIUS_PT) return [];
   const pointsPt = [startPt, endPt];
-  return [{ kind: "path", pointsPt, strokeColor: `${color}99`, strokeWidthPt: 1, isDashed: true }];
+  return [{ kind: "path", pointsPt, strokeColor: color, strokeWidthPt: 1, isDashed: true }];
 }
 
 function buildPointMarkers(

@@ -22,7 +22,7 @@ function estimateAdvanceEm(character: string): number {
   return character < "\u0800" ? 0.6 : 1;
 }
 
-function estimateWidthEm(line: string): number {
+export function estimateWidthEm(line: string): number {
   return [...line].reduce((widthEm, character) => widthEm + estimateAdvanceEm(character), 0);
 }
 

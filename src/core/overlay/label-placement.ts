@@ -5,9 +5,12 @@ import { measureLabel } from "./label-metrics";
 import type { LabelShape } from "./overlay-shape";
 
 /** The strips that hold a view's title and its scale bar. */
-const TOP_INSET_PT = 34;
+const TOP_INSET_PT = 42;
 const BOTTOM_INSET_PT = 34;
 const SIDE_INSET_PT = 2;
+/** A label is this far from its shape, or as near as the minimum where the view's edge pushes it. */
+export const LABEL_GAP_PT = 14;
+const MIN_LABEL_GAP_PT = 3;
 
 export interface Box {
   readonly leftPt: number;
@@ -56,10 +59,10 @@ export function computeOverlapArea(a: Box, b: Box): number {
   return widthPt > 0 && heightPt > 0 ? widthPt * heightPt : 0;
 }
 
-/** Returns the center beside `subject`, inside the view, at which a label covers the least. */
+/** Returns the center beside `outlinePt`, inside the view, at which a label covers the least. */
 export function findLabelCenter(
   labelSize: ViewSize,
-  subject: Box,
+  outlinePt: readonly Vec2[],
   obstacles: readonly Box[],
   viewSize: ViewSize,
 ): Vec2 {
@@ -71,7 +74,8 @@ export function findLabelCenter(
     rightPt: viewSize.widthPt - SIDE_INSET_PT - halfWidthPt,
     bottomPt: viewSize.heightPt - BOTTOM_INSET_PT - halfHeightPt,
   };
-  const { leftPt, topPt, rightPt, bottomPt } = subject;
+  const { leftPt, topPt, rightPt, bottomPt } = getBoundingBox(outlinePt, LABEL_GAP_PT);
+  const subject = getBoundingBox(outlinePt, MIN_LABEL_GAP_PT);
   const xs = [(leftPt + rightPt) / 2, rightPt + halfWidthPt, leftPt - halfWidthPt];
   const ys = [(topPt + bottomPt) / 2, bottomPt + halfHeightPt, topPt - halfHeightPt];
   const centersPt = ys.flatMap((y) => xs.map((x) => clampToBox([x, y], allowedCenters)));

@@ -16,8 +16,14 @@ const AXIS_LETTERS = [
 /** Each axis has the color of the plane that it is normal to. */
 const AXIS_COLORS = [OVERLAY_COLORS.sagittal, OVERLAY_COLORS.coronal, OVERLAY_COLORS.axial];
 const MIN_NAMED_COMPONENT = Math.sin(convertToRadians(10));
-const FONT_SIZE_PT = 11;
-const EDGE_INSET_PT = 5;
+const MIN_REGULAR_WIDTH_PT = 140;
+const LABEL_STYLES = {
+  regular: { fontSizePt: 11, insetPt: 5 },
+  narrow: { fontSizePt: 9.5, insetPt: 2 },
+} as const;
+const HEADER_GAP_PT = 2;
+/** Farther from the center, the top label would be read as belonging to the right edge. */
+const MAX_TOP_LABEL_SHIFT_PT = 24;
 /** Above the middle, where the crosshair starts out. */
 export const SIDE_LABEL_HEIGHT_FRACTION = 0.38;
 /** In fractions of the view's width and height. */
@@ -35,6 +41,12 @@ const MARKER_FONT_SIZE_PT = 9;
 const MIN_MARKER_FORESHORTENING = 0.4;
 
 export type EdgeLabels = Readonly<Partial<Record<keyof typeof EDGE_POSITIONS, string>>>;
+
+/** The title and the badges under it, measured from the view's top-left corner. */
+export interface HeaderExtent {
+  readonly titleRightPt: number;
+  readonly bottomPt: number;
+}
 
 /** Returns "L" for the patient's left, or "LP" for left and, to a lesser degree, posterior. */
 function formatDirection(direction: Vec3): string {
@@ -59,21 +71,41 @@ export function getOrientationLabels({ rightAxis, downAxis }: SlicePlane): EdgeL
 }
 
 export function buildEdgeLabels(labels: EdgeLabels, size: ViewSize): LabelShape[] {
+  const { fontSizePt, insetPt } =
+    LABEL_STYLES[size.widthPt < MIN_REGULAR_WIDTH_PT ? "narrow" : "regular"];
   return (["left", "right", "top", "bottom"] as const).flatMap((edge) => {
     const text = labels[edge];
     if (text === undefined) return [];
-    const content = { lines: [text], fontSizePt: FONT_SIZE_PT };
+    const content = { lines: [text], fontSizePt };
     const { widthPt, heightPt } = measureLabel(content);
     const [xFraction, yFraction] = EDGE_POSITIONS[edge];
-    const [xInsetPt, yInsetPt] = [widthPt, heightPt].map(
-      (lengthPt) => lengthPt / 2 + EDGE_INSET_PT,
-    );
+    const [xInsetPt, yInsetPt] = [widthPt, heightPt].map((lengthPt) => lengthPt / 2 + insetPt);
     const centerPt: Vec2 = [
       clampValue(xFraction * size.widthPt, xInsetPt, size.widthPt - xInsetPt),
       clampValue(yFraction * size.heightPt, yInsetPt, size.heightPt - yInsetPt),
     ];
-    return { kind: "label", centerPt, color: OVERLAY_COLORS.text, ...content };
+    return { kind: "label", edge, centerPt, color: OVERLAY_COLORS.text, ...content };
   });
+}
+
+export function isEdgeLabel(shape: OverlayShape): shape is LabelShape {
+  return shape.kind === "label" && shape.edge !== undefined;
+}
+
+/** Slides an edge label along its edge until the view's title and badges no longer cover it. */
+export function moveClearOfHeader(
+  label: LabelShape,
+  { titleRightPt, bottomPt }: HeaderExtent,
+  size: ViewSize,
+): LabelShape {
+  const { widthPt, heightPt } = measureLabel(label);
+  const [x, y] = label.centerPt;
+  const besideTitlePt = Math.max(x, titleRightPt + HEADER_GAP_PT + widthPt / 2);
+  if (label.edge === "top" && besideTitlePt - x <= MAX_TOP_LABEL_SHIFT_PT) {
+    return { ...label, centerPt: [besideTitlePt, y] };
+  }
+  const belowHeaderPt = bottomPt + HEADER_GAP_PT + heightPt / 2;
+  return { ...label, centerPt: [x, clampValue(belowHeaderPt, y, size.heightPt - heightPt / 2)] };
 }
 
 /** Draws, in a 3D view's corner, the superior axis and the nearer end of the other two. */

@@ -28,6 +28,8 @@ export interface LabelShape {
   readonly lines: readonly string[];
   readonly color: string;
   readonly fontSizePt: number;
+  /** Set on an orientation label: the edge of the view that it names. */
+  readonly edge?: "left" | "right" | "top" | "bottom";
 }
 
 export type OverlayShape = PathShape | CircleShape | LabelShape;

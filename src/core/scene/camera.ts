@@ -4,10 +4,10 @@ import {
   getPlaneNormal,
   type SlicePlane,
 } from "@/core/geometry/slice-plane";
-import { rotateVector, type Vec2, type Vec3 } from "@/core/geometry/vector";
+import { rotateVector, type Vec3 } from "@/core/geometry/vector";
 import type { Viewport, ViewSize } from "@/core/geometry/viewport";
 import type { CameraAngles, ViewState } from "@/core/study/records/view-state";
-import { createViewport } from "./pane-transform";
+import { createViewport, type Framing } from "./pane-transform";
 
 const SUPERIOR_AXIS: Vec3 = [0, 0, 1];
 
@@ -24,11 +24,9 @@ export const STANDARD_VIEWS: readonly { name: string; angles: CameraAngles }[] =
 ];
 
 /** What a 3D pane shows before the user orbits, zooms or pans it. */
-export interface CameraFraming {
-  readonly paneId: string;
+export interface CameraFraming extends Omit<Framing, "plane"> {
   /** The point that the camera orbits. */
   readonly centerMm: Vec3;
-  readonly fieldMm: Vec2;
   readonly defaultAngles?: CameraAngles;
 }
 
@@ -67,9 +65,9 @@ export function computeCameraAngles(plane: SlicePlane): CameraAngles {
 
 export function createCameraViewport(
   view: ViewState,
-  { paneId, centerMm, fieldMm, defaultAngles }: CameraFraming,
+  { centerMm, defaultAngles, ...framing }: CameraFraming,
   size: ViewSize,
 ): Viewport {
-  const plane = createCameraPlane(centerMm, getCameraAngles(view, paneId, defaultAngles));
-  return createViewport(view, { paneId, plane, fieldMm }, size);
+  const plane = createCameraPlane(centerMm, getCameraAngles(view, framing.paneId, defaultAngles));
+  return createViewport(view, { ...framing, plane }, size);
 }

@@ -15,7 +15,7 @@ import {
   type VoxelGrid,
 } from "@/core/geometry/voxel-grid";
 import type { ViewState } from "@/core/study/records/view-state";
-import { getOrthogonalSlice, getSliceStack } from "./orthogonal-slice";
+import { getOrthogonalSlice, getSliceStack, getTiledFieldMm } from "./orthogonal-slice";
 import { getPaneTransform, setPaneTransform } from "./pane-transform";
 import {
   CROSSING_PLANES,
@@ -49,13 +49,25 @@ function panPane(view: ViewState, kind: OrthogonalPlaneKind, offsetMm: Vec2): Vi
   return setPaneTransform(view, kind, { panMm });
 }
 
-/** Centers the pane of `kind` on the crosshair when its zoom or pan leaves the crosshair outside. */
+/**
+ * Centers the pane of `kind` on the crosshair when its zoom or pan leaves the crosshair outside,
+ * stopping at the edge of the study.
+ */
 export function keepCrosshairInView(scene: Scene, kind: OrthogonalPlaneKind): ViewState {
-  const { fieldMm } = getOrthogonalSlice(scene, kind);
-  const { zoom } = getPaneTransform(scene.view, kind);
+  const { view } = scene;
+  const slice = getOrthogonalSlice(scene, kind);
+  const { zoom } = getPaneTransform(view, kind);
+  const halfViewMm = getTiledFieldMm(slice).map((lengthMm) => lengthMm / zoom / 2);
   const offsetMm = getCrosshairOffsetMm(scene, kind);
-  const isInView = offsetMm.every((offset, axis) => Math.abs(offset) <= fieldMm[axis] / zoom / 2);
-  return isInView ? scene.view : panPane(scene.view, kind, offsetMm);
+  if (offsetMm.every((offset, axis) => Math.abs(offset) <= halfViewMm[axis])) return view;
+  const [rightMm, downMm] = convertPatientToPlane(slice.plane, view.crosshairMm).map(
+    (positionMm, axis) => {
+      const edgeMm = Math.max(slice.fieldMm[axis] / 2, Math.abs(positionMm));
+      const maxPanMm = Math.max(edgeMm - halfViewMm[axis], 0);
+      return clampValue(positionMm, -maxPanMm, maxPanMm);
+    },
+  );
+  return setPaneTransform(view, kind, { panMm: [rightMm, downMm] });
 }
 
 /** Moves the crosshair, within the study. The pane of `fixedKind` keeps its slice and its pan. */

@@ -10,11 +10,13 @@ import {
   getSliceOriginMm,
   type SliceStack,
 } from "@/core/geometry/slice-stack";
+import type { Vec2 } from "@/core/geometry/vector";
 import { computeGridExtentMm, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { arePlanesParallel } from "@/core/measurement/annotation-plane";
 import { buildCrosshairLines } from "@/core/overlay/crosshair-shapes";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { Annotation } from "@/core/study/records/annotation";
+import { cropFieldToJaws } from "./pane-transform";
 import { getCrosshairPlane, PLANE_TITLES } from "./plane-axes";
 import type { Scene } from "./scene";
 import type { SliceDefinition } from "./slice-content";
@@ -60,4 +62,9 @@ export function getOrthogonalSlice(scene: Scene, kind: OrthogonalPlaneKind): Sli
     source: { plane: kind },
     buildShapes: (viewport) => buildCrosshairLines(view, kind, viewport),
   };
+}
+
+/** Returns the least that a tiled pane shows. A cropped sagittal slice would lose the incisors. */
+export function getTiledFieldMm({ source, fieldMm }: SliceDefinition): Vec2 {
+  return source.plane === "sagittal" ? fieldMm : cropFieldToJaws(fieldMm);
 }

@@ -8,6 +8,10 @@ import type { PaneTransform, ViewState } from "@/core/study/records/view-state";
 export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 20;
 
+/** Spans both rami of an adult mandible. */
+const MIN_CROPPED_WIDTH_MM = 96;
+const MIN_CROPPED_WIDTH_FRACTION = 0.72;
+
 const IDENTITY_TRANSFORM: PaneTransform = { zoom: 1, panMm: [0, 0] };
 
 /** What a pane shows before the user zooms or pans it. */
@@ -18,6 +22,8 @@ export interface Framing {
   readonly plane: SlicePlane;
   /** The width and height that fit in the pane. */
   readonly fieldMm: Vec2;
+  /** When set, the field is enlarged to fill the pane, as long as this central part of it fits. */
+  readonly minFieldMm?: Vec2;
 }
 
 /** A two-finger gesture, relative to where it began. */
@@ -52,13 +58,21 @@ export function resetPanes(view: ViewState, paneIds: readonly string[]): ViewSta
   };
 }
 
+/** Returns the `minFieldMm` of a field whose width runs from the patient's right to the left. */
+export function cropFieldToJaws([widthMm, heightMm]: Vec2): Vec2 {
+  const croppedWidthMm = Math.max(widthMm * MIN_CROPPED_WIDTH_FRACTION, MIN_CROPPED_WIDTH_MM);
+  return [Math.min(widthMm, croppedWidthMm), heightMm];
+}
+
 export function createViewport(
   view: ViewState,
-  { paneId, plane, fieldMm }: Framing,
+  { paneId, plane, fieldMm, minFieldMm = fieldMm }: Framing,
   size: ViewSize,
 ): Viewport {
   const { zoom, panMm } = getPaneTransform(view, paneId);
-  const fittedMmPerPt = Math.max(fieldMm[0] / size.widthPt, fieldMm[1] / size.heightPt);
+  const { widthPt, heightPt } = size;
+  const fillingMmPerPt = Math.min(fieldMm[0] / widthPt, fieldMm[1] / heightPt);
+  const fittedMmPerPt = Math.max(fillingMmPerPt, minFieldMm[0] / widthPt, minFieldMm[1] / heightPt);
   return {
     plane: { ...plane, originMm: convertPlaneToPatient(plane, panMm) },
     size,

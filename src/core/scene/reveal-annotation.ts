@@ -5,7 +5,7 @@ import {
   type OrthogonalPlaneKind,
   type SlicePlane,
 } from "@/core/geometry/slice-plane";
-import { addVectors, scaleVector } from "@/core/geometry/vector";
+import { computeCentroid } from "@/core/geometry/vector";
 import { arePlanesParallel } from "@/core/measurement/annotation-plane";
 import type { Annotation } from "@/core/study/records/annotation";
 import type { ViewState } from "@/core/study/records/view-state";
@@ -29,8 +29,7 @@ function revealOnSlice(
   { slicePlane, slab, pointsMm }: Annotation,
 ): ViewState {
   const view = setObliqueAxes(scene, findObliqueAxes(scene.view, kind, slicePlane));
-  const centerMm = scaleVector(pointsMm.reduce(addVectors), 1 / pointsMm.length);
-  const movedView = moveCrosshair({ ...scene, view }, centerMm, kind);
+  const movedView = moveCrosshair({ ...scene, view }, computeCentroid(pointsMm), kind);
   return {
     ...keepCrosshairInView({ ...scene, view: movedView }, kind),
     screen: "Slices",

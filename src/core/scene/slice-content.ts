@@ -23,6 +23,8 @@ export interface SliceDefinition extends Framing {
   readonly source: AnnotationSource;
   /** Replaces the patient directions. */
   readonly edgeLabels?: EdgeLabels;
+  /** For a view whose neighbor shows their common scale. */
+  readonly isScaleBarHidden?: boolean;
   /** Replaces the accepted masks. */
   readonly masks?: readonly MaskLayer[];
   readonly tint?: SliceViewSpec["tint"];
@@ -41,13 +43,14 @@ function buildSliceOverlay(
 ): OverlayShape[] {
   const { view, document } = scene;
   const edgeLabels = slice.edgeLabels ?? getOrientationLabels(slice.plane);
+  const isLabeled = isOverlayVisible(view, "scaleAndOrientation");
   return [
     ...(slice.buildShapes?.(viewport) ?? []),
     ...(isOverlayVisible(view, "traces") ? buildNerveRings(document.nerveTraces, viewport) : []),
-    ...(isOverlayVisible(view, "scaleAndOrientation")
-      ? [...buildEdgeLabels(edgeLabels, viewport.size), ...buildScaleBar(viewport)]
-      : []),
+    ...(isLabeled && !slice.isScaleBarHidden ? buildScaleBar(viewport) : []),
     ...buildAnnotationShapes(scene, viewport),
+    // Drawn last, because a hidden "R" or "L" invites a swapped side.
+    ...(isLabeled ? buildEdgeLabels(edgeLabels, viewport.size) : []),
   ];
 }
 

@@ -67,9 +67,13 @@ export function createOrbitContent<Spec extends VolumeViewSpec | MeshViewSpec>(
 }
 
 /** The 3D view of the Slices screen. */
-export function buildVolumeContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec> {
-  const { study, view } = scene;
-  const viewport = createCameraViewport(view, getStudyFraming(study, "volume"), size);
+export function buildVolumeContent(
+  scene: Scene,
+  size: ViewSize,
+  framing: CameraFraming = getStudyFraming(scene.study, "volume"),
+): ViewContent<VolumeViewSpec> {
+  const { view } = scene;
+  const viewport = createCameraViewport(view, framing, size);
   const spec: VolumeViewSpec = {
     kind: "volume",
     viewport,

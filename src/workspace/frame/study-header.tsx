@@ -4,16 +4,15 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import Share from "lucide-react-native/icons/share";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { useAppNavigation } from "@/components/use-app-navigation";
 import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { SaveStateButton } from "@/workspace/states/save-state-button";
-import { SavedStatus } from "@/workspace/states/saved-status";
+import { StudyTitle } from "./study-title";
 
 /** A narrower header has no side padding, and Help is only in the Overlays sheet. */
 const MIN_WIDE_WIDTH_PT = 375;
@@ -22,7 +21,7 @@ export function StudyHeader(): ReactElement {
   const colors = useColors();
   const navigation = useAppNavigation();
   const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH_PT;
-  const { study, undo, redo } = useSession();
+  const { undo, redo } = useSession();
   const sourceScreen = useStudyStore(({ view }) => view.screen);
   const canUndo = useStudyStore(({ undoStack }) => undoStack.length > 0);
   const canRedo = useStudyStore(({ redoStack }) => redoStack.length > 0);
@@ -32,14 +31,9 @@ export function StudyHeader(): ReactElement {
       style={[styles.header, isWide && styles.wide, { backgroundColor: colors.background }]}
     >
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
-      <View style={styles.title}>
-        <AppText role="heading" variant="heading" isCompact>
-          {study.label}
-        </AppText>
-        <SavedStatus />
-      </View>
-      <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={undo} />
-      <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={redo} />
+      <StudyTitle />
+      <IconButton icon={Undo2} label="Undo" isRepeatable isDisabled={!canUndo} onPress={undo} />
+      <IconButton icon={Redo2} label="Redo" isRepeatable isDisabled={!canRedo} onPress={redo} />
       <SaveStateButton />
       <IconButton
         icon={Share}
@@ -61,5 +55,4 @@ export function StudyHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.xs },
   wide: { paddingHorizontal: SPACING.xs },
-  title: { flex: 1 },
 });

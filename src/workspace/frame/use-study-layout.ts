@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
+import { useWindowLayout } from "@/theme/window-layout";
 
-const MIN_TABLET_SIDE_PT = 600;
 const MIN_TALL_HEIGHT_PT = 700;
 
 interface StudyLayout {
@@ -14,12 +14,11 @@ interface StudyLayout {
 }
 
 export function useStudyLayout(): StudyLayout {
-  const { width, height } = useWindowDimensions();
-  const hasSidePanel = width > height;
-  const isShort = height < MIN_TALL_HEIGHT_PT;
+  const { isLandscape: hasSidePanel, isTablet } = useWindowLayout();
+  const isShort = useWindowDimensions().height < MIN_TALL_HEIGHT_PT;
   return {
     hasSidePanel,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE_PT,
+    isTablet,
     isShortPortrait: !hasSidePanel && isShort,
     isShort,
   };

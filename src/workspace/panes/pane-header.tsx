@@ -3,6 +3,7 @@ import Minimize2 from "lucide-react-native/icons/minimize-2";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
+import type { HeaderExtent } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";
 import { PaneButton } from "./pane-button";
@@ -13,6 +14,7 @@ interface PaneHeaderProps {
   readonly color: string;
   readonly badges: readonly string[];
   readonly maximizeControl: MaximizeControl | null;
+  readonly onExtentChange: (change: Partial<HeaderExtent>) => void;
 }
 
 export function PaneHeader({
@@ -20,11 +22,21 @@ export function PaneHeader({
   color,
   badges,
   maximizeControl,
+  onExtentChange,
 }: PaneHeaderProps): ReactElement {
   return (
     <>
-      <View style={[styles.labels, maximizeControl && styles.labelsBesideButton]}>
-        <View aria-hidden style={styles.pill}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => onExtentChange({ bottomPt: layout.height })}
+        style={[styles.labels, maximizeControl && styles.labelsBesideButton]}
+      >
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent: { layout } }) =>
+            onExtentChange({ titleRightPt: layout.x + layout.width })
+          }
+          style={styles.pill}
+        >
           <AppText variant="smallLabel" isCompact numberOfLines={2} style={{ color }}>
             {title}
           </AppText>
@@ -62,7 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: OVERLAY_COLORS.labelBackground,
   },
   badges: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: 2 },
-  // Two badges fit in one row of a 160 pt pane; a second row would cover its orientation label.
+  // Two badges fit in one row of a 160 pt pane.
   badge: { paddingHorizontal: SPACING.xs },
   badgeText: { fontSize: 10, lineHeight: 12 },
 });

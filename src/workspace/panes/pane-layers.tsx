@@ -2,8 +2,11 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import type { ViewSize } from "@/core/geometry/viewport";
+import { isEdgeLabel, moveClearOfHeader } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { ViewContent } from "@/core/scene/scene";
 import { useColors } from "@/theme/color-scheme";
@@ -19,8 +22,27 @@ interface LayerProps<Content extends ViewContent> {
 export function ContentLayer<Content extends ViewContent>({
   paneStore,
 }: LayerProps<Content>): ReactElement | null {
-  const shapes = useStore(paneStore, ({ content }) => content?.shapes);
+  const shapes = useStore(
+    paneStore,
+    useShallow(({ content }) => content?.shapes.filter((shape): boolean => !isEdgeLabel(shape))),
+  );
   return shapes ? <ShapeOverlay shapes={shapes} /> : null;
+}
+
+/** The orientation labels. They avoid the header, and no badge or button is drawn over them. */
+export function OrientationLayer<Content extends ViewContent>({
+  paneStore,
+  size,
+}: LayerProps<Content> & { readonly size: ViewSize }): ReactElement | null {
+  const headerExtent = useStore(paneStore, (state) => state.headerExtent);
+  const labels = useStore(
+    paneStore,
+    useShallow(({ content }) => content?.shapes.filter(isEdgeLabel) ?? []),
+  );
+  if (labels.length === 0) return null;
+  return (
+    <ShapeOverlay shapes={labels.map((label) => moveClearOfHeader(label, headerExtent, size))} />
+  );
 }
 
 export function FeedbackLayer<Content extends ViewContent>({

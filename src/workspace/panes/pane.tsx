@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { ViewSize } from "@/core/geometry/viewport";
+import type { HeaderExtent } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import { getViewBadges } from "@/core/scene/appearance";
 import type { ViewContent } from "@/core/scene/scene";
@@ -11,13 +12,17 @@ import { PaneCellContext } from "@/workspace/frame/pane-grid";
 import { usePaneGesture } from "@/workspace/gestures/use-pane-gesture";
 import { useSession } from "@/workspace/session/session-context";
 import { GpuView } from "./gpu-view";
-import { isSameValue } from "./is-same-value";
-import { convertActionToTouches, PANE_ACCESSIBILITY_ACTIONS } from "./pane-accessibility";
+import {
+  convertActionToTouches,
+  PANE_ACCESSIBILITY_ACTIONS,
+  type PaneActionName,
+} from "./pane-actions";
 import { PaneHeader } from "./pane-header";
-import { ContentLayer, FeedbackLayer, StatusLayer } from "./pane-layers";
-import { createPaneStore } from "./pane-store";
+import { ContentLayer, FeedbackLayer, OrientationLayer, StatusLayer } from "./pane-layers";
+import { createPaneStore, publishContent } from "./pane-store";
 import { useMaximize } from "./use-maximize";
 import { usePaneTouches, type PaneTouchOptions } from "./use-pane-touches";
+import { ViewControls } from "./view-controls";
 
 export interface PaneProps<Content extends ViewContent> extends PaneTouchOptions<Content> {
   /** Outlines the pane in its color. */
@@ -51,11 +56,10 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
     const isHidden = layout.width === 0 || layout.height === 0;
     if (!isHidden) setSize({ widthPt: layout.width, heightPt: layout.height });
   };
-  const publishContent = (content: Content): void => {
-    // Equal shapes keep their identity, so that the overlay does not re-render.
-    const previousShapes = paneStore.getState().content?.shapes ?? [];
-    const shapes = isSameValue(previousShapes, content.shapes) ? previousShapes : content.shapes;
-    paneStore.setState({ content: { ...content, shapes } });
+  const changeHeaderExtent = (change: Partial<HeaderExtent>): void =>
+    paneStore.setState(({ headerExtent }) => ({ headerExtent: { ...headerExtent, ...change } }));
+  const performAction = (name: PaneActionName): void => {
+    if (size) convertActionToTouches(name, size).forEach(handleTouch);
   };
 
   return (
@@ -64,7 +68,7 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
         <GpuView
           key={attemptIndex}
           buildContent={(scene) => buildContent(scene, size)}
-          onPresent={publishContent}
+          onPresent={(content) => publishContent(paneStore, content)}
           onStatusChange={(status) => paneStore.setState({ status })}
         />
       )}
@@ -78,18 +82,26 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
           role="img"
           aria-label={title === undefined ? "View" : `${title} view`}
           accessibilityActions={PANE_ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (size) convertActionToTouches(nativeEvent.actionName, size).forEach(handleTouch);
-          }}
+          onAccessibilityAction={({ nativeEvent }) =>
+            performAction(nativeEvent.actionName as PaneActionName)
+          }
           collapsable={false}
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
       <StatusLayer paneStore={paneStore} onRetry={() => setAttemptIndex(attemptIndex + 1)} />
       {title !== undefined && (
-        <PaneHeader title={title} color={color} badges={badges} maximizeControl={maximizeControl} />
+        <PaneHeader
+          title={title}
+          color={color}
+          badges={badges}
+          maximizeControl={maximizeControl}
+          onExtentChange={changeHeaderExtent}
+        />
       )}
+      {maximizeControl?.isMaximized && <ViewControls paneId={paneId} onAction={performAction} />}
       {children}
+      {size && <OrientationLayer paneStore={paneStore} size={size} />}
       <FeedbackLayer paneStore={paneStore} />
     </View>
   );

@@ -79,9 +79,9 @@ describe("with a marker 8 mm toward the cheek on each side", () => {
 
     expect([content.title, ...listLabelTexts(content.shapes)]).toEqual([
       title,
+      "10 mm",
       "Buc",
       inward,
-      "10 mm",
     ]);
   });
 });

@@ -5,7 +5,14 @@ import { createAnnotation, createPhantomScene, OBLIQUE_PLANE } from "@test/build
 import { layOutAnnotations } from "../annotation-layout";
 import { computeOverlapArea, getLabelBox } from "../label-placement";
 import { buildNerveRings } from "../nerve-rings";
-import { buildOrientationMarker, getOrientationLabels } from "../orientation-labels";
+import {
+  buildEdgeLabels,
+  buildOrientationMarker,
+  getOrientationLabels,
+  moveClearOfHeader,
+  type EdgeLabels,
+  type HeaderExtent,
+} from "../orientation-labels";
 import { buildScaleBar } from "../scale-bar";
 
 const viewport: Viewport = {
@@ -35,6 +42,29 @@ test("the 3D orientation marker points to the patient's left on screen right fro
   const [left, superior] = shapes.filter((shape) => shape.kind === "label");
   expect([left.lines, superior.lines]).toEqual([["L"], ["S"]]);
   expect(left.centerPt[0]).toBeGreaterThan(superior.centerPt[0]);
+});
+
+describe("an edge label", () => {
+  function getBox(edge: keyof EdgeLabels, header: HeaderExtent) {
+    const [label] = buildEdgeLabels({ [edge]: "R" }, viewport.size);
+    return getLabelBox(moveClearOfHeader(label, header, viewport.size), 0);
+  }
+
+  test.each(["left", "right"] as const)("on the %s moves below a tall header", (edge) => {
+    expect(getBox(edge, { titleRightPt: 60, bottomPt: 150 }).topPt).toBeGreaterThan(150);
+  });
+
+  test("stays in the pane under a header that fills it", () => {
+    expect(getBox("left", { titleRightPt: 60, bottomPt: 400 }).bottomPt).toBeCloseTo(300);
+  });
+
+  test("at the top moves beside a title that reaches it", () => {
+    expect(getBox("top", { titleRightPt: 100, bottomPt: 30 }).leftPt).toBeGreaterThan(100);
+  });
+
+  test("at the top moves below a title that spans the pane", () => {
+    expect(getBox("top", { titleRightPt: 170, bottomPt: 30 }).topPt).toBeGreaterThan(30);
+  });
 });
 
 test("the scale bar is as long as its label says", () => {

@@ -46,6 +46,15 @@ test("a zoomed pane centers on a crosshair that left it", () => {
   expect(getCrosshairPositionPt(moved)).toEqual(matchVector([100, 150]));
 });
 
+test("a pane that follows the crosshair stops at the edge of the study", () => {
+  const zoomed = changeView(scene, setPaneTransform(scene.view, "coronal", { zoom: 2 }));
+
+  const { paneTransforms } = moveCrosshair(zoomed, [19, 0, 0], "axial");
+
+  // The pane shows 20 mm of a study that is 40 mm wide.
+  expect(paneTransforms.coronal?.panMm).toEqual(matchVector([10, 0]));
+});
+
 test("the zoom slider keeps the crosshair still", () => {
   const zoomed = changeView(scene, zoomAboutCrosshair(scene, "coronal", 3));
 

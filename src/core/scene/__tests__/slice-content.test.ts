@@ -66,6 +66,14 @@ test("the slider marks only the annotated slices of its own plane", () => {
   expect(indices).toEqual([60]);
 });
 
+test("orientation labels are drawn over annotations", () => {
+  const scene = createPhantomScene({ annotations: [createDistance()] });
+
+  const { shapes } = buildContent(changeView(scene, { crosshairMm: [0, 0, 5.25] }));
+
+  expect(listLabelTexts(shapes).slice(-5)).toEqual(["7.0 mm", "R", "L", "A", "P"]);
+});
+
 test("hiding all overlays leaves no shape", () => {
   const scene = createPhantomScene({ annotations: [createDistance()] });
 

@@ -9,7 +9,7 @@ export const SLICES_ARTICLE: Article = {
   sections: [
     {
       heading: "One crosshair, four panes",
-      text: "Tap a slice or the 3D surface and the other panes move to that point. The patient’s right is on the left of the screen, and each slice labels its edges. The corner button maximizes a pane.",
+      text: "Tap a slice or the 3D surface and the other panes move to that point. The patient’s right is on the left of the screen, and each slice labels its edges. The small panes can leave out the sides of a wide scan. The corner button maximizes a pane, which then shows the whole width.",
     },
     {
       heading: "Brightness and contrast",
@@ -55,7 +55,7 @@ export const GESTURES_ARTICLE: Article = {
     },
     {
       heading: "Without gestures",
-      text: "Slice, zoom, rotation and window also have rulers. With a screen reader, swipe up or down on a ruler, and use a pane’s actions to move, zoom or tap it.",
+      text: "Slice, zoom, rotation and window also have rulers, and a maximized pane has buttons that zoom, move and reset it. With a screen reader, swipe up or down on a ruler, and use a pane’s actions to move, zoom, tap or drag it.",
     },
   ],
 };

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
+import type { ViewSize } from "@/core/geometry/viewport";
+import type { VolumeViewSpec } from "@/core/rendering/view-spec";
 import { moveCrosshair } from "@/core/scene/crosshair";
-import type { Scene } from "@/core/scene/scene";
+import { getTiledFieldMm } from "@/core/scene/orthogonal-slice";
+import { cropFieldToJaws } from "@/core/scene/pane-transform";
+import type { Scene, ViewContent } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
-import { buildVolumeContent } from "@/core/scene/volume-content";
+import { buildVolumeContent, getStudyFraming } from "@/core/scene/volume-content";
 import type { ViewState } from "@/core/study/records/view-state";
 import { useModeTool } from "@/features/slices/hooks/use-mode-tool";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
@@ -15,10 +19,18 @@ const PANE_ROWS = [
   ["sagittal", "volume"],
 ] as const;
 
-/** While measuring in a maximized pane, the crosshair links nothing and covers anatomy. */
-function hideUnusedCrosshair(slice: SliceDefinition, { view }: Scene): SliceDefinition {
-  const isUnused = view.mode === "measure" && view.maximizedPaneId !== null;
-  return isUnused ? { ...slice, buildShapes: undefined } : slice;
+/** A tiled pane is filled with the jaws, and a maximized one shows the whole scan. */
+function adaptSlice(slice: SliceDefinition, { view }: Scene): SliceDefinition {
+  if (view.maximizedPaneId === null) return { ...slice, minFieldMm: getTiledFieldMm(slice) };
+  // While measuring in a maximized pane, the crosshair links nothing and covers anatomy.
+  return view.mode === "measure" ? { ...slice, buildShapes: undefined } : slice;
+}
+
+function buildVolumePaneContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec> {
+  const framing = getStudyFraming(scene.study, "volume");
+  const isTiled = scene.view.maximizedPaneId === null;
+  const minFieldMm = isTiled ? cropFieldToJaws(framing.fieldMm) : undefined;
+  return buildVolumeContent(scene, size, { ...framing, minFieldMm });
 }
 
 export function SlicesPanes(): ReactElement {
@@ -32,18 +44,11 @@ export function SlicesPanes(): ReactElement {
       onActivate: () => updateView({ activePane: paneId }),
     };
     if (paneId !== "volume")
-      return (
-        <OrthogonalPane
-          kind={paneId}
-          tool={tool}
-          adaptSlice={hideUnusedCrosshair}
-          {...activation}
-        />
-      );
+      return <OrthogonalPane kind={paneId} tool={tool} adaptSlice={adaptSlice} {...activation} />;
     return (
       <OrbitPane
         paneId={paneId}
-        buildContent={buildVolumeContent}
+        buildContent={buildVolumePaneContent}
         onPick={(pointMm) => updateView((scene) => moveCrosshair(scene, pointMm))}
         {...activation}
       />
