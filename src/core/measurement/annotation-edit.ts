@@ -4,7 +4,8 @@ import type { AnnotationLayout } from "@/core/overlay/annotation-layout";
 import { containsPoint, getLabelBox } from "@/core/overlay/label-placement";
 import type { Annotation } from "@/core/study/records/annotation";
 
-const HANDLE_HIT_RADIUS_PT = 22;
+/** It is small until the annotation is selected, so that a new measurement can start beside it. */
+const HANDLE_HIT_RADII_PT = { selected: 22, unselected: 12 } as const;
 const OUTLINE_HIT_DISTANCE_PT = 12;
 const LABEL_HIT_MARGIN_PT = 8;
 
@@ -18,13 +19,18 @@ export interface AnnotationHit {
   readonly anchorPt: Vec2;
 }
 
-function findHandleHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): AnnotationHit | null {
+function findHandleHit(
+  layouts: readonly AnnotationLayout[],
+  touchPt: Vec2,
+  selectedId: string | null,
+): AnnotationHit | null {
   let nearestHit: AnnotationHit | null = null;
-  let nearestDistancePt = HANDLE_HIT_RADIUS_PT;
+  let nearestDistancePt = Infinity;
   for (const { annotation, handlesPt } of layouts) {
+    const radiusPt = HANDLE_HIT_RADII_PT[annotation.id === selectedId ? "selected" : "unselected"];
     for (const [pointIndex, anchorPt] of handlesPt.entries()) {
       const distancePt = computeDistance2(anchorPt, touchPt);
-      if (distancePt > nearestDistancePt) continue;
+      if (distancePt > Math.min(radiusPt, nearestDistancePt)) continue;
       nearestDistancePt = distancePt;
       nearestHit = { annotation, part: { kind: "handle", pointIndex }, anchorPt };
     }
@@ -54,9 +60,10 @@ function findOutlineHit(layouts: readonly AnnotationLayout[], touchPt: Vec2): An
 export function findAnnotationHit(
   layouts: readonly AnnotationLayout[],
   touchPt: Vec2,
+  selectedId: string | null,
 ): AnnotationHit | null {
   return (
-    findHandleHit(layouts, touchPt) ??
+    findHandleHit(layouts, touchPt, selectedId) ??
     findLabelHit(layouts, touchPt) ??
     findOutlineHit(layouts, touchPt)
   );

@@ -88,7 +88,8 @@ export function createMeasureTool(session: StudySession): PointerTool<SliceConte
     if (draft && filterAnnotationsOnPlane([draft], slice.plane, study).length > 0) {
       return startPlacementDrag(session, applyThickerSlab(draft, slice.slab), pointer);
     }
-    const hit = findAnnotationHit(layOutAnnotations(scene, pointer.viewport), pointer.positionPt);
+    const layouts = layOutAnnotations(scene, pointer.viewport);
+    const hit = findAnnotationHit(layouts, pointer.positionPt, selectedAnnotationId);
     // Only a selected shape moves as a whole, so that a new measurement can start on an old one.
     if (hit && (hit.part.kind !== "outline" || hit.annotation.id === selectedAnnotationId)) {
       return startEditDrag(session, hit, pointer, slice.slab);

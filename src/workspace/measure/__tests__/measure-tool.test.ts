@@ -186,6 +186,23 @@ describe("editing a 10 mm distance", () => {
     expect(pane.listValues()).toEqual(["10.0 mm", "4.0 mm"]);
   });
 
+  test("a drag that starts 15 pt from an end places a new one", () => {
+    const pane = createMeasuredPane();
+
+    pane.drag([60, 115], [60, 155]);
+
+    expect(pane.listValues()).toEqual(["10.0 mm", "4.0 mm"]);
+  });
+
+  test("an end of the selected shape is grabbed from 15 pt away", () => {
+    const pane = createMeasuredPane();
+    pane.tap([110, 104]);
+
+    pane.drag([60, 115], [80, 115]);
+
+    expect(pane.listValues()).toEqual(["8.0 mm"]);
+  });
+
   test("the label follows a drag", () => {
     const pane = createMeasuredPane();
     const [{ label }] = pane.getLayouts();
