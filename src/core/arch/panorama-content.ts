@@ -71,8 +71,13 @@ function buildSectionLines(
   return archView.isSeriesShown ? [line, ...ticks] : [line];
 }
 
-export function buildPanoramaContent(scene: Scene, arch: Arch, size: ViewSize): PanoramaContent {
-  const { study, view, document } = scene;
+export function buildPanoramaContent(
+  scene: Scene,
+  arch: Arch,
+  size: ViewSize,
+  framing: Framing = getPanoramaFraming(scene.study, arch),
+): PanoramaContent {
+  const { view, document } = scene;
   const curve = getArchCurve(arch);
   // Projected through the slab, the masks of jaws and teeth would cover the whole image.
   const segments = document.segments.filter(({ label }) => label === "canal");
@@ -83,7 +88,7 @@ export function buildPanoramaContent(scene: Scene, arch: Arch, size: ViewSize): 
   const spec: PanoramaViewSpec = {
     ...appearance,
     kind: "panorama",
-    viewport: createViewport(view, getPanoramaFraming(study, arch), size),
+    viewport: createViewport(view, framing, size),
     curve,
     trough: arch.trough,
     buccalOffsetMm: view.arch.buccalOffsetMm,

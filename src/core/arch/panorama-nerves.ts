@@ -10,6 +10,8 @@ const LINE_STYLE = { strokeColor: OVERLAY_COLORS.nerve, strokeWidthPt: 1.3 };
 const POINT_RADIUS_PT = 3;
 const NOTICE_INSET_PT = 15;
 const NOTICE_FONT_SIZE_PT = 10;
+/** In a narrower view, the whole notice would run under the title. */
+const MIN_FULL_NOTICE_WIDTH_PT = 360;
 
 export function countUnconfirmedPoints(traces: readonly NerveTrace[]): number {
   return traces.flatMap(({ points }) => points).filter(({ isConfirmed }) => !isConfirmed).length;
@@ -55,7 +57,11 @@ export function buildUnconfirmedNotice(
     {
       kind: "label",
       centerPt: [size.widthPt / 2, NOTICE_INSET_PT],
-      lines: [formatCount(unconfirmedCount, "unconfirmed point")],
+      lines: [
+        size.widthPt < MIN_FULL_NOTICE_WIDTH_PT
+          ? `${unconfirmedCount} unconfirmed`
+          : formatCount(unconfirmedCount, "unconfirmed point"),
+      ],
       color: OVERLAY_COLORS.invalidMeasurement,
       fontSizePt: NOTICE_FONT_SIZE_PT,
     },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import type { Arch } from "@/core/study/records/arch";
+import { ToolRow } from "@/workspace/frame/tool-row";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { MeasureControls } from "@/workspace/measure/measure-controls";
 import { useSession } from "@/workspace/session/session-context";
@@ -10,7 +11,8 @@ import { AxialHeightSlider, PanoramaThicknessSlider, SectionSlider } from "./arc
 import { ArchStatus } from "./arch-status";
 import { DrawControls } from "./draw-controls";
 import { DrawingList } from "./drawing-list";
-import { JawControl, ModeRow } from "./mode-row";
+import { JawControl } from "./jaw-control";
+import { ModeRow } from "./mode-row";
 import { NerveBar } from "./nerve-bar";
 import { PaneOptions } from "./pane-options";
 import { PointBar } from "./point-bar";
@@ -54,15 +56,30 @@ function SidePanelControls(): ReactElement {
       <SettingSlider name="intervalMm" />
     </>
   );
+  const positionSlider = arch ? <SectionSlider arch={arch} /> : <AxialHeightSlider />;
+  // A phone's panel shows five rows, so what the mode needs comes first.
+  if (!isTablet) {
+    return (
+      <>
+        <ModeRow hasJawControl />
+        {modeBar}
+        {positionSlider}
+        {arch && <ArchStatus arch={arch} />}
+        {viewSliders}
+        <DrawingList />
+      </>
+    );
+  }
   return (
     <>
-      <JawControl />
+      <ToolRow>
+        <JawControl />
+      </ToolRow>
       {arch && <ArchStatus arch={arch} />}
-      {arch ? <SectionSlider arch={arch} /> : <AxialHeightSlider />}
-      {isTablet && viewSliders}
+      {positionSlider}
+      {viewSliders}
       <ModeRow hasJawControl={false} />
       {modeBar}
-      {!isTablet && viewSliders}
       <DrawingList />
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { changeArchView, findArch } from "@/core/arch/arch-view";
 import { ARCH_AXIAL_PANE_ID } from "@/core/arch/axial-content";
 import {
@@ -6,14 +7,20 @@ import {
   PANORAMA_PANE_ID,
   type PanoramaContent,
 } from "@/core/arch/panorama-content";
+import { fitPanorama } from "@/core/arch/panorama-framing";
 import { getCurrentSection } from "@/core/arch/section";
-import { buildSectionContent, SECTION_PANE_ID } from "@/core/arch/section-content";
+import { getSectionSlice, SECTION_PANE_ID } from "@/core/arch/section-content";
 import { formatSectionPosition } from "@/core/arch/section-text";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { Scene } from "@/core/scene/scene";
-import type { SliceContent } from "@/core/scene/slice-content";
+import {
+  buildSliceContent,
+  type SliceContent,
+  type SliceDefinition,
+} from "@/core/scene/slice-content";
 import type { Arch, SectionLocation } from "@/core/study/records/arch";
 import { useColors } from "@/theme/color-scheme";
+import { MAX_BAR_FONT_SCALE } from "@/theme/tokens";
 import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
 import { Pane } from "@/workspace/panes/pane";
 import { SlicePane } from "@/workspace/panes/slice-pane";
@@ -27,7 +34,7 @@ import { getArchStore } from "../store/arch-store";
 import { startAxialDrag } from "../store/axial-tool";
 import { OptionsButton } from "./options-button";
 
-const MIN_TITLE_WIDTHS_PT = { oneLine: 180, twoLines: 125 };
+const MIN_TITLE_WIDTHS_PT = { oneLine: 180, twoLines: 140 };
 
 function fitSectionTitle(title: string, location: SectionLocation, widthPt: number): string {
   if (widthPt < MIN_TITLE_WIDTHS_PT.twoLines) return formatSectionPosition(location);
@@ -37,13 +44,13 @@ function fitSectionTitle(title: string, location: SectionLocation, widthPt: numb
 export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
   const isSeriesShown = useIsSeriesShown();
   const tool = usePanoramaTool(arch);
-  // During a drag the scene's arch is newer than `arch`.
-  const buildContent = (scene: Scene, size: ViewSize): PanoramaContent =>
-    buildPanoramaContent(
-      { ...scene, view: changeArchView(scene.view, { isSeriesShown }) },
-      findArch(scene) ?? arch,
-      size,
-    );
+  const buildContent = (scene: Scene, size: ViewSize): PanoramaContent => {
+    // During a drag the scene's arch is newer than `arch`.
+    const currentArch = findArch(scene) ?? arch;
+    const view = changeArchView(scene.view, { isSeriesShown });
+    const framing = fitPanorama(scene, currentArch, size);
+    return buildPanoramaContent({ ...scene, view }, currentArch, size, framing);
+  };
   return (
     <Pane paneId={PANORAMA_PANE_ID} buildContent={buildContent} tool={tool}>
       <OptionsButton panel="panorama" />
@@ -70,6 +77,7 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
   const colors = useColors();
   const isSeriesShown = useIsSeriesShown();
   const tool = useSectionTool();
+  const titleScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const isCurrent = seriesOffset === 0;
 
   const buildContent = (scene: Scene, size: ViewSize): SliceContent => {
@@ -79,14 +87,17 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
       ? getCurrentSection(view.arch, arch, seriesOffset)
       : view.arch.pinnedSection;
     if (!section) throw new Error("SectionPane needs an arch or view.arch.pinnedSection");
-    const content = buildSectionContent(scene, section, size);
+    const slice = getSectionSlice(scene, section, size);
     const points = view.arch.mode === "nerve" ? listSectionPoints(document, section.plane) : [];
-    return {
-      ...content,
-      shapes: [...content.shapes, ...buildNerveHandles(points, content.spec.viewport)],
-      title: fitSectionTitle(content.title, section.location, size.widthPt),
-      color: isCurrent ? content.color : colors.textSecondary,
+    const isNeighbor = !isCurrent && view.maximizedPaneId === null;
+    const paneSlice: SliceDefinition = {
+      ...slice,
+      title: fitSectionTitle(slice.title, section.location, size.widthPt / titleScale),
+      color: isNeighbor ? colors.textSecondary : slice.color,
+      isScaleBarHidden: isNeighbor,
+      buildShapes: (viewport) => buildNerveHandles(points, viewport),
     };
+    return buildSliceContent(scene, paneSlice, size);
   };
 
   return (

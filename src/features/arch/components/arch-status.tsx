@@ -24,11 +24,12 @@ interface ArchStatusProps {
 
 function ProposedStatus({ arch, isStacked }: ArchStatusProps): ReactElement {
   const { editDocument } = useSession();
+  const isAdjustable = useArchView("mode") === "navigate";
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       <View style={[styles.row, !isStacked && styles.fill]}>
         <Badge label="Proposed" tone="warning" />
-        {isStacked && (
+        {isStacked && isAdjustable && (
           <AppText
             variant="caption"
             color="textSecondary"

@@ -4,35 +4,15 @@ import Route from "lucide-react-native/icons/route";
 import Ruler from "lucide-react-native/icons/ruler";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SegmentedControl } from "@/components/segmented-control";
 import { ToolButton } from "@/components/tool-button";
 import { findArch } from "@/core/arch/arch-view";
-import { JAW_NAMES } from "@/core/arch/section-text";
 import { isOverlayVisible } from "@/core/scene/scene";
 import { SPACING } from "@/theme/tokens";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { useArch, useArchView } from "../hooks/use-arch";
-import { selectJaw, selectMode, setOverlayVisible } from "../store/arch-actions";
-
-const JAWS = [
-  { value: "upper", label: JAW_NAMES.upper },
-  { value: "lower", label: JAW_NAMES.lower },
-] as const;
-
-export function JawControl(): ReactElement {
-  const session = useSession();
-  const jaw = useArchView("jaw");
-  return (
-    <SegmentedControl
-      label="Jaw"
-      options={JAWS}
-      value={jaw}
-      onChange={(nextJaw) => selectJaw(session, nextJaw)}
-      style={styles.jaws}
-    />
-  );
-}
+import { selectMode, setOverlayVisible } from "../store/arch-actions";
+import { JawControl } from "./jaw-control";
 
 /** Pressing the selected mode returns to navigating. */
 export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }): ReactElement {
@@ -74,7 +54,6 @@ export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }):
 }
 
 const styles = StyleSheet.create({
-  jaws: { flexGrow: 1, flexShrink: 1 },
   // With the row's own gaps, the labels would not fit a width of 320 pt.
-  tools: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: 1, marginRight: -SPACING.xs },
+  tools: { flexGrow: 2, flexShrink: 1, flexDirection: "row", gap: 1, marginRight: -SPACING.xs },
 });

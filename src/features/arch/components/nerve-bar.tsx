@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { IconButton } from "@/components/icon-button";
 import { getCurrentSection } from "@/core/arch/section";
+import { SECTION_PANE_ID } from "@/core/arch/section-content";
 import type { Arch } from "@/core/study/records/arch";
 import type { NervePoint } from "@/core/study/records/nerve-trace";
 import { ToolRow } from "@/workspace/frame/tool-row";
@@ -28,7 +29,8 @@ export function NerveBar({ arch }: { readonly arch: Arch }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const document = useStudyStore((state) => state.previewBase ?? state.document);
   const sectionPoint = useStudyStore(({ view }) => {
-    const isSectionVisible = view.maximizedPaneId === null || view.maximizedPaneId === "section";
+    const isSectionVisible =
+      view.maximizedPaneId === null || view.maximizedPaneId === SECTION_PANE_ID;
     const points = isSectionVisible
       ? listSectionPoints(document, getCurrentSection(view.arch, arch).plane)
       : [];

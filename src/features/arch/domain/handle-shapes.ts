@@ -8,7 +8,7 @@ import type { NervePoint } from "@/core/study/records/nerve-trace";
 const HANDLE_RADIUS_PT = 3.8;
 const SELECTED_HANDLE_RADIUS_PT = 6;
 const NERVE_POINT_RADIUS_PT = 2;
-const NERVE_LABEL_OFFSET_PT = 26;
+const NERVE_LABEL_OFFSET_PT = 30;
 const NERVE_LABEL_FONT_SIZE_PT = 10;
 
 export function buildArchHandles(
@@ -48,8 +48,8 @@ export function buildNerveHandles(
     };
     const label: OverlayShape = {
       kind: "label",
-      centerPt: addVectors2(centerPt, [0, NERVE_LABEL_OFFSET_PT]),
-      lines: ["Unconfirmed"],
+      centerPt: addVectors2(centerPt, [0, -NERVE_LABEL_OFFSET_PT]),
+      lines: ["Tap the canal"],
       color: OVERLAY_COLORS.invalidMeasurement,
       fontSizePt: NERVE_LABEL_FONT_SIZE_PT,
     };

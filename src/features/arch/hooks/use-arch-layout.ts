@@ -21,18 +21,19 @@ export interface ArchLayout {
   readonly isStatusUnderAxial?: boolean;
 }
 
+const SERIES_ROWS = [
+  ["panorama"],
+  ["section-2", "section-1", "section"],
+  ["section+1", "section+2", "archAxial"],
+] as const;
+
 const LAYOUTS = {
   drawing: { rows: [["panorama"], ["archAxial"]], rowFlexes: [1, 1.8] },
   wideDrawing: { rows: [["archAxial"]], panelCellId: "panorama" },
   single: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 2] },
-  wideSingle: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 1.25] },
-  series: {
-    rows: [
-      ["panorama"],
-      ["section-2", "section-1", "section"],
-      ["section+1", "section+2", "archAxial"],
-    ],
-  },
+  largePanorama: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 1.25] },
+  phoneSeries: { rows: SERIES_ROWS, rowFlexes: [0.75, 1, 1] },
+  tabletSeries: { rows: SERIES_ROWS, rowFlexes: [1.2, 1, 1] },
   wideSeries: {
     rows: [["panorama"], ["section-2", "section-1", "section", "section+1", "section+2"]],
     panelCellId: "archAxial",
@@ -40,18 +41,19 @@ const LAYOUTS = {
 } as const satisfies Record<string, ArchLayout>;
 
 export function useArchLayout(): ArchLayout {
-  const { hasSidePanel } = useStudyLayout();
+  const { hasSidePanel, isTablet } = useStudyLayout();
   const isSeriesShown = useIsSeriesShown();
-  const isDrawing = useArchView("mode") === "draw";
+  const mode = useArchView("mode");
   const hasArch = useArch() !== undefined;
   const hasPinnedSection = useStudyStore(({ view }) => view.arch.pinnedSection !== null);
   const maximizedPaneId = useStudyStore(({ view }) => view.maximizedPaneId);
-  if (isDrawing || !(hasArch || hasPinnedSection))
+  if (mode === "draw" || !(hasArch || hasPinnedSection))
     return hasSidePanel ? LAYOUTS.wideDrawing : LAYOUTS.drawing;
   if (hasSidePanel && maximizedPaneId === "archAxial")
     return { ...LAYOUTS.single, panelCellId: "panorama" };
-  if (isSeriesShown) return hasSidePanel ? LAYOUTS.wideSeries : LAYOUTS.series;
-  return hasSidePanel
-    ? LAYOUTS.wideSingle
-    : { ...LAYOUTS.single, isStatusUnderAxial: maximizedPaneId === null };
+  if (isSeriesShown && hasSidePanel) return LAYOUTS.wideSeries;
+  if (isSeriesShown) return isTablet ? LAYOUTS.tabletSeries : LAYOUTS.phoneSeries;
+  if (hasSidePanel) return LAYOUTS.largePanorama;
+  const layout = mode === "nerve" ? LAYOUTS.largePanorama : LAYOUTS.single;
+  return { ...layout, isStatusUnderAxial: maximizedPaneId === null };
 }

@@ -29,6 +29,12 @@ export function useIsSeriesShown(): boolean {
   return useArchView("isSeriesShown") ?? isTablet;
 }
 
+/** In portrait, the status of an accepted arch gives its room to the panes while a tool is in use. */
+export function useIsStatusNeeded(): boolean {
+  const arch = useArch();
+  return useArchView("mode") === "navigate" || arch?.isProposed === true;
+}
+
 /** Returns -1 when no control point of `arch` is selected. */
 export function useSelectedPointIndex(arch: Arch | undefined): number {
   return useStore(getArchStore(useSession()), ({ selectedPointMm }) =>

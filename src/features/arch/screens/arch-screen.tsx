@@ -7,7 +7,7 @@ import { ArchControls } from "../components/arch-controls";
 import { ArchNotice } from "../components/arch-notice";
 import { AxialPane, PanoramaPane, SectionPane } from "../components/arch-panes";
 import { ArchStatus } from "../components/arch-status";
-import { useArch, useArchView, useDrawnArch } from "../hooks/use-arch";
+import { useArch, useArchView, useDrawnArch, useIsStatusNeeded } from "../hooks/use-arch";
 import { SECTION_CELL_OFFSETS, useArchLayout, type ArchCellId } from "../hooks/use-arch-layout";
 import { useArchProposal } from "../hooks/use-arch-proposal";
 
@@ -15,6 +15,7 @@ export function ArchScreen(): ReactElement {
   const colors = useColors();
   const search = useArchProposal();
   const { rows, rowFlexes, panelCellId, isStatusUnderAxial } = useArchLayout();
+  const isStatusNeeded = useIsStatusNeeded();
   const openArch = useArch();
   const drawnArch = useDrawnArch();
   const arch = useArchView("mode") === "draw" ? drawnArch : openArch;
@@ -27,7 +28,7 @@ export function ArchScreen(): ReactElement {
         return (
           <>
             <AxialPane />
-            {arch && isStatusUnderAxial && <ArchStatus arch={arch} isStacked />}
+            {arch && isStatusNeeded && isStatusUnderAxial && <ArchStatus arch={arch} isStacked />}
           </>
         );
       default:
@@ -46,7 +47,7 @@ export function ArchScreen(): ReactElement {
   return (
     <StudyFrame
       panelHeader={panelHeader}
-      controls={<ArchControls hasStatus={!isStatusUnderAxial} />}
+      controls={<ArchControls hasStatus={isStatusNeeded && !isStatusUnderAxial} />}
     >
       <PaneGrid rows={rows} rowFlexes={rowFlexes} renderPane={renderPane} />
     </StudyFrame>

@@ -4,22 +4,27 @@ import {
   changeSection,
   findArch,
   getJawMode,
+  moveSection,
   pinSection,
 } from "@/core/arch/arch-view";
 import { ARCH_AXIAL_PANE_ID } from "@/core/arch/axial-content";
 import { PANORAMA_PANE_ID } from "@/core/arch/panorama-content";
+import { getTracedSide, reachesBothCanals } from "@/core/arch/panorama-framing";
 import { createSection } from "@/core/arch/section";
 import { SECTION_PANE_ID } from "@/core/arch/section-content";
 import type { Vec3 } from "@/core/geometry/vector";
 import { resetPanes } from "@/core/scene/pane-transform";
 import type { Arch } from "@/core/study/records/arch";
 import type { ArchView } from "@/core/study/records/arch-view";
-import type { NervePoint } from "@/core/study/records/nerve-trace";
+import type { NervePoint, Side } from "@/core/study/records/nerve-trace";
 import type { Jaw } from "@/core/study/records/primitives";
 import type { OverlayName } from "@/core/study/records/view-state";
 import type { StudySession } from "@/workspace/session/study-session";
 import { saveArch } from "../domain/arch-edits";
 import { getArchStore } from "./arch-store";
+
+/** About the mental foramen. A section nearer to the midline has no canal. */
+const MIN_CANAL_DISTANCE_MM = 28;
 
 export function updateArchView({ updateView }: StudySession, change: Partial<ArchView>): void {
   updateView(({ view }) => changeArchView(view, change));
@@ -54,6 +59,17 @@ export function selectJaw(session: StudySession, jaw: Jaw): void {
   updateSection(session, { jaw, axialOffsetMm: 0, mode: getJawMode(jaw, mode) });
 }
 
+/** Moves the section to the canal of `side`, at its present distance from the midline if it can. */
+export function selectCanal({ store, updateView }: StudySession, side: Side): void {
+  const arch = findArch(store.getState());
+  if (!arch || !reachesBothCanals(arch)) return;
+  updateView((scene) => {
+    const distanceMm = Math.max(Math.abs(scene.view.arch.arcPosMm), MIN_CANAL_DISTANCE_MM);
+    const view = resetPanes(scene.view, [PANORAMA_PANE_ID]);
+    return moveSection({ ...scene, view }, arch, side === "right" ? -distanceMm : distanceMm);
+  });
+}
+
 export function selectMode(session: StudySession, mode: ArchView["mode"]): void {
   const { view } = session.store.getState();
   if (mode === "draw" || view.arch.mode === "draw") {
@@ -65,12 +81,15 @@ export function selectMode(session: StudySession, mode: ArchView["mode"]): void 
   if (mode === "nerve") {
     setOverlayVisible(session, "traces", true);
     if (view.arch.jaw !== "lower") selectJaw(session, "lower");
+    selectCanal(session, getTracedSide(view.arch));
+  } else if (view.arch.mode === "nerve") {
+    session.updateView((scene) => resetPanes(scene.view, [PANORAMA_PANE_ID]));
   }
   getArchStore(session).setState({
     selectedPointMm: null,
     draftArch: null,
     openPanel: null,
-    hasExplainedPanorama: false,
+    panoramaPointCount: 0,
   });
   updateArchView(session, { mode });
 }

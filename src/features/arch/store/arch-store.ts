@@ -9,8 +9,8 @@ interface ArchState extends ArchEditor {
   readonly openPanel: OptionsPanel | null;
   /** The document's arches when Draw began, which Cancel restores. */
   readonly archesBeforeDrawing: readonly Arch[];
-  /** True once this use of Measure has explained why the panorama cannot be measured. */
-  readonly hasExplainedPanorama: boolean;
+  /** The points that this use of Measure would have placed on the panorama, if it allowed any. */
+  readonly panoramaPointCount: number;
 }
 
 export const getArchStore = defineSessionStore<ArchState>(() => ({
@@ -19,5 +19,5 @@ export const getArchStore = defineSessionStore<ArchState>(() => ({
   followsBitePlane: true,
   openPanel: null,
   archesBeforeDrawing: [],
-  hasExplainedPanorama: false,
+  panoramaPointCount: 0,
 }));

@@ -6,8 +6,10 @@ import {
 } from "@/core/arch/panorama-projection";
 import { getSide } from "@/core/arch/section-text";
 import { clampValue } from "@/core/geometry/scalar";
+import type { Vec2 } from "@/core/geometry/vector";
 import { findNearestPointIndex } from "@/core/geometry/vector2";
 import { convertPatientToScreen } from "@/core/geometry/viewport";
+import { isInsideGrid, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { SliceDefinition } from "@/core/scene/slice-content";
 import type { Arch } from "@/core/study/records/arch";
 import type { NervePoint } from "@/core/study/records/nerve-trace";
@@ -25,6 +27,18 @@ import { captureSection, showPointSection } from "./arch-actions";
 
 /** It is small on the panorama, where a tap beside a point places the next one. */
 const GRAB_RADII_PT = { panorama: 9, section: 22 } as const;
+
+/** False in the black margin around the panorama, and where its slab has left the study. */
+export function isOnPanoramaImage(
+  study: VoxelGrid,
+  projection: PanoramaProjection,
+  positionPt: Vec2,
+): boolean {
+  const { curve } = projection;
+  const position = convertPanoramaToArch(projection, positionPt);
+  const isOnArch = position.arcPosMm >= curve.startMm && position.arcPosMm <= curve.endMm;
+  return isOnArch && isInsideGrid(study, convertArchToPatient(curve, position));
+}
 
 /** Previews the document that `placePoint` returns, and commits it when the finger lifts. */
 function startPlacementDrag(

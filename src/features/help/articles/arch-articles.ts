@@ -46,9 +46,10 @@ export const NERVE_ARTICLE: Article = {
     {
       heading: "Trace",
       steps: [
-        "In Arch, tap Nerve. The panorama becomes thin.",
-        "Tap along the canal on the panorama, or section by section.",
-        "Tap Check to see an unconfirmed point on its section. Tap the canal there, or tap Confirm if the ring is already on it.",
+        "In Arch, tap Nerve. The panorama becomes thin and enlarges one side. Choose Right or Left.",
+        "Tap the canal on the panorama. The section of that point opens.",
+        "Tap the canal on the section, or tap Confirm if the ring is already on it.",
+        "Repeat along the canal. Check opens any point that is still unconfirmed.",
       ],
     },
     {

@@ -1,10 +1,11 @@
 import { computeDistance, type Vec3 } from "@/core/geometry/vector";
+import { convertPatientToScreen } from "@/core/geometry/viewport";
 import type { StudySession } from "@/workspace/session/study-session";
 import { getArch, getPanorama, getSection, setUpArchSessions, touchPane } from "@test/arch-session";
 import { getJawPointMm, locateOnJaw } from "@test/builders/jaw-phantom";
 import { listLabelTexts } from "@test/builders/phantom-scene";
-import { updateSection } from "../arch-actions";
-import { startPanoramaNerveDrag, startSectionNerveDrag } from "../nerve-tool";
+import { selectCanal, selectMode, updateSection } from "../arch-actions";
+import { isOnPanoramaImage, startPanoramaNerveDrag, startSectionNerveDrag } from "../nerve-tool";
 
 const createSession = setUpArchSessions();
 
@@ -87,6 +88,46 @@ test("a confirmed point that is dragged on the panorama keeps its depth but is u
     buccalMm: expect.closeTo(4, 1),
     isConfirmed: false,
   });
+});
+
+test.each([
+  { arcPosMm: -47, depthMm: 12, isOnImage: true },
+  { arcPosMm: -150, depthMm: 12, isOnImage: false },
+  { arcPosMm: -47, depthMm: 150, isOnImage: false },
+])(
+  "the panorama at $arcPosMm mm and a depth of $depthMm mm shows the scan: $isOnImage",
+  ({ arcPosMm, depthMm, isOnImage }) => {
+    const session = createSession();
+    const { spec } = getPanorama(session);
+
+    const positionPt = convertPatientToScreen(spec.viewport, [arcPosMm, depthMm, 0]);
+
+    expect(isOnPanoramaImage(session.study, spec, positionPt)).toBe(isOnImage);
+  },
+);
+
+test.each([
+  { arcPosMm: 47, expectedTitle: "Lower left · 47 mm from midline" },
+  { arcPosMm: 0, expectedTitle: "Lower right · 28 mm from midline" },
+])(
+  "from the section at $arcPosMm mm, Nerve opens $expectedTitle",
+  ({ arcPosMm, expectedTitle }) => {
+    const session = createSession();
+    updateSection(session, { arcPosMm });
+
+    selectMode(session, "nerve");
+
+    expect(getSection(session).title).toBe(expectedTitle);
+  },
+);
+
+test("choosing the other canal mirrors the section", () => {
+  const session = createSession();
+  updateSection(session, { arcPosMm: 47 });
+
+  selectCanal(session, "right");
+
+  expect(getSection(session).title).toBe("Lower right · 47 mm from midline");
 });
 
 test("undo removes the last point", () => {
