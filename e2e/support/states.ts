@@ -46,6 +46,19 @@ export async function removeStoredFile(page: Page, pattern: RegExp): Promise<voi
   }, path.split("/"));
 }
 
+/** Parses each JSON file in the preview's storage whose path matches `pattern`. */
+export async function readStoredRecords(page: Page, pattern: RegExp): Promise<unknown[]> {
+  const paths = (await listStoredFiles(page)).filter((path) => pattern.test(path));
+  const readRecord = (path: string): Promise<unknown> =>
+    page.evaluate(async (names) => {
+      let directory = await navigator.storage.getDirectory();
+      for (const name of names.slice(1, -1)) directory = await directory.getDirectoryHandle(name);
+      const file = await (await directory.getFileHandle(names[names.length - 1])).getFile();
+      return JSON.parse(await file.text());
+    }, path.split("/"));
+  return Promise.all(paths.map(readRecord));
+}
+
 export async function waitForRecoveryDraft(page: Page): Promise<void> {
   await expect
     .poll(() => listStoredFiles(page))

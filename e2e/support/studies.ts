@@ -9,14 +9,14 @@ export async function pickSource(page: Page, sourcePath: string): Promise<void> 
   const name = statSync(sourcePath).isDirectory() ? /^Choose a folder/ : /^Choose files/;
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    page.getByRole("button", { name }).click(),
+    page.getByRole("button", { name }).tap(),
   ]);
   await fileChooser.setFiles(sourcePath);
 }
 
 /** Goes from the Library to the Import screen. */
 export async function openSource(page: Page, sourcePath: string): Promise<void> {
-  await page.getByRole("button", { name: "Open", exact: true }).click();
+  await page.getByRole("button", { name: "Open", exact: true }).tap();
   await pickSource(page, sourcePath);
 }
 
@@ -30,11 +30,11 @@ export async function waitForStudy(page: Page): Promise<void> {
 /** Goes from the Library to the Slices screen, importing the source's preferred series. */
 export async function openStudy(page: Page, sourcePath: string): Promise<void> {
   await openSource(page, sourcePath);
-  await page.getByRole("button", { name: "Open series" }).click({ timeout: IMPORT_TIMEOUT_MS });
+  await page.getByRole("button", { name: "Open series" }).tap({ timeout: IMPORT_TIMEOUT_MS });
   await waitForStudy(page);
 }
 
 export async function openSampleStudy(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Try the sample study" }).click();
+  await page.getByRole("button", { name: "Try the sample study" }).tap();
   await waitForStudy(page);
 }
