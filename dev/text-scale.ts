@@ -1,6 +1,6 @@
 /**
  * Simulates the phone's text size setting, which react-native-web lacks: it reports a `fontScale`
- * of 1 and ignores `allowFontScaling` and `maxFontSizeMultiplier`.
+ * of 1 and ignores `allowFontScaling`, `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
  */
 import { Dimensions, StyleSheet, type ScaledSize, type TextProps } from "react-native";
 
@@ -9,6 +9,11 @@ interface Fiber {
   readonly type: { readonly displayName?: string } | string | null;
   readonly memoizedProps: TextProps;
   readonly return: Fiber | null;
+}
+
+interface TextElement {
+  readonly element: HTMLElement;
+  readonly props: TextProps;
 }
 
 const TEXT_COMPONENT_NAMES = ["Text", "TextInput"];
@@ -26,17 +31,33 @@ function findTextProps(element: HTMLElement): TextProps | undefined {
   return undefined;
 }
 
-function scaleTextElement(element: HTMLElement): void {
-  const props = findTextProps(element);
-  if (!props || props.allowFontScaling === false) return;
+function scaleText({ element, props }: TextElement): void {
   const multiplier = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
   if (fontSize) element.style.fontSize = `${fontSize * multiplier}px`;
   if (lineHeight) element.style.lineHeight = `${lineHeight * multiplier}px`;
 }
 
+/** Shrinks a line that overflows. As on the phone, layout sees its width before it shrinks. */
+function fitText({ element, props }: TextElement): void {
+  const { clientWidth, scrollWidth, style } = element;
+  if (scrollWidth <= clientWidth) return;
+  const fraction = Math.max((clientWidth - 1) / scrollWidth, props.minimumFontScale ?? 0);
+  style.fontSize = `${parseFloat(style.fontSize) * fraction}px`;
+  style.inlineSize = `${scrollWidth}px`;
+}
+
 function scaleAllText(): void {
-  document.querySelectorAll<HTMLElement>("[dir], span, input, textarea").forEach(scaleTextElement);
+  const texts = [...document.querySelectorAll<HTMLElement>("[dir], span, input, textarea")].flatMap(
+    (element) => {
+      const props = findTextProps(element);
+      return props && props.allowFontScaling !== false ? [{ element, props }] : [];
+    },
+  );
+  const fittedTexts = texts.filter(({ props }) => props.adjustsFontSizeToFit);
+  for (const { element } of fittedTexts) element.style.inlineSize = "";
+  texts.forEach(scaleText);
+  if (fontScale > 1) fittedTexts.forEach(fitText);
 }
 
 /** Makes `Dimensions` report `fontScale`. Returns a function that notifies its listeners. */

@@ -19,10 +19,10 @@ interface ProgressStateProps {
 /** The stage, the percentage and a bar, with Cancel beside them where it fits. */
 export function ProgressState({ stage, fraction, onCancel }: ProgressStateProps): ReactElement {
   const colors = useColors();
-  const { isNarrow } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   const percent = Math.round(fraction * 100);
   return (
-    <View style={[styles.container, !isNarrow && styles.row]}>
+    <View style={[styles.container, !hasLargeText && styles.row]}>
       <View
         accessible
         role="progressbar"
@@ -30,7 +30,7 @@ export function ProgressState({ stage, fraction, onCancel }: ProgressStateProps)
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={[styles.progress, !isNarrow && styles.fill]}
+        style={[styles.progress, !hasLargeText && styles.fill]}
       >
         <View style={styles.caption}>
           <AppText variant="bodyStrong" style={styles.fill}>
