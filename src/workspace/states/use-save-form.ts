@@ -9,6 +9,7 @@ import { acceptAllSegments, countUnacceptedSegments } from "@/core/study/states/
 import type { StateIdentity } from "@/core/study/states/encode-state";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { saveSession } from "./session-states";
+import { describeSaveError } from "./state-text";
 import { getStatesStore, type CurrentState } from "./states-store";
 import { useStateListing } from "./use-state-listing";
 
@@ -49,11 +50,17 @@ export function useSaveForm(onSaved: () => void): SaveForm {
   );
 
   const startSave = (identity: StateIdentity): Promise<void> =>
-    job.start(async () => {
-      await saveSession(services, session, identity);
+    // A save continues after its form has closed, which aborts `signal`.
+    job.start(async ({ signal }) => {
+      try {
+        await saveSession(services, session, identity);
+      } catch (error) {
+        if (signal.aborted) showToast({ tone: "danger", message: describeSaveError(error) });
+        throw error;
+      }
       setName("");
       showToast({ tone: "success", message: `Saved ${quoteName(identity.name)}` });
-      onSaved();
+      if (!signal.aborted) onSaved();
     });
 
   return {
