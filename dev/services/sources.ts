@@ -1,9 +1,10 @@
 /**
- * `SourceService` on file inputs. A browser's grant ends when the page unloads, so after a reload
- * a study behaves as it does on a phone that has revoked access: it opens from the app's copy.
+ * `SourceService` on file inputs. As on a phone, a grant outlasts a relaunch. The picked files do
+ * not, since a copy would put the patient's identity in the site's storage. So the first read after
+ * a reload fails, as it does on a phone when the files have been moved.
  */
 import { ServiceError, type Source, type SourceFile, type SourceService } from "@/core/services";
-import { createBlobReader, getFile } from "./files";
+import { createBlobReader, files, getFile } from "./files";
 
 /** URIs are random, because the app stores them and file names can identify a patient. */
 const GRANT_SCHEME = "picked:";
@@ -13,7 +14,13 @@ const filesByGrantUri = new Map<string, readonly File[]>();
 function grantAccess(pickedFiles: readonly File[], isDirectory: boolean): Source {
   const uri = GRANT_SCHEME + crypto.randomUUID();
   filesByGrantUri.set(uri, pickedFiles);
+  localStorage.setItem(uri, "granted");
   return { uri, isDirectory };
+}
+
+function releaseAccess(uri: string): void {
+  filesByGrantUri.delete(uri);
+  localStorage.removeItem(uri);
 }
 
 function showFileInput(isDirectory: boolean): Promise<File[]> {
@@ -35,8 +42,9 @@ function showFileInput(isDirectory: boolean): Promise<File[]> {
 async function getSourceFiles(uri: string): Promise<readonly File[]> {
   if (!uri.startsWith(GRANT_SCHEME)) return [await getFile(uri)];
   const pickedFiles = filesByGrantUri.get(uri);
-  if (!pickedFiles) throw new ServiceError("access-denied", "The source grant has ended");
-  return pickedFiles;
+  if (pickedFiles) return pickedFiles;
+  releaseAccess(uri);
+  throw new ServiceError("access-denied", "The files of the grant were picked before a reload");
 }
 
 function describeFile(sourceUri: string, file: File, fileIndex: number): SourceFile {
@@ -51,12 +59,9 @@ export const sources: SourceService = {
     const pickedFiles = await showFileInput(true);
     return pickedFiles.length > 0 ? [grantAccess(pickedFiles, true)] : [];
   },
-  hasAccess: ({ uri }) =>
-    getSourceFiles(uri).then(
-      () => true,
-      () => false,
-    ),
-  releaseAccess: async ({ uri }) => void filesByGrantUri.delete(uri),
+  hasAccess: async ({ uri }) =>
+    (uri.startsWith(GRANT_SCHEME) ? localStorage.getItem(uri) : await files.getInfo(uri)) !== null,
+  releaseAccess: async ({ uri }) => releaseAccess(uri),
   async listFiles({ uri }, maxFileCount) {
     const sourceFiles = (await getSourceFiles(uri)).slice(0, maxFileCount);
     return sourceFiles.map((file, fileIndex) => describeFile(uri, file, fileIndex));
