@@ -26,7 +26,9 @@ export function useSessionLoader(studyId: string): SessionLoader {
   const [attemptIndex, setAttemptIndex] = useState(0);
 
   const loadSession = useEffectEvent(async (signal: AbortSignal) => {
-    const onProgress = (fraction: number): void => setState({ status: "opening", fraction });
+    // The upload can still report progress after another part of the opening has failed.
+    const onProgress = (fraction: number): void =>
+      setState((current) => (current.status === "opening" ? { ...current, fraction } : current));
     const session = await openSession(services, { studyId, decimalCount }, { signal, onProgress });
     registerOpenSession(session);
     setState({ status: "open", session });
