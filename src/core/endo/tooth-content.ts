@@ -24,8 +24,8 @@ export const TOOTH_PANE_IDS = {
   surface: "tooth-surface",
 } as const;
 
-const TOOTH_FIELD_WIDTH_MM = 21;
-const TOOTH_FIELD_MARGIN_MM = 5;
+const TOOTH_FIELD_WIDTH_MM = 19;
+const TOOTH_FIELD_MARGIN_MM = 4;
 /** Holds the whole tooth wherever on it the target is. */
 const TARGET_FIELD_MM: Vec2 = [32, 46];
 const TRACE_DIAMETER_MM = 0.4;

@@ -21,7 +21,13 @@ export function getToothEdgeLabels(
   frame: ToothFrame,
   plane: SlicePlane,
 ): EdgeLabels {
-  if (!side) return getOrientationLabels(plane);
+  if (!side) {
+    // On a long plane, a top or bottom label would cover the crown or an apex.
+    const { left, right, bottom } = getOrientationLabels(plane);
+    const isAcrossRoot =
+      Math.abs(computeDot(plane.downAxis, frame.apicalAxis)) < MIN_NAMED_COMPONENT;
+    return { left, right, bottom: isAcrossRoot ? bottom : undefined };
+  }
   const lateralX = side === "left" ? 1 : -1;
   // From incisors to molars, each direction turns by 45° to either side of these diagonals.
   const mesialAxis = orientAxis(frame.archAxis, [-lateralX, -1, 0]);

@@ -1,4 +1,5 @@
 import { getPlaneNormal } from "@/core/geometry/slice-plane";
+import type { Vec3 } from "@/core/geometry/vector";
 import { applyBrushStroke } from "@/core/mask/brush-stroke";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { CircleShape } from "@/core/overlay/overlay-shape";
@@ -42,10 +43,15 @@ export function startBrushDrag(
   const operation = mode === "erase" ? "erase" : "paint";
   const discNormal = shape === "disc" ? getPlaneNormal(start.viewport.plane) : undefined;
   const brush = { operation, radiusMm, discNormal, limitMask: limit?.mask } as const;
-  let previousPointMm = start.pointMm;
+  let previousPointMm: Vec3 | null = null;
 
   function extendStroke({ pointMm }: PanePointer): void {
-    const stroke = { ...brush, startMm: previousPointMm, endMm: pointMm };
+    const stroke = {
+      ...brush,
+      startMm: previousPointMm ?? pointMm,
+      endMm: pointMm,
+      isContinuation: previousPointMm !== null,
+    };
     previousPointMm = pointMm;
     session.previewDocument((document) => {
       const segment = document.segments.find(({ id }) => id === segmentId);

@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/banner";
@@ -35,7 +34,5 @@ export function ModelRunNotice({
   if (state.status === "canceled")
     return <Banner message="Canceled. Nothing was changed." {...layout} />;
   if (state.status !== "failed") return null;
-  return (
-    <Banner tone="danger" icon={TriangleAlert} message={describeFailure(state.error)} {...layout} />
-  );
+  return <Banner tone="danger" message={describeFailure(state.error)} {...layout} />;
 }

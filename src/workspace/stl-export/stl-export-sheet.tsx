@@ -17,6 +17,7 @@ import { useStudyStore } from "@/workspace/session/session-context";
 import { StlOptionFields } from "./stl-option-fields";
 import { StlStatus } from "./stl-status";
 import type { StlSurface } from "./stl-surface";
+import { describeFullDetail } from "./stl-text";
 import { SurfaceChecklist } from "./surface-checklist";
 import { useStlPlans, type StlOptions } from "./use-stl-plans";
 
@@ -49,10 +50,8 @@ export function StlExportSheet({
   const plannedSurfaces = planning.state.status === "ready" ? planning.state.value : [];
   const selectedSurfaces = plannedSurfaces.filter(({ id }) => !excludedIds.includes(id));
   const isWriting = writing.state.status === "running";
-  const canExport =
-    !isWriting &&
-    selectedSurfaces.length > 0 &&
-    selectedSurfaces.every(({ plan }) => plan.triangleCount > 0);
+  const canExport = !isWriting && selectedSurfaces.length > 0;
+  const fullDetailText = describeFullDetail(selectedSurfaces, options.stride);
 
   async function writeExport(jobOptions: JobOptions): Promise<SharedFile> {
     const request = { root, study, surfaces: selectedSurfaces, archiveName };
@@ -112,6 +111,7 @@ export function StlExportSheet({
         />
       )}
       <StlOptionFields options={options} onChange={setOptions} isDisabled={isWriting} />
+      {fullDetailText !== undefined && <Banner tone="neutral" message={fullDetailText} />}
     </Sheet>
   );
 }

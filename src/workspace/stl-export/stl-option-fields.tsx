@@ -17,7 +17,11 @@ const STYLE_OPTIONS = [
 
 const DETAIL_OPTIONS = [
   { value: 1, label: "Full", caption: "Uses every voxel of the study." },
-  { value: 2, label: "Reduced", caption: "A quarter of the size. Very thin parts can be lost." },
+  {
+    value: 2,
+    label: "Reduced",
+    caption: "About a quarter of the size. Very thin parts can be lost.",
+  },
 ];
 
 interface OptionFieldProps<Value> {

@@ -51,14 +51,5 @@ export function StlStatus({ planning, writing, selectedSurfaces }: StlStatusProp
       : "Review and accept a surface before you export it.";
     return <Banner tone="neutral" message={message} />;
   }
-  const vanishedSurface = selectedSurfaces.find(({ plan }) => plan.triangleCount === 0);
-  if (vanishedSurface) {
-    return (
-      <Banner
-        tone="warning"
-        message={`${vanishedSurface.name} is too thin for reduced detail. Choose Full.`}
-      />
-    );
-  }
   return <StlSummary surfaces={selectedSurfaces} />;
 }

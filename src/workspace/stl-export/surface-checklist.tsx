@@ -1,10 +1,10 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/icon";
 import { ListGroup } from "@/components/list-group";
 import { ListRow } from "@/components/list-row";
+import { ColorSwatch } from "@/workspace/segments/color-swatch";
 import type { StlSurface } from "./stl-surface";
 
 interface SurfaceChecklistProps {
@@ -31,7 +31,7 @@ export function SurfaceChecklist({
             key={id}
             role="checkbox"
             title={name}
-            trailing={<View style={[styles.swatch, { backgroundColor: color }]} />}
+            trailing={color !== undefined && <ColorSwatch color={color} />}
             leading={
               <Icon
                 icon={isChecked ? SquareCheck : Square}
@@ -51,7 +51,3 @@ export function SurfaceChecklist({
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 20, height: 20, borderRadius: 6 },
-});

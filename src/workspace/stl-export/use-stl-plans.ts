@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useLatestJob, type LatestJob } from "@/components/use-latest-job";
 import type { NamedPlan } from "@/core/mesh/export-stl";
-import { planSurface } from "@/core/mesh/plan-surface";
+import { planStlSurface } from "@/core/mesh/plan-stl";
 import type { SurfaceRequest } from "@/core/mesh/surface-source";
 import { createStageOptions, type JobOptions } from "@/core/tasks/job-options";
 import { useStudyStore } from "@/workspace/session/session-context";
@@ -18,7 +18,7 @@ export function useStlPlans(
   surfaces: readonly StlSurface[],
   stlOptions: StlOptions,
 ): LatestJob<PlannedSurface[]> {
-  const root = useStudyStore(({ renderer }) => renderer.volume.root);
+  const volume = useStudyStore(({ renderer }) => renderer.volume);
   const planSurfaces = useCallback(
     async (options: JobOptions) => {
       const plannedSurfaces: PlannedSurface[] = [];
@@ -28,12 +28,18 @@ export function useStlPlans(
           index / surfaces.length,
           (index + 1) / surfaces.length,
         );
-        const plan = await planSurface(root, { ...source, ...stlOptions }, stageOptions);
+        // A source's own volume is destroyed when the GPU device is lost.
+        const threshold = source.threshold && { ...source.threshold, volume };
+        const plan = await planStlSurface(
+          volume.root,
+          { ...source, threshold, ...stlOptions },
+          stageOptions,
+        );
         plannedSurfaces.push({ id, name, plan });
       }
       return plannedSurfaces;
     },
-    [root, surfaces, stlOptions],
+    [volume, surfaces, stlOptions],
   );
   return useLatestJob(planSurfaces);
 }

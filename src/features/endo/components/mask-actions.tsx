@@ -13,7 +13,7 @@ import { STATUS_BADGES } from "@/workspace/segments/status-badges";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
-import { acceptToothMasks, discardToothMasks } from "../domain/mask-review";
+import { acceptToothMasks, areToothMasksEmpty, discardToothMasks } from "../domain/mask-review";
 import { useMaskStatus } from "../hooks/use-tooth-records";
 
 function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
@@ -38,6 +38,7 @@ function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
 function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const { editDocument } = useSession();
   const editWithUndo = useUndoableEdit();
+  const isEmpty = useStudyStore(({ document }) => areToothMasksEmpty(document, tooth));
   const discardMessage =
     useMaskStatus(tooth) === "proposed" ? "Proposal discarded" : "Edits discarded";
   return (
@@ -53,6 +54,7 @@ function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
       />
       <Button
         label="Accept"
+        isDisabled={isEmpty}
         size="medium"
         onPress={() => editDocument((document) => acceptToothMasks(document, tooth))}
         style={styles.action}

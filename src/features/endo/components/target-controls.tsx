@@ -6,6 +6,7 @@ import { Button } from "@/components/button";
 import { openTooth } from "@/core/endo/tooth-view";
 import type { EndoTooth } from "@/core/study/records/endo";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { SliceSlider } from "@/workspace/panes/slice-slider";
 import { ModelRunNotice } from "@/workspace/segments/model-run-notice";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
@@ -15,11 +16,22 @@ import type { ToothModel } from "../hooks/use-tooth-model";
 import { updateEndoView } from "../store/endo-store";
 import { RunProgress } from "./run-progress";
 
-export function TargetControls({
-  model: { job, runModel },
-}: {
-  readonly model: ToothModel;
-}): ReactElement {
+function Instructions(): ReactElement {
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        Tap a tooth
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        Tap it on a slice or in 3D, then drag the ring until it is inside the tooth in every view.
+      </AppText>
+    </>
+  );
+}
+
+export function TargetControls({ model }: { readonly model: ToothModel }): ReactElement {
+  const { job, runModel } = model;
+  const { hasLargeText } = useWindowLayout();
   const session = useSession();
   const activePlane = useStudyStore(({ view }) => view.endo.activePlane);
   const hasNotice = job.state.status === "failed" || job.state.status === "canceled";
@@ -33,23 +45,20 @@ export function TargetControls({
     updateEndoView(session, { mode: "trace" });
   };
 
+  const message = (
+    <View style={styles.message}>
+      {hasNotice ? (
+        <ModelRunNotice job={job} describeFailure={describeFailure} />
+      ) : (
+        <Instructions />
+      )}
+    </View>
+  );
+  // Large text would push the buttons out of view, so only a notice stays above them.
+  const isMessageLast = hasLargeText && !hasNotice;
   return (
     <>
-      <View style={styles.message}>
-        {hasNotice ? (
-          <ModelRunNotice job={job} describeFailure={describeFailure} />
-        ) : (
-          <>
-            <AppText role="heading" variant="heading">
-              Tap a tooth
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              Tap it on a slice or in 3D, then drag the ring until it is inside the tooth in every
-              view.
-            </AppText>
-          </>
-        )}
-      </View>
+      {!isMessageLast && message}
       <SliceSlider kind={activePlane} />
       <RunProgress job={job}>
         <View style={styles.actions}>
@@ -69,6 +78,7 @@ export function TargetControls({
           />
         </View>
       </RunProgress>
+      {isMessageLast && message}
     </>
   );
 }

@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
 import { getPlaneNormal } from "@/core/geometry/slice-plane";
 import { translatePoint, type Vec3 } from "@/core/geometry/vector";
+import type { ViewSize } from "@/core/geometry/viewport";
 import { buildCrosshairMarker } from "@/core/overlay/crosshair-shapes";
+import type { VolumeViewSpec } from "@/core/rendering/view-spec";
 import { moveCrosshair } from "@/core/scene/crosshair";
-import type { Scene } from "@/core/scene/scene";
+import { getTiledFieldMm } from "@/core/scene/orthogonal-slice";
+import { cropFieldToJaws } from "@/core/scene/pane-transform";
+import type { Scene, ViewContent } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
-import { buildVolumeContent } from "@/core/scene/volume-content";
+import { buildVolumeContent, getStudyFraming } from "@/core/scene/volume-content";
 import type { ViewState } from "@/core/study/records/view-state";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
 import { OrbitPane } from "@/workspace/panes/orbit-pane";
@@ -25,11 +29,17 @@ const PICK_DEPTH_MM = 1.5;
 function markTarget(slice: SliceDefinition, { view }: Scene): SliceDefinition {
   return {
     ...slice,
+    minFieldMm: getTiledFieldMm(slice),
     buildShapes: (viewport) => [
       ...(slice.buildShapes?.(viewport) ?? []),
       ...buildCrosshairMarker(view, viewport),
     ],
   };
+}
+
+function buildJawsContent(scene: Scene, size: ViewSize): ViewContent<VolumeViewSpec> {
+  const framing = getStudyFraming(scene.study, "volume");
+  return buildVolumeContent(scene, size, { ...framing, fieldMm: cropFieldToJaws(framing.fieldMm) });
 }
 
 function moveTargetUnderSurface(scene: Scene, surfaceMm: Vec3): ViewState {
@@ -45,7 +55,7 @@ export function TargetPanes(): ReactElement {
     paneId === "volume" ? (
       <OrbitPane
         paneId={paneId}
-        buildContent={buildVolumeContent}
+        buildContent={buildJawsContent}
         onPick={(pointMm) => session.updateView((scene) => moveTargetUnderSurface(scene, pointMm))}
       />
     ) : (

@@ -23,10 +23,10 @@ export function ToothControls({
   tooth,
   model: { job, runModel },
 }: ToothControlsProps): ReactElement {
-  const { hasSidePanel, isTablet } = useStudyLayout();
+  const { hasSidePanel, isTablet, isShort } = useStudyLayout();
   const mode = useStudyStore(({ view }) => view.endo.mode);
-  const hasMaskActions =
-    isTablet || mode === "navigate" || mode === "brush" || job.state.status === "running";
+  const hasRoomForActions = isTablet || mode === "navigate" || (mode === "brush" && !isShort);
+  const hasMaskActions = hasRoomForActions || job.state.status === "running";
   return (
     <>
       <ModelRunNotice job={job} describeFailure={describeFailure} />

@@ -1,6 +1,5 @@
 import Eraser from "lucide-react-native/icons/eraser";
 import Trash from "lucide-react-native/icons/trash";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactElement } from "react";
 import { shallow } from "zustand/shallow";
 import { AppText } from "@/components/app-text";
@@ -16,7 +15,7 @@ import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { removeToothMasks } from "../domain/mask-review";
 import { removeTooth, saveTooth } from "../domain/tooth-edits";
-import { hasNumberConflict } from "../domain/tooth-number";
+import { completeQuadrant, hasNumberConflict } from "../domain/tooth-number";
 import { useMaskStatus } from "../hooks/use-tooth-records";
 import { NoteField } from "./note-field";
 
@@ -41,7 +40,7 @@ export function ToothDetailsSheet({ tooth, onClose }: ToothDetailsSheetProps): R
   const editWithUndo = useUndoableEdit();
   const hasMasks = useMaskStatus(tooth) !== undefined;
   const [changes, setChanges] = useState<Partial<EndoTooth>>({});
-  const draft = { ...tooth, ...changes };
+  const draft = completeQuadrant({ ...tooth, ...changes });
 
   const saveAndClose = (): void => {
     const editedTooth = {
@@ -78,10 +77,10 @@ export function ToothDetailsSheet({ tooth, onClose }: ToothDetailsSheetProps): R
       {hasNumberConflict(draft) && (
         <Banner
           tone="warning"
-          icon={TriangleAlert}
           message="This number belongs to another jaw or side. Check it against the scan."
         />
       )}
+      <NoteField note={draft.note} onChange={(note) => setChanges({ ...changes, note })} />
       <SegmentedControl
         label="Jaw"
         options={JAWS}
@@ -97,7 +96,6 @@ export function ToothDetailsSheet({ tooth, onClose }: ToothDetailsSheetProps): R
       <AppText variant="caption" color="textSecondary">
         The jaw and side set the mesial and buccal labels. Check them against the scan.
       </AppText>
-      <NoteField note={draft.note} onChange={(note) => setChanges({ ...changes, note })} />
       <ListGroup>
         {hasMasks && (
           <ListRow title="Remove masks" icon={Eraser} isDestructive onPress={removeMasks} />

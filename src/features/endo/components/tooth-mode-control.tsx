@@ -5,6 +5,7 @@ import Route from "lucide-react-native/icons/route";
 import Ruler from "lucide-react-native/icons/ruler";
 import type { ReactElement } from "react";
 import { SegmentedControl } from "@/components/segmented-control";
+import type { EndoView } from "@/core/study/records/endo-view";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { updateEndoView } from "../store/endo-store";
 
@@ -19,12 +20,11 @@ const MODES = [
 export function ToothModeControl(): ReactElement {
   const session = useSession();
   const mode = useStudyStore(({ view }) => view.endo.mode);
-  return (
-    <SegmentedControl
-      label="Mode"
-      options={MODES}
-      value={mode}
-      onChange={(nextMode) => updateEndoView(session, { mode: nextMode })}
-    />
-  );
+  // Hidden masks cannot be painted, so choosing the brush shows them.
+  const changeMode = (nextMode: EndoView["mode"]): void =>
+    updateEndoView(session, {
+      mode: nextMode,
+      ...(nextMode === "brush" && { areMasksVisible: true }),
+    });
+  return <SegmentedControl label="Mode" options={MODES} value={mode} onChange={changeMode} />;
 }

@@ -1,8 +1,7 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import type { ReactElement } from "react";
 import { buildToothSurface, TOOTH_PANE_IDS } from "@/core/endo/tooth-content";
-import { listToothSegments, listToothTraces } from "@/core/endo/tooth-records";
-import { isMaskEmpty } from "@/core/mask/mask";
+import { listToothTraces } from "@/core/endo/tooth-records";
 import { PLANE_KINDS } from "@/core/scene/plane-axes";
 import type { EndoTooth } from "@/core/study/records/endo";
 import { PaneGrid } from "@/workspace/frame/pane-grid";
@@ -11,6 +10,7 @@ import { EmptyMeshNotice } from "@/workspace/mesh/empty-mesh-notice";
 import { MeshPane } from "@/workspace/mesh/mesh-pane";
 import { PaneButton } from "@/workspace/panes/pane-button";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { areToothMasksEmpty } from "../domain/mask-review";
 import { moveFocus, updateEndoView } from "../store/endo-store";
 import { ToothSlicePane } from "./tooth-slice-pane";
 
@@ -23,7 +23,7 @@ function ToothSurfacePane({ tooth }: { readonly tooth: EndoTooth }): ReactElemen
   const session = useSession();
   const isEmpty = useStudyStore(
     ({ document }) =>
-      listToothSegments(document, tooth).every(({ mask }) => isMaskEmpty(mask)) &&
+      areToothMasksEmpty(document, tooth) &&
       listToothTraces(document, tooth).every(({ pointsMm }) => pointsMm.length < 2),
   );
   return (

@@ -21,6 +21,20 @@ interface TraceCardProps {
   readonly onPress: () => void;
 }
 
+function Caption({ text }: { readonly text: string }): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      isCompact
+      numberOfLines={2}
+      style={styles.text}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 export function TraceCard({
   trace,
   color,
@@ -50,7 +64,7 @@ export function TraceCard({
     >
       <View style={styles.heading}>
         <View style={[styles.swatch, { backgroundColor: color }]} />
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <AppText variant="bodyStrong" isCompact style={styles.text}>
           {trace.name}
         </AppText>
         {icon && <Icon icon={icon} size={16} color="textSecondary" />}
@@ -60,9 +74,7 @@ export function TraceCard({
       </View>
       <View style={styles.captions}>
         {(hasLength ? [TRACE_LENGTH_CAVEAT, TRACE_LENGTH_LABEL] : [TRACE_HINT]).map((caption) => (
-          <AppText key={caption} variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
+          <Caption key={caption} text={caption} />
         ))}
       </View>
     </Touchable>
@@ -73,10 +85,10 @@ export function EmptyTraceCard(): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.card, { borderColor: colors.border }]}>
-      <AppText variant="bodyStrong">Trace a canal</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {TRACE_HINT}
+      <AppText variant="bodyStrong" isCompact>
+        Trace a canal
       </AppText>
+      <Caption text={TRACE_HINT} />
     </View>
   );
 }
@@ -92,7 +104,12 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   swatch: { width: 10, height: 10, borderRadius: RADII.pill },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   length: { flexGrow: 1, flexShrink: 0 },
-  captions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  captions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.xs,
+  },
 });

@@ -1,6 +1,6 @@
 import type { EndoTooth } from "@/core/study/records/endo";
 
-export const CANAL_NAMES = ["MB1", "MB2", "DB", "P", "MB", "ML", "D", "DL", "B", "L"];
+export const CANAL_NAMES = ["MB1", "MB2", "DB", "P", "MB", "ML", "D", "DL", "B"];
 
 const COMMON_NAMES_BY_JAW = {
   upper: ["MB1", "MB2", "DB", "P", "B"],

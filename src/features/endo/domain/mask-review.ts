@@ -2,7 +2,7 @@
 import { v4 as createUuid } from "uuid";
 import { listToothSegments } from "@/core/endo/tooth-records";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
-import { createEmptyMask, type Mask } from "@/core/mask/mask";
+import { createEmptyMask, isMaskEmpty, type Mask } from "@/core/mask/mask";
 import { SEGMENT_COLOR_PRESETS, type SegmentColorPresetName } from "@/core/settings/segment-colors";
 import type { EndoTooth } from "@/core/study/records/endo";
 import type { Segment } from "@/core/study/records/segment";
@@ -38,6 +38,10 @@ export function getMaskStatus(
 ): Segment["status"] | undefined {
   const statuses = listToothSegments(document, tooth).map(({ status }) => status);
   return (["edited", "proposed", "accepted"] as const).find((status) => statuses.includes(status));
+}
+
+export function areToothMasksEmpty(document: ReviewDocument, tooth: EndoTooth): boolean {
+  return listToothSegments(document, tooth).every(({ mask }) => isMaskEmpty(mask));
 }
 
 export function removeToothMasks(document: ReviewDocument, tooth: EndoTooth): ReviewDocument {

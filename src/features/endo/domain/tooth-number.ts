@@ -13,8 +13,11 @@ const FDI_PATTERN = /^([1-4][1-8]|[5-8][1-5])$/;
 /** Excludes 1 to 8, which are in every quadrant in Palmer notation. */
 const UNIVERSAL_PATTERN = /^(9|[12]\d|3[0-2])$/;
 
+type Quadrant = (typeof QUADRANTS)[number];
+
 /** The notation is the user's own, so a number can have two quadrants, and other text has none. */
-function listQuadrants(toothNumber: string): (typeof QUADRANTS)[number][] {
+function listQuadrants(tooth: EndoTooth): Quadrant[] {
+  const toothNumber = tooth.toothNumber.trim();
   const fdiIndex = (Number(toothNumber[0]) - 1) % QUADRANTS.length;
   const universalIndex = Math.floor((Number(toothNumber) - 1) / TEETH_PER_QUADRANT);
   return [
@@ -23,11 +26,18 @@ function listQuadrants(toothNumber: string): (typeof QUADRANTS)[number][] {
   ];
 }
 
+function isPossible(tooth: EndoTooth, { jaw, side }: Quadrant): boolean {
+  return (tooth.jaw ?? jaw) === jaw && (tooth.side ?? side) === side;
+}
+
 /** Whether the tooth's number contradicts its jaw or side in every notation that has that number. */
 export function hasNumberConflict(tooth: EndoTooth): boolean {
-  const quadrants = listQuadrants(tooth.toothNumber.trim());
-  return (
-    quadrants.length > 0 &&
-    !quadrants.some(({ jaw, side }) => (tooth.jaw ?? jaw) === jaw && (tooth.side ?? side) === side)
-  );
+  const quadrants = listQuadrants(tooth);
+  return quadrants.length > 0 && !quadrants.some((quadrant) => isPossible(tooth, quadrant));
+}
+
+/** Takes a missing jaw or side from the tooth's number, when that leaves only one quadrant. */
+export function completeQuadrant(tooth: EndoTooth): EndoTooth {
+  const quadrants = listQuadrants(tooth).filter((quadrant) => isPossible(tooth, quadrant));
+  return quadrants.length === 1 ? { ...tooth, ...quadrants[0] } : tooth;
 }

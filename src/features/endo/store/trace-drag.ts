@@ -1,8 +1,8 @@
-import { findInsertionIndex } from "@/core/geometry/insertion-index";
 import { listToothTraces } from "@/core/endo/tooth-records";
 import { isPointOnPlane } from "@/core/endo/trace-shapes";
-import { addVectors, subtractVectors } from "@/core/geometry/vector";
+import { findInsertionIndex } from "@/core/geometry/insertion-index";
 import type { OrthogonalPlaneKind } from "@/core/geometry/slice-plane";
+import { addVectors, subtractVectors } from "@/core/geometry/vector";
 import { findNearestPointIndex } from "@/core/geometry/vector2";
 import { convertPatientToScreen, convertScreenToPatient } from "@/core/geometry/viewport";
 import type { CanalTrace, EndoTooth } from "@/core/study/records/endo";

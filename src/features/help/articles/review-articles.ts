@@ -13,14 +13,14 @@ export const SEGMENTS_ARTICLE: Article = {
       heading: "Review a proposal",
       steps: [
         "Open Segments and tap Propose segments.",
-        "Select a segment and scroll through the slices under its outline.",
+        "Select a segment and scroll through the slices. Plane changes their direction.",
         "Paint or erase where it is wrong. Each stroke can be undone.",
         "Tap Accept, or Discard to drop your edits.",
       ],
     },
     {
       heading: "Limits of proposals",
-      text: "The model learned from a small number of scans. Expect errors near metal, in thin bone, in children and at the edge of the scan. A structure that is absent or uncertain is listed as not found. A dashed stretch of canal only joins two parts that were found.",
+      text: "The model learned from a small number of scans. Expect errors near metal, in thin bone, in children and at the edge of the scan. A structure that is absent or uncertain is listed as not found. A yellow ring marks where a canal stops early, or where a dashed, straight stretch only joins two parts that were found. A canal can also stop short without a warning.",
     },
     {
       heading: "Save and export",
@@ -47,11 +47,11 @@ export const ENDO_ARTICLE: Article = {
     },
     {
       heading: "Check the masks",
-      text: "Hide the masks, or return to the acquired slices, to compare. Correct them with the brush, then accept them. Narrow canals are often missing from the proposal.",
+      text: "To compare, turn off Masks, or turn off Align to see the acquired slices. Correct the masks with the brush, then accept them. Narrow canals are often missing from the proposal.",
     },
     {
       heading: "Trace canals",
-      text: "Choose Trace and tap point by point, across slices and panes. Name each trace and add notes. Traces, notes and measurements also work without the model.",
+      text: "Choose Trace, pick the canal’s name and tap point by point, across slices and panes. On a phone, Plane changes the slider between Rotate and Depth. Tap New trace for the next canal. Traces, notes and measurements also work without the model.",
     },
   ],
 };

@@ -7,6 +7,7 @@ import { ANATOMY_LABELS } from "@/core/inference/anatomy/anatomy-proposal";
 import { SEGMENT_COLOR_PRESETS } from "@/core/settings/segment-colors";
 import type { Segment } from "@/core/study/records/segment";
 import { SPACING } from "@/theme/tokens";
+import { ColorSwatch } from "@/workspace/segments/color-swatch";
 import { useSession } from "@/workspace/session/session-context";
 import { updateAnatomySegments } from "../domain/segment-edits";
 
@@ -31,7 +32,7 @@ export function ColorPresetSheet({ onClose }: { readonly onClose: () => void }):
             trailing={
               <View style={styles.swatches}>
                 {ANATOMY_LABELS.map((label) => (
-                  <View key={label} style={[styles.swatch, { backgroundColor: colors[label] }]} />
+                  <ColorSwatch key={label} color={colors[label]} />
                 ))}
               </View>
             }
@@ -44,5 +45,4 @@ export function ColorPresetSheet({ onClose }: { readonly onClose: () => void }):
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: "row", gap: SPACING.xs },
-  swatch: { width: 18, height: 18, borderRadius: 6 },
 });

@@ -4,6 +4,7 @@ import type { ViewSize } from "@/core/geometry/viewport";
 import { isMaskEmpty } from "@/core/mask/mask";
 import type { MeshViewSpec } from "@/core/rendering/view-spec";
 import { moveCrosshair } from "@/core/scene/crosshair";
+import { getTiledFieldMm } from "@/core/scene/orthogonal-slice";
 import type { Scene, ViewContent } from "@/core/scene/scene";
 import {
   buildSegmentSurfaces,
@@ -26,8 +27,9 @@ import { buildWarningRings } from "../domain/canal-warnings";
 export const SLICE_CELL_ID = "segments-slice";
 const STACKED_ROWS = [["segments-3d"], [SLICE_CELL_ID]] as const;
 const SIDE_BY_SIDE_ROWS = [["segments-3d", SLICE_CELL_ID]] as const;
-/** The slice is the pane that is drawn on, so it gets more height. */
-const STACKED_ROW_FLEXES = [4, 5];
+const REVIEW_ROW_FLEXES = [4, 5];
+/** The brush's slider takes its height from the 3D pane. */
+const BRUSH_ROW_FLEXES = [3, 5];
 const MAX_WARNING_DISTANCE_MM = 1.5;
 
 interface SegmentPanesProps {
@@ -37,8 +39,10 @@ interface SegmentPanesProps {
 }
 
 function getSliceWithWarnings(scene: Scene): SliceDefinition {
+  const slice = getSegmentsSlice(scene);
   return {
-    ...getSegmentsSlice(scene),
+    ...slice,
+    minFieldMm: scene.view.maximizedPaneId === SLICE_CELL_ID ? undefined : getTiledFieldMm(slice),
     buildShapes: (viewport) => buildWarningRings(scene, viewport, MAX_WARNING_DISTANCE_MM),
   };
 }
@@ -80,7 +84,7 @@ export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactEle
   return (
     <PaneGrid
       rows={isStacked ? STACKED_ROWS : SIDE_BY_SIDE_ROWS}
-      rowFlexes={isStacked ? STACKED_ROW_FLEXES : undefined}
+      rowFlexes={tool ? BRUSH_ROW_FLEXES : REVIEW_ROW_FLEXES}
       renderPane={(cellId) => (cellId === SLICE_CELL_ID ? slicePane : orbitPane)}
     />
   );

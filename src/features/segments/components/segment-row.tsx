@@ -10,8 +10,9 @@ import { Touchable } from "@/components/touchable";
 import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import type { Segment } from "@/core/study/records/segment";
 import { useColors } from "@/theme/color-scheme";
-import { OPACITY, RADII, SPACING, TONES } from "@/theme/tokens";
+import { RADII, SPACING, TONES } from "@/theme/tokens";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
+import { ColorSwatch } from "@/workspace/segments/color-swatch";
 import { STATUS_BADGES } from "@/workspace/segments/status-badges";
 import { useSession } from "@/workspace/session/session-context";
 import { describeVolume } from "../domain/segment-text";
@@ -47,7 +48,7 @@ export function SegmentRow({ segment, isSelected }: SegmentRowProps): ReactEleme
         onPress={() => selectSegment(session, segment)}
         style={styles.summary}
       >
-        <View style={[styles.swatch, { backgroundColor: color }, !isVisible && styles.hidden]} />
+        <ColorSwatch color={color} isDimmed={!isVisible} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
@@ -98,7 +99,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: 2,
   },
-  swatch: { width: 20, height: 20, borderRadius: 6 },
-  hidden: { opacity: OPACITY.disabled },
   text: { flex: 1 },
 });

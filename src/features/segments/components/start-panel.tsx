@@ -4,8 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { useSession } from "@/workspace/session/session-context";
 import { showSheet } from "../store/segments-store";
+import { StructureLegend } from "./structure-legend";
 
 const INTRODUCTION = {
   title: "Outline jaws, teeth and canal",
@@ -26,13 +28,16 @@ interface StartPanelProps {
 
 export function StartPanel({ hasFoundNothing, onRun }: StartPanelProps): ReactElement {
   const session = useSession();
+  const { hasLargeText, isLandscape } = useWindowLayout();
   const { title, message } = hasFoundNothing ? NOTHING_FOUND : INTRODUCTION;
+  // Large text would push the buttons out of view, so it follows them.
+  const explanation = <AppText color="textSecondary">{message}</AppText>;
   return (
     <View style={styles.panel}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <AppText color="textSecondary">{message}</AppText>
+      {!hasLargeText && explanation}
       <View style={styles.actions}>
         <Button
           label="Propose segments"
@@ -50,6 +55,8 @@ export function StartPanel({ hasFoundNothing, onRun }: StartPanelProps): ReactEl
           style={styles.secondary}
         />
       </View>
+      {hasLargeText && explanation}
+      {isLandscape && !hasFoundNothing && <StructureLegend />}
     </View>
   );
 }

@@ -61,6 +61,7 @@ export function applyProposal(
     const record = previous ?? createSegmentRecord(label, ANATOMY_NAMES[label], presetName);
     return upsertRecord(result, "segments", createModelSegment(record, label, proposal));
   }, document);
+  if (segments === document.segments) return document;
   // Canals are drawn last, or the outline of the jaw around them would hide their own.
   const canals = segments.filter(({ label }) => label === "canal");
   return {

@@ -35,7 +35,8 @@ export function listMissingNames({ masks, canalSides }: AnatomyProposal): string
   return [CANAL_NAMES[canalSides[0] === "right" ? "left" : "right"], ...names];
 }
 
-export function describeStage(fraction: number): string {
-  if (fraction < STAGE_START_FRACTIONS.jaws) return "Locating the jaws";
-  return fraction < STAGE_START_FRACTIONS.canal ? "Outlining jaws and teeth" : "Tracing the canals";
+export const STAGE_NAMES = ["Locating the jaws", "Outlining jaws and teeth", "Tracing the canals"];
+
+export function getStageIndex(fraction: number): number {
+  return Object.values(STAGE_START_FRACTIONS).filter((start) => fraction >= start).length;
 }

@@ -1,20 +1,17 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { ProgressState } from "@/components/progress-state";
 import { ANATOMY_LABELS } from "@/core/inference/anatomy/anatomy-proposal";
 import { FieldOfViewError } from "@/core/inference/anatomy/anatomy-runner";
-import { SPACING } from "@/theme/tokens";
 import { useBrushTool } from "@/workspace/brush/use-brush-tool";
 import { StudyFrame } from "@/workspace/frame/study-frame";
 import { describeModelFailure, ModelRunNotice } from "@/workspace/segments/model-run-notice";
 import { useSession } from "@/workspace/session/session-context";
 import { EditControls } from "../components/edit-controls";
 import { ListActions } from "../components/list-actions";
+import { ProposalProgress } from "../components/proposal-progress";
 import { SegmentList } from "../components/segment-list";
 import { SegmentPanes } from "../components/segment-panes";
 import { SegmentsSheets } from "../components/segments-sheets";
 import { StartPanel } from "../components/start-panel";
-import { describeStage } from "../domain/segment-text";
 import { useProposal } from "../hooks/use-proposal";
 import { useSegments } from "../hooks/use-segments";
 import { getSegmentBrushStore } from "../store/segments-store";
@@ -33,16 +30,7 @@ export function SegmentsScreen(): ReactElement {
 
   function renderControls(): ReactElement {
     if (job.state.status === "running") {
-      const { fraction } = job.state;
-      return (
-        <View style={styles.progress}>
-          <ProgressState
-            stage={describeStage(fraction)}
-            fraction={fraction}
-            onCancel={job.cancel}
-          />
-        </View>
-      );
+      return <ProposalProgress fraction={job.state.fraction} onCancel={job.cancel} />;
     }
     if (editableSegment) return <EditControls segment={editableSegment} />;
     return (
@@ -71,7 +59,3 @@ export function SegmentsScreen(): ReactElement {
     </StudyFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
-});

@@ -16,7 +16,7 @@ import {
   createCleanedMeshSpec,
 } from "@/features/surface/domain/cleaned-surface";
 import { isCropped } from "@/features/surface/domain/crop-faces";
-import { startCropDrag } from "@/features/surface/domain/crop-drag";
+import { startCropDrag } from "@/features/surface/store/crop-drag";
 import { getSurfaceStore } from "@/features/surface/store/surface-store";
 import { useColors } from "@/theme/color-scheme";
 import { PaneGrid } from "@/workspace/frame/pane-grid";

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { isMaskEmpty } from "@/core/mask/mask";
+import type { SurfaceSource } from "@/core/mesh/surface-source";
 import { ResultNotice } from "@/features/surface/components/result-notice";
 import { SurfaceControls } from "@/features/surface/components/surface-controls";
 import { SurfacePanes } from "@/features/surface/components/surface-panes";
@@ -13,9 +14,14 @@ export function SurfaceScreen(): ReactElement {
   const removesSmallParts = useStudyStore(({ view }) => view.surface.removesSmallParts);
   // The sheet opens as soon as the surface is ready, which takes a moment on a large study.
   const [isExportRequested, setIsExportRequested] = useState(false);
+  // The sheet keeps its source while a lost GPU computes another, so that it can report a failure.
+  const [exportedSource, setExportedSource] = useState<SurfaceSource | null>(null);
   const source = job.state.status === "ready" ? job.state.value : null;
   const canExport = source ? !isMaskEmpty(source.mask) : job.state.status !== "failed";
-  if (isExportRequested && !canExport) setIsExportRequested(false);
+  if (isExportRequested && (source || !canExport)) {
+    setIsExportRequested(false);
+    if (canExport) setExportedSource(source);
+  }
   const cancelExport = (): void => setIsExportRequested(false);
 
   return (
@@ -26,10 +32,10 @@ export function SurfaceScreen(): ReactElement {
     >
       <SurfacePanes cleanedMask={removesSmallParts && source ? source.mask : null} />
       <ResultNotice job={job} onCancelExport={isExportRequested ? cancelExport : null} />
-      {isExportRequested && source && (
+      {exportedSource && (
         <StlExportSheet
-          surfaces={[{ id: "surface", name: "Surface", source }]}
-          onClose={cancelExport}
+          surfaces={[{ id: "surface", name: "Surface", source: exportedSource }]}
+          onClose={() => setExportedSource(null)}
         />
       )}
     </StudyFrame>

@@ -87,11 +87,10 @@ test("leaves no partial file after it reports a full disk", async () => {
   );
 });
 
-test("refuses a surface that reduced detail would lose", async () => {
+test("says that a surface too thin to reduce keeps full detail", async () => {
   await renderSheet([{ name: "Pulp", mask: createVoxelMask([[5, 5, 5]], renderer.volume.study) }]);
 
   await fireEvent.press(screen.getByRole("radio", { name: "Reduced" }));
-  await screen.findByText(/Pulp is too thin/);
 
-  expect(screen.getByRole("button", { name: "Share" })).toBeDisabled();
+  expect(await screen.findByText(/kept in full: Pulp/)).toBeOnTheScreen();
 });

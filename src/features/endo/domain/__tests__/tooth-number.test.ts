@@ -1,5 +1,5 @@
 import { createEndoTooth } from "@test/builders/endo";
-import { hasNumberConflict } from "../tooth-number";
+import { completeQuadrant, hasNumberConflict } from "../tooth-number";
 
 test.each([
   ["FDI", "46"],
@@ -23,4 +23,18 @@ test.each([
 
 test("accepts either side while the side is unknown", () => {
   expect(hasNumberConflict(createEndoTooth({ toothNumber: "36", side: undefined }))).toBe(false);
+});
+
+test.each([
+  ["36", "left"],
+  ["30", "right"],
+  ["31", undefined],
+])("gives a lower tooth %s of unknown side the side %s", (toothNumber, expectedSide) => {
+  const tooth = createEndoTooth({ toothNumber, side: undefined });
+
+  expect(completeQuadrant(tooth).side).toBe(expectedSide);
+});
+
+test("never replaces a known side with that of the number", () => {
+  expect(completeQuadrant(createEndoTooth({ toothNumber: "36" })).side).toBe("right");
 });

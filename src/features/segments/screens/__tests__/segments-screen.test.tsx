@@ -12,6 +12,7 @@ import { createGpuRoot } from "@/core/gpu/gpu-root";
 import { createRenderer, type Renderer } from "@/core/rendering/renderer";
 import { ServiceError, type InferenceSession } from "@/core/services";
 import type { NerveTrace } from "@/core/study/records/nerve-trace";
+import { EMPTY_DOCUMENT } from "@/core/study/review-document";
 import { proposeSegments, saveSegment } from "@/features/segments/store/segments-store";
 import { SegmentsScreen } from "../segments-screen";
 
@@ -86,6 +87,15 @@ test("a scan without jaws says that nothing was found", async () => {
   await pressButton("Propose segments");
 
   expect(await screen.findByRole("heading", { name: "No jaws or teeth found" })).toBeOnTheScreen();
+});
+
+test("a run that finds nothing leaves the document unchanged", async () => {
+  const { store } = await renderScreen();
+
+  await pressButton("Propose segments");
+  await screen.findByText("No jaws or teeth found");
+
+  expect(store.getState().document).toBe(EMPTY_DOCUMENT);
 });
 
 test("a row shows its segment's volume and status", async () => {

@@ -7,13 +7,13 @@ import { subtractVectors } from "@/core/geometry/vector";
 import type { VoxelBox } from "@/core/rendering/view-spec";
 import { getCropBox } from "@/core/scene/surface-content";
 import {
-  adjustSurface,
-  finishAdjustment,
-  updateSurface,
-} from "@/features/surface/store/surface-store";
+  computeInsideDistance,
+  moveCropFace,
+  type CropFace,
+} from "@/features/surface/domain/crop-faces";
 import type { PanePointer, PointerDrag } from "@/workspace/gestures/pointer-tool";
 import type { StudySession } from "@/workspace/session/study-session";
-import { computeInsideDistance, moveCropFace, type CropFace } from "./crop-faces";
+import { adjustSurface, finishAdjustment, updateSurface } from "./surface-store";
 
 const GRAB_DISTANCE_PT = 26;
 
