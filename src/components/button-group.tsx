@@ -8,21 +8,28 @@ interface ButtonGroupProps {
   /** The first is primary and the rest are secondary, unless they name a variant. */
   readonly buttons: readonly ButtonProps[];
   readonly size?: ButtonProps["size"];
+  /** Makes it a row in any window. */
+  readonly isRow?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A stack of buttons. In a short window it is a row, with the first button at the right. */
-export function ButtonGroup({ buttons, size = "large", style }: ButtonGroupProps): ReactElement {
-  const { isShort } = useWindowLayout();
+export function ButtonGroup({
+  buttons,
+  size = "large",
+  isRow = false,
+  style,
+}: ButtonGroupProps): ReactElement {
+  const isHorizontal = useWindowLayout().isShort || isRow;
   const gap = size === "large" ? SPACING.md : SPACING.sm;
   return (
-    <View style={[styles.group, { gap }, isShort && styles.row, style]}>
+    <View style={[styles.group, { gap }, isHorizontal && styles.row, style]}>
       {buttons.map((button, buttonIndex) => (
         <Button
           key={button.label}
           variant={buttonIndex === 0 ? "primary" : "secondary"}
           size={size}
-          style={isShort && styles.rowButton}
+          style={isHorizontal && styles.rowButton}
           {...button}
         />
       ))}

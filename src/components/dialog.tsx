@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/theme/tokens";
 import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
@@ -29,7 +29,14 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { isShort, hasLargeText } = useWindowLayout();
-  const { scrollViewRef } = useKeyboardLayout();
+  const { scrollViewRef, hasRoomForFooter } = useKeyboardLayout();
+  const buttonGroup = (
+    <ButtonGroup
+      buttons={[...actions, { label: closeLabel, variant: "secondary", onPress: onClose }]}
+      size="medium"
+      style={styles.actions}
+    />
+  );
   return (
     <ModalLayer title={title} onClose={onClose} placement="center">
       <Card
@@ -39,30 +46,36 @@ export function Dialog({
       >
         <ScrollView
           ref={scrollViewRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
           style={styles.scrollView}
-          contentContainerStyle={styles.content}
         >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-          {children}
-          <ButtonGroup
-            buttons={[...actions, { label: closeLabel, variant: "secondary", onPress: onClose }]}
-            size="medium"
-            style={styles.actions}
-          />
+          <View style={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </View>
+          {!hasRoomForFooter && buttonGroup}
         </ScrollView>
+        {hasRoomForFooter && buttonGroup}
       </Card>
     </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: "100%", maxWidth: 360, flexShrink: 1, padding: 0, borderRadius: RADII.sheet },
+  card: {
+    width: "100%",
+    maxWidth: 360,
+    flexShrink: 1,
+    paddingHorizontal: 0,
+    borderRadius: RADII.sheet,
+  },
   wideCard: { maxWidth: 560 },
   scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, padding: SPACING.xl },
-  actions: { marginTop: SPACING.sm },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: "60%" },
+  value: { maxWidth: "70%" },
 });

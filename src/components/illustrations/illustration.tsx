@@ -4,6 +4,7 @@ import Svg, { G } from "react-native-svg";
 import { RADII } from "@/theme/tokens";
 import { ExportScene, ImportScene, PrivacyScene, StatesScene } from "./file-scenes";
 import { PALETTE } from "./illustration-colors";
+import { GrayValuesScene, RefusalScene, SliceStackScene } from "./problem-scenes";
 import {
   ArchScene,
   EnhanceScene,
@@ -32,6 +33,9 @@ const SCENES = {
   enhance: EnhanceScene,
   export: ExportScene,
   privacy: PrivacyScene,
+  refusal: RefusalScene,
+  sliceStack: SliceStackScene,
+  grayValues: GrayValuesScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -40,7 +40,7 @@ export const DICOM_EXPORT_ARTICLE: Article = {
   title: "Get an uncompressed export",
   summary: "What to ask the imaging center for",
   keywords: ["DICOM", "compressed", "JPEG", "imaging center", "scanner"],
-  illustration: "import",
+  illustration: "sliceStack",
   sections: [
     {
       heading: "What to ask for",
@@ -63,7 +63,7 @@ export const IMPORT_PROBLEMS_ARTICLE: Article = {
   title: "When a scan won’t open",
   summary: "Each message, and what to do",
   keywords: ["error", "not supported", "import", "refused", "damaged"],
-  illustration: "import",
+  illustration: "refusal",
   sections: [
     {
       heading: "Why Lamina refuses some scans",

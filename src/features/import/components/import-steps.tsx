@@ -18,7 +18,7 @@ interface ImportStepsProps {
   readonly onChooseOtherSource: () => void;
 }
 
-/** One selection's way from scanning to an open study. */
+/** Shows the current step of importing one selection: scanning, the series list, copying or a refusal. */
 export function ImportSteps({ params, onChooseOtherSource }: ImportStepsProps): ReactElement {
   const navigation = useAppNavigation();
   const { job, scan, openSeries } = useImportFlow(params, (study) =>
@@ -72,10 +72,11 @@ export function ImportSteps({ params, onChooseOtherSource }: ImportStepsProps): 
   }
 
   const selectedSeries = chosenSeries ?? findDefaultSeries(scan);
+  const listTitle = scan.series.length > 1 ? "Choose a series" : "Check the scan";
   const hasAcceptedSeries = scan.series[0].outcome === "accept";
   return (
     <Page
-      header={hasAcceptedSeries ? renderHeader("Choose a series") : renderHeader()}
+      header={hasAcceptedSeries ? renderHeader(listTitle) : renderHeader()}
       footer={
         hasAcceptedSeries ? (
           <OpenSeriesButton series={selectedSeries} onOpen={openSeries} />

@@ -7,21 +7,25 @@ import { formatPatientName, type PatientDetails } from "@/core/dicom/scanning/pa
 import { formatDate } from "@/core/format/dates";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 
 export function PatientHeader({ patient }: { readonly patient: PatientDetails }): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useWindowLayout();
   const birthText = patient.birthDate ? `Born ${formatDate(patient.birthDate)}` : "No birth date";
   return (
     <View style={styles.header}>
-      <View style={[styles.avatar, { backgroundColor: colors.accentSurface }]}>
-        <Icon icon={UserRound} color="accent" />
-      </View>
+      {!isNarrow && (
+        <View style={[styles.avatar, { backgroundColor: colors.accentSurface }]}>
+          <Icon icon={UserRound} color="accent" />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
           {formatPatientName(patient.name) || "Unnamed patient"}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {patient.id ? `${birthText} · ID ${patient.id}` : birthText}
+          {patient.id ? `${birthText} · ID\u00A0${patient.id}` : birthText}
         </AppText>
       </View>
     </View>

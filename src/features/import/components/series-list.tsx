@@ -65,7 +65,7 @@ export function SeriesList({
           {sections.length > 1 && (
             <Banner
               tone="warning"
-              message={`These files hold ${sections.length} patients. Check the name before you open a series.`}
+              message={`These files hold ${sections.length} patients. Check the name, then choose a series.`}
             />
           )}
           {scan.fileRefusals.map((refusal, index) => (

@@ -15,7 +15,7 @@ import { useWindowLayout } from "@/theme/window-layout";
 
 export function DisclaimerScreen(): ReactElement {
   const settingsStore = useSettingsStore();
-  const { isShort, hasTwoColumns } = useWindowLayout();
+  const { isShort, isTablet, hasTwoColumns, hasLargeText } = useWindowLayout();
   const isSideBySide = isShort && hasTwoColumns;
   return (
     <Page
@@ -27,7 +27,8 @@ export function DisclaimerScreen(): ReactElement {
       }
     >
       <View style={[styles.content, isSideBySide && styles.row]}>
-        <AppIdentity />
+        {/* With large text, the disclaimer needs all of a phone's height. */}
+        {(isTablet || !hasLargeText) && <AppIdentity />}
         <View style={isSideBySide && styles.fill}>
           <ListGroup>
             <ListRow

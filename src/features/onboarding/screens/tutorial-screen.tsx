@@ -8,12 +8,14 @@ import { useSettingsStore } from "@/components/settings-context";
 import type { RootScreenProps } from "@/components/use-app-navigation";
 import { useOpenSource } from "@/components/use-open-source";
 import { SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { PageDots } from "../components/page-dots";
 import { TutorialPager, type TutorialPagerHandle } from "../components/tutorial-pager";
 import { TUTORIAL_PAGES } from "../domain/tutorial-pages";
 
 export function TutorialScreen({ navigation }: RootScreenProps<"Tutorial">): ReactElement {
   const settingsStore = useSettingsStore();
+  const { isTablet } = useWindowLayout();
   const pagerRef = useRef<TutorialPagerHandle>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const { openSourceSheet, openSampleStudy, sourceSheet } = useOpenSource((sources) =>
@@ -36,7 +38,7 @@ export function TutorialScreen({ navigation }: RootScreenProps<"Tutorial">): Rea
     { label: "Try the sample study", onPress: openSampleStudy },
   ];
   return (
-    <Page isScrollable={false} footer={<ButtonGroup buttons={buttons} />}>
+    <Page isScrollable={false} footer={<ButtonGroup buttons={buttons} isRow={isTablet} />}>
       <View style={styles.topBar}>
         <PageDots pageIndex={pageIndex} pageCount={TUTORIAL_PAGES.length} />
         <Button
