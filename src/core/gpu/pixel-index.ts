@@ -1,5 +1,13 @@
 import { d, std, tgpu } from "typegpu";
 
+/** With their opposites, the steps to a pixel's eight neighbors. */
+export const neighborDirections = tgpu.const(d.arrayOf(d.vec2i, 4), [
+  d.vec2i(1, 0),
+  d.vec2i(0, 1),
+  d.vec2i(1, 1),
+  d.vec2i(1, -1),
+]);
+
 /** Returns the index in a row-major image of `pixel`, or of the nearest pixel inside the image. */
 export const getPixelIndex = tgpu.fn(
   [d.vec2i, d.vec2i],

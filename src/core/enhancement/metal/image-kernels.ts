@@ -21,8 +21,8 @@ const CLIPPED_AIR_MARGIN = 0.05;
 const NEGLIGIBLE_HARDENING = 0.04;
 /** How far the beam hardening model may go beyond what inpainting confirms. */
 const HARDENING_TOLERANCE = 0.25;
-/** How far soft tissue may move past its prior, so that its noise keeps its texture. */
-const PRIOR_TOLERANCE = 0.06;
+/** A streak deepens with the square of the metal path, and at this path (contrast × mm) reaches 1. */
+const UNIT_STREAK_PATH = 35;
 
 export const loadSlice = defineGridKernel(({ id }) => {
   "use gpu";
@@ -143,40 +143,17 @@ export const subtractPrior = defineGridKernel(({ id }) => {
   }
   const pixel = layout.$.pixels[getSlicePixelIndex(position)];
   const airContrast = std.min(layout.$.parameters.criteria.airContrast, -0.3);
-  const airWeight = std.smoothstep(0.25, 0.6, std.max(blurred, pixel.inpainted) / airContrast);
+  // Inpainting smears teeth into air, so air needs no confirmation where no streak can be as dark.
+  const maxPath = d.f32(std.atomicLoad(layout.$.maxMetalPath)) / FIXED_POINT_SCALE;
+  const unstreaked = std.clamp(
+    pixel.inpainted,
+    blurred,
+    blurred + (maxPath / UNIT_STREAK_PATH) ** 2,
+  );
+  const airWeight = std.smoothstep(0.25, 0.6, unstreaked / airContrast);
   const boneWeight = std.smoothstep(0.2, 0.5, std.min(blurred, pixel.inpainted + 0.1));
   // Inpainting hollows the teeth beside metal, so the densest tissue needs no confirmation.
   const toothWeight = std.smoothstep(0.55, 0.9, maximum);
   pixel.priorWeight = std.max(airWeight, boneWeight, toothWeight);
   pixel.projected = pixel.softened * (1 - pixel.priorWeight);
-});
-
-/** The remaining streaks are subtracted only toward the prior, and metal stays as it is. */
-const computeCorrection = tgpu.fn(
-  [d.vec2i],
-  d.f32,
-)((position) => {
-  "use gpu";
-  const criteria = layout.$.parameters.criteria;
-  const pixel = layout.$.pixels[getSlicePixelIndex(position)];
-  const tolerance = PRIOR_TOLERANCE * (1 - pixel.priorWeight);
-  const streak = std.clamp(
-    pixel.artifacts.x,
-    std.min(pixel.projected, 0) - tolerance,
-    std.max(pixel.projected, 0) + tolerance,
-  );
-  const metalWeight = std.smoothstep(criteria.edgeContrast, criteria.coreContrast, pixel.original);
-  return (pixel.softened - streak - pixel.original) * (1 - metalWeight);
-});
-
-/** One thread for two pixels. */
-export const packCorrections = defineGridKernel(({ id }) => {
-  "use gpu";
-  const position = d.vec2i(id.xy).mul(d.vec2i(2, 1));
-  if (isOutsideSlice(position)) {
-    return;
-  }
-  const pair = d.vec2f(computeCorrection(position), computeCorrection(position.add(d.vec2i(1, 0))));
-  layout.$.words[d.i32(id.x) + layout.$.parameters.wordsPerRow * position.y] =
-    std.pack2x16float(pair);
 });

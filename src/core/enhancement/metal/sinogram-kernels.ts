@@ -135,7 +135,9 @@ export const listTraceErrors = defineGridKernel(({ id }) => {
         layout.$.rays[after].integral,
         fraction,
       );
-      const path = d.f32(std.atomicLoad(layout.$.metalPaths[rayIndex])) / FIXED_POINT_SCALE;
+      const fixedPointPath = std.atomicLoad(layout.$.metalPaths[rayIndex]);
+      std.atomicMax(layout.$.maxMetalPath, fixedPointPath);
+      const path = d.f32(fixedPointPath) / FIXED_POINT_SCALE;
       const hardening = -(path * path) / (path + HARDENING_KNEE);
       const errors = d.vec2f(layout.$.rays[rayIndex].integral - interpolated, hardening);
       layout.$.trace[entryIndex] = TraceEntry({ errors, bin: rayIndex - rowStart });

@@ -6,9 +6,9 @@ import { alignRowByteLength } from "@/core/gpu/read-back";
 import { cachePerKey, cachePerRoot } from "@/core/gpu/root-cache";
 import { planBoxFilter } from "@/core/volume/box-filter";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { packCorrections, subtractStreaks } from "./correction-kernels";
 import {
   loadSlice,
-  packCorrections,
   scoreHardeningWeights,
   subtractHardening,
   subtractPrior,
@@ -64,6 +64,7 @@ function listSteps([width, height]: readonly number[], binCount: number): Step[]
     [subtractHardening, image],
     [subtractPrior, image],
     ...estimateArtifacts,
+    [subtractStreaks, image],
     [packCorrections, [width / 2, height]],
   ];
 }
@@ -97,6 +98,7 @@ export async function createSliceCorrector(
     pixels: root.createMutable(d.arrayOf(Pixel, width * height)),
     rays: root.createMutable(d.arrayOf(Ray, rayCount)),
     metalPaths: root.createMutable(d.arrayOf(d.atomic(d.u32), rayCount)),
+    maxMetalPath: root.createMutable(d.atomic(d.u32)),
     trace: root.createMutable(d.arrayOf(TraceEntry, rayCount)),
     hardeningCosts: root.createMutable(d.arrayOf(d.atomic(d.u32), HARDENING_CANDIDATE_COUNT)),
     words: root.createMutable(d.arrayOf(d.u32, wordsPerRow * height)),
@@ -108,6 +110,7 @@ export async function createSliceCorrector(
       resources.parameters.patch({ sliceIndex });
       const encoder = root.createCommandEncoder();
       resources.metalPaths.buffer.clear(encoder);
+      resources.maxMetalPath.buffer.clear(encoder);
       resources.hardeningCosts.buffer.clear(encoder);
       dispatchGrids(encoder, bindGroups, dispatches);
       const source = { buffer: root.unwrap(resources.words.buffer), bytesPerRow };

@@ -34,6 +34,8 @@ export const Pixel = d.struct({
   softened: d.f32,
   /** 1 for hard tissue and air, which the prior copies; 0 for soft tissue, which it flattens. */
   priorWeight: d.f32,
+  /** What to add to the original. */
+  correction: d.f32,
 });
 
 /** One bin of the sinogram. The metal trace is the set of rays that touch metal. */
@@ -50,6 +52,7 @@ export const sliceLayout = tgpu.bindGroupLayout({
   pixels: { storage: d.arrayOf(Pixel), access: "mutable" },
   rays: { storage: d.arrayOf(Ray), access: "mutable" },
   metalPaths: { storage: d.arrayOf(d.atomic(d.u32)), access: "mutable" },
+  maxMetalPath: { storage: d.atomic(d.u32), access: "mutable" },
   /** For each angle, its entries and then one whose `bin` is negative. */
   trace: { storage: d.arrayOf(TraceEntry), access: "mutable" },
   hardeningCosts: { storage: d.arrayOf(d.atomic(d.u32)), access: "mutable" },

@@ -4,7 +4,7 @@
  */
 import { d, std, tgpu } from "typegpu";
 import { defineGridKernel } from "@/core/gpu/passes";
-import { getPixelIndex } from "@/core/gpu/pixel-index";
+import { getPixelIndex, neighborDirections } from "@/core/gpu/pixel-index";
 import { INTENSITY_OUTPUT, loadImageIntensity } from "@/core/rendering/image/intensity-image";
 
 export const UPSCALE_FACTOR = 2;
@@ -41,12 +41,6 @@ const cubicWeights = tgpu.const(
     [0, -3],
   ].map(([first, second]) => d.vec2f(first, second).div(128)),
 );
-const neighborDirections = tgpu.const(d.arrayOf(d.vec2i, 4), [
-  d.vec2i(1, 0),
-  d.vec2i(0, 1),
-  d.vec2i(1, 1),
-  d.vec2i(1, -1),
-]);
 
 const loadObserved = tgpu.fn(
   [d.vec2i],
