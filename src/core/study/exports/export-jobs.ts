@@ -77,8 +77,11 @@ export async function runExportJob(
     await writeOutput(getExportFile(files, job).path);
     return await saveStatus(files, job, "ready");
   } catch (error) {
-    await files.remove(outputDirectory);
-    await saveStatus(files, job, error instanceof CanceledError ? "draft" : "failed");
+    // A failure here must not hide `error`. `cleanUpExports` repeats both steps at the next launch.
+    await files
+      .remove(outputDirectory)
+      .then(() => saveStatus(files, job, error instanceof CanceledError ? "draft" : "failed"))
+      .catch(() => undefined);
     throw error;
   }
 }

@@ -8,6 +8,7 @@ import { ProgressState } from "@/components/progress-state";
 import { useOpenSource } from "@/components/use-open-source";
 import { DicomError } from "@/core/dicom/dicom-error";
 import { SIZES, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import type { ExportRequest } from "../data/export-context";
 import { SourceUnavailableError } from "../data/study-source";
 import type { ExportType } from "../domain/export-options";
@@ -39,6 +40,7 @@ export function DeliveryActions({
   const { job, readyFile } = delivery;
   const { state } = job;
   const { scene, options } = request;
+  const { isNarrow } = useWindowLayout();
   const { openSourceSheet, sourceSheet } = useOpenSource(delivery.changeSource);
 
   if (options.type === "stl") return <StlAction sheet={stlSheet} job={job} />;
@@ -64,7 +66,7 @@ export function DeliveryActions({
         <View style={styles.buttons}>
           <Button
             label="Save"
-            icon={Download}
+            icon={isNarrow ? undefined : Download}
             variant="secondary"
             isDisabled={isDisabled}
             onPress={delivery.saveExport}
@@ -72,7 +74,7 @@ export function DeliveryActions({
           />
           <Button
             label="Share"
-            icon={Share}
+            icon={isNarrow ? undefined : Share}
             isDisabled={isDisabled}
             onPress={delivery.shareExport}
             style={styles.button}

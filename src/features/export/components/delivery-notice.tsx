@@ -1,6 +1,5 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Banner } from "@/components/banner";
 import { DicomError } from "@/core/dicom/dicom-error";
 import { formatByteCount } from "@/core/format/quantities";
@@ -8,6 +7,11 @@ import { GpuMemoryError } from "@/core/gpu/allocation";
 import { ServiceError } from "@/core/services";
 import { SourceUnavailableError } from "../data/study-source";
 import type { Delivery } from "../hooks/use-delivery";
+
+/** Of the window's height. The notice is pinned, and in large text it would cover the choices. */
+const MAX_HEIGHT_FRACTION = 0.25;
+
+type DeliveryNoticeProps = Pick<Delivery, "job" | "readyFile">;
 
 function describeFailure(error: unknown): string {
   const code = error instanceof ServiceError ? error.code : null;
@@ -23,16 +27,12 @@ function describeFailure(error: unknown): string {
   if (code === "out-of-memory" || error instanceof GpuMemoryError) {
     return "This device ran out of memory. Your work is intact. Close other apps, or choose fewer views.";
   }
-  return "The export didn’t finish. Your work is intact. Keep Lamina open and try again.";
+  return "The export didn’t finish. Your work is intact. Try again.";
 }
 
-/** How the last Share or Save ended. */
-export function DeliveryNotice({
-  job: { state },
-  readyFile,
-}: Pick<Delivery, "job" | "readyFile">): ReactElement | null {
+function renderBanner({ job: { state }, readyFile }: DeliveryNoticeProps): ReactElement | null {
   if (state.status === "failed")
-    return <Banner tone="danger" icon={TriangleAlert} message={describeFailure(state.error)} />;
+    return <Banner tone="danger" message={describeFailure(state.error)} />;
   if (state.status === "canceled")
     return <Banner tone="neutral" message="Canceled. No file was made." />;
   if (!readyFile) return null;
@@ -40,8 +40,19 @@ export function DeliveryNotice({
   return (
     <Banner
       tone="success"
-      icon={CircleCheck}
       message={`Ready: ${fileName} · ${formatByteCount(readyFile.byteLength)}`}
     />
+  );
+}
+
+/** How the last Share or Save ended. */
+export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement | null {
+  const { height: windowHeightPt } = useWindowDimensions();
+  const banner = renderBanner(props);
+  if (!banner) return null;
+  return (
+    <ScrollView tabIndex={0} style={{ maxHeight: windowHeightPt * MAX_HEIGHT_FRACTION }}>
+      {banner}
+    </ScrollView>
   );
 }

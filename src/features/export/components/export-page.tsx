@@ -1,9 +1,8 @@
-import { useEffect, type ReactElement } from "react";
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEffect, useState, type ReactElement } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Page } from "@/components/page";
 import { StackHeader } from "@/components/page-header";
 import type { RootStackParamList } from "@/core/routes";
-import { useColors } from "@/theme/color-scheme";
 import { SPACING } from "@/theme/tokens";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useDelivery } from "../hooks/use-delivery";
@@ -11,14 +10,15 @@ import { useExportForm } from "../hooks/use-export-form";
 import { usePreview } from "../hooks/use-preview";
 import { useStlSheet } from "../hooks/use-stl-sheet";
 import { DeliveryActions } from "./delivery-actions";
+import { EnlargedPreview } from "./enlarged-preview";
 import { LockableView } from "./lockable-view";
 import { OptionFields } from "./option-fields";
 import { PreviewPanel } from "./preview-panel";
+import { SidePanel } from "./side-panel";
 import { TypeControl } from "./type-control";
 
 /** Of the window's height, in portrait. */
 const PREVIEW_HEIGHT_FRACTION = 0.41;
-const SIDE_PANEL_WIDTH_PT = 350;
 
 interface ExportPageProps {
   readonly params: RootStackParamList["Export"];
@@ -27,12 +27,12 @@ interface ExportPageProps {
 
 /** Choose, preview, then share or save. In landscape the choices are beside the preview. */
 export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
-  const colors = useColors();
   const { height: windowHeightPt } = useWindowDimensions();
   const { hasSidePanel } = useStudyLayout();
   const form = useExportForm(params);
   const { request } = form;
   const preview = usePreview(request);
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const delivery = useDelivery(request);
   const stlSheet = useStlSheet(request, delivery.job);
   const isLocked = delivery.job.state.status === "running";
@@ -52,13 +52,13 @@ export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
     </LockableView>
   );
   const actions = <DeliveryActions request={request} delivery={delivery} stlSheet={stlSheet} />;
+  const previewProps = { request, preview, onEnlarge: () => setIsEnlarged(true) };
 
   const portraitPage = (
     <Page header={header} footer={actions}>
       {typeControl}
       <PreviewPanel
-        request={request}
-        preview={preview}
+        {...previewProps}
         style={{ minHeight: windowHeightPt * PREVIEW_HEIGHT_FRACTION }}
       />
       {optionFields}
@@ -67,26 +67,20 @@ export function ExportPage({ params, onClose }: ExportPageProps): ReactElement {
   const landscapePage = (
     <Page header={header} isScrollable={false}>
       <View style={styles.columns}>
-        <PreviewPanel request={request} preview={preview} style={styles.fill} />
-        <View style={styles.sidePanel}>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.options}
-          >
-            {typeControl}
-            {optionFields}
-          </ScrollView>
-          <View style={[styles.actions, { borderColor: colors.border }]}>{actions}</View>
-        </View>
+        <PreviewPanel {...previewProps} style={styles.fill} />
+        <SidePanel footer={actions}>
+          {typeControl}
+          {optionFields}
+        </SidePanel>
       </View>
     </Page>
   );
-  // Rotation remounts a page's content, so the sheet is outside both pages.
+  // Rotation remounts a page's content, so the sheets are outside both pages.
   return (
     <>
       {hasSidePanel ? landscapePage : portraitPage}
       {stlSheet.element}
+      {isEnlarged && <EnlargedPreview preview={preview} onClose={() => setIsEnlarged(false)} />}
     </>
   );
 }
@@ -100,7 +94,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingBottom: SPACING.lg,
   },
-  sidePanel: { width: SIDE_PANEL_WIDTH_PT },
-  options: { gap: SPACING.lg, paddingBottom: SPACING.lg },
-  actions: { gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

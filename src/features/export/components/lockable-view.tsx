@@ -10,7 +10,11 @@ interface LockableViewProps {
 /** A column of controls that takes no input while a file is being written from their values. */
 export function LockableView({ isLocked, children }: LockableViewProps): ReactElement {
   return (
-    <View aria-hidden={isLocked} style={[styles.column, isLocked && styles.locked]}>
+    <View
+      aria-hidden={isLocked}
+      aria-disabled={isLocked}
+      style={[styles.column, isLocked && styles.locked]}
+    >
       {children}
     </View>
   );

@@ -1,3 +1,5 @@
+import { waitUntilResumed } from "@/core/gpu/submissions";
+import { VideoInterruptedError } from "@/core/services";
 import { throwIfAborted } from "@/core/tasks/cancellation";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { layOutSquareSheet } from "../domain/sheet-layout";
@@ -9,7 +11,7 @@ import type { ExportContext } from "./export-context";
 const FRAME_SIDE_PX = 1024;
 
 /** Holds one frame at a time, so memory does not grow with the video's length. */
-export async function writeVideo(
+async function encodeVideo(
   context: ExportContext,
   outputPath: string,
   { signal, onProgress }: JobOptions,
@@ -41,5 +43,20 @@ export async function writeVideo(
   } catch (error) {
     await writer.cancel();
     throw error;
+  }
+}
+
+/** The system stops the encoder when the app leaves the screen, so the video restarts on its return. */
+export async function writeVideo(
+  context: ExportContext,
+  outputPath: string,
+  options: JobOptions,
+): Promise<void> {
+  try {
+    await encodeVideo(context, outputPath, options);
+  } catch (error) {
+    if (!(error instanceof VideoInterruptedError)) throw error;
+    await waitUntilResumed(context.renderer.volume.root);
+    await writeVideo(context, outputPath, options);
   }
 }

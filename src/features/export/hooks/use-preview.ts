@@ -15,6 +15,7 @@ const DEBOUNCE_DELAY_MS = 200;
 export interface Preview {
   /** The latest image of the current type. While `isUpdating`, it shows earlier choices. */
   readonly image: PreviewImage | null;
+  readonly pageName: "page" | "frame";
   readonly isUpdating: boolean;
   readonly hasFailed: boolean;
   readonly showPage: (pageIndex: number) => void;
@@ -42,6 +43,7 @@ export function usePreview(request: ExportRequest): Preview {
 
   return {
     image: latest?.type === type ? latest.image : null,
+    pageName: type === "mp4" ? "frame" : "page",
     isUpdating: state.status === "running",
     hasFailed: state.status === "failed",
     showPage: (index) => setPageIndices({ ...pageIndices, [type]: index }),

@@ -43,11 +43,7 @@ export function useStlSheet({ renderer, scene, options }: ExportRequest, job: Jo
   const element = (
     <>
       {isSegmentSheetOpen && (
-        <SegmentExportSheet
-          segments={segments}
-          namePrefix={tooth?.toothNumber ? `Tooth ${tooth.toothNumber}` : undefined}
-          onClose={() => setIsSegmentSheetOpen(false)}
-        />
+        <SegmentExportSheet segments={segments} onClose={() => setIsSegmentSheetOpen(false)} />
       )}
       {surfaceSource && (
         <StlExportSheet

@@ -63,6 +63,17 @@ test.each([
   expect([readStatus(), hasOutput()]).toEqual([expectedStatus, false]);
 });
 
+test("a job canceled on a full disk still rejects as canceled", async () => {
+  const { files, job } = await setUpJob();
+
+  const run = runExportJob(files, job, () => {
+    files.injectFault({ operation: "append" });
+    return Promise.reject(new CanceledError());
+  });
+
+  await expect(run).rejects.toThrow(CanceledError);
+});
+
 test("fails a job that a kill interrupted, and removes its partial file", async () => {
   const { files, job, readStatus, hasOutput } = await setUpJob();
   await new Promise((resolve) => {

@@ -4,6 +4,7 @@ import { PNG } from "pngjs";
 import { renderToPixels } from "@/core/rendering/capture-view";
 import { getOrthogonalSlice } from "@/core/scene/orthogonal-slice";
 import { buildSliceContent } from "@/core/scene/slice-content";
+import { VideoInterruptedError } from "@/core/services";
 import { CanceledError } from "@/core/tasks/cancellation";
 import { writeDicomSeries } from "@test/builders/dicom-series";
 import { changeView } from "@test/builders/phantom-scene";
@@ -93,6 +94,23 @@ describe("a video", () => {
     const boxByteOffset = (360 * 1024 + 640) * 4;
     const [{ frames }] = phantom.services.recorded.videos;
     expect(frames.map((frame) => frame[boxByteOffset] > 128)).toEqual([false, true, false]);
+  });
+
+  test("restarts after the system interrupts its encoder", async () => {
+    const { services } = phantom;
+    const createVideoWriter = jest
+      .fn(services.createVideoWriter)
+      .mockImplementationOnce(async (options) => ({
+        ...(await services.createVideoWriter(options)),
+        appendFrame: () => Promise.reject(new VideoInterruptedError("The app left the screen")),
+      }));
+
+    await writeExport({ ...services, createVideoWriter }, phantom.createRequest(SHORT_VIDEO));
+
+    expect(services.recorded.videos.map(({ status, frames }) => [status, frames.length])).toEqual([
+      ["canceled", 0],
+      ["finished", 3],
+    ]);
   });
 
   test("stops its encoder when canceled", async () => {
