@@ -1,6 +1,7 @@
 import { getArchCurve } from "@/core/arch/arch-curve";
 import { changeArchView, findArch } from "@/core/arch/arch-view";
-import { buildPanoramaContent } from "@/core/arch/panorama-content";
+import { buildPanoramaContent, PANORAMA_PANE_ID } from "@/core/arch/panorama-content";
+import { fitPanorama } from "@/core/arch/panorama-framing";
 import { projectSectionLine, type PanoramaProjection } from "@/core/arch/panorama-projection";
 import { getCurrentArcPosMm, getCurrentSection } from "@/core/arch/section";
 import { buildSectionContent, SECTION_PANE_ID } from "@/core/arch/section-content";
@@ -60,14 +61,23 @@ function buildSectionTicks(
   });
 }
 
+/** Nerve shows a thin slab of one side, but an exported panorama shows the jaws. */
+function leaveNerveMode({ view }: Scene): Scene["view"] {
+  if (view.arch.mode !== "nerve") return view;
+  return changeArchView(resetPanes(view, [PANORAMA_PANE_ID]), { mode: "navigate" });
+}
+
 export function createPanoramaFigure(
   scene: Scene,
   numberedSections: readonly Section[] = [],
 ): Figure {
   // The pane's own ticks would be read as those of `numberedSections`.
-  const view = changeArchView(scene.view, { isSeriesShown: false });
+  const view = changeArchView(leaveNerveMode(scene), { isSeriesShown: false });
+  const panoramaScene = { ...scene, view };
+  const arch = getExportedArch(scene);
   const buildContent: Figure = (size) => {
-    const content = buildPanoramaContent({ ...scene, view }, getExportedArch(scene), size);
+    const framing = fitPanorama(panoramaScene, arch, size);
+    const content = buildPanoramaContent(panoramaScene, arch, size, framing);
     return {
       ...content,
       shapes: [...content.shapes, ...buildSectionTicks(content.spec, numberedSections)],

@@ -87,14 +87,20 @@ function listScreenViews(scene: Scene, screenName: StudyScreenName): readonly Vi
   return views.length > 0 ? views : SCREEN_VIEWS.Slices;
 }
 
-/** Starts with what `sourceScreen` shows. */
+function hasFindings({ document }: Scene): boolean {
+  const { annotations, nerveTraces, canalTraces, reportComments } = document;
+  return [annotations, nerveTraces, canalTraces, reportComments].some(({ length }) => length > 0);
+}
+
+/** Starts with what `sourceScreen` shows, as a report once there are findings to list. */
 export function createDefaultOptions(
   scene: Scene,
   { sourceScreen, isEnhancedDicom }: RootStackParamList["Export"],
 ): ExportOptions {
   const views = listScreenViews(scene, sourceScreen);
+  const defaultType = hasFindings(scene) ? "pdf" : "png";
   return {
-    type: isEnhancedDicom ? "dicomEnhanced" : "png",
+    type: isEnhancedDicom ? "dicomEnhanced" : defaultType,
     views,
     overlays: OVERLAY_NAMES.filter((name) => isOverlayVisible(scene.view, name)),
     videoView:

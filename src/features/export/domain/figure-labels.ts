@@ -1,4 +1,5 @@
 import { measureLabel } from "@/core/overlay/label-metrics";
+import { isEdgeLabel, moveClearOfHeader } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { LabelShape } from "@/core/overlay/overlay-shape";
 import { getViewBadges } from "@/core/scene/appearance";
@@ -41,6 +42,12 @@ export function labelFigure(
     for (const badge of [...getViewBadges(study, content.spec), ...badges]) {
       addLabel(badge, COLORS.dark.warning, BADGE_FONT_SIZE_PT);
     }
-    return { ...content, shapes: [...content.shapes, ...shapes] };
+    const titleRightPt = shapes.length > 0 ? INSET_PT + measureLabel(shapes[0]).widthPt : 0;
+    const contentShapes = content.shapes.map((shape) =>
+      isEdgeLabel(shape)
+        ? moveClearOfHeader(shape, { titleRightPt, bottomPt: topPt }, size)
+        : shape,
+    );
+    return { ...content, shapes: [...contentShapes, ...shapes] };
   };
 }

@@ -25,8 +25,8 @@ function createEnhancedSliceFigure({ scene }: LayoutContext): Figure {
   return createSliceFigure({ ...scene, view, isShowingOriginal: false }, "axial");
 }
 
-function createStlFigure({ scene: anyScene, options: { stlView } }: LayoutContext): Figure {
-  const scene = stlView === "tooth" ? showTooth(anyScene, getExportedTooth(anyScene)) : anyScene;
+function createStlFigure({ scene: baseScene, options: { stlView } }: LayoutContext): Figure {
+  const scene = stlView === "tooth" ? showTooth(baseScene, getExportedTooth(baseScene)) : baseScene;
   return createOrbitFigure({ ...scene, view: { ...scene.view, areOverlaysHidden: true } }, stlView);
 }
 

@@ -79,8 +79,9 @@ function createSectionSweep(scene: ExportScene): Animation {
 }
 
 /** One turn from the view's current angle, whose last step leads back into the first. */
-function createSpin(anyScene: ExportScene, viewName: OrbitViewName, stepCount: number): Animation {
-  const scene = viewName === "tooth" ? showTooth(anyScene, getExportedTooth(anyScene)) : anyScene;
+function createSpin(baseScene: ExportScene, viewName: OrbitViewName, stepCount: number): Animation {
+  const scene =
+    viewName === "tooth" ? showTooth(baseScene, getExportedTooth(baseScene)) : baseScene;
   const { viewport } = createOrbitFigure(scene, viewName)({ widthPt: 1, heightPt: 1 }).spec;
   const startAngles = computeCameraAngles(viewport.plane);
   const getTurnDeg = (stepIndex: number): number => (360 * stepIndex) / stepCount;

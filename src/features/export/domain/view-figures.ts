@@ -59,8 +59,8 @@ function labelToothFigure(scene: Scene, tooth: EndoTooth, buildContent: Figure):
 }
 
 /** Returns the three planes of `tooth`, and its 3D view when it has segments, without labels. */
-export function listToothViews(anyScene: ExportScene, tooth: EndoTooth): Figure[] {
-  const scene = showTooth(anyScene, tooth);
+export function listToothViews(baseScene: ExportScene, tooth: EndoTooth): Figure[] {
+  const scene = showTooth(baseScene, tooth);
   const planes = TOOTH_PLANE_KINDS.map(
     (kind): Figure =>
       (size) =>

@@ -1,6 +1,6 @@
 import { createEndoTooth } from "@test/builders/endo";
 import { changeView, createPhantomScene } from "@test/builders/phantom-scene";
-import { createCompleteReview } from "@test/builders/review";
+import { createCompleteReview, createDistanceRecord } from "@test/builders/review";
 import { createDefaultOptions } from "../export-options";
 
 const emptyScene = createPhantomScene();
@@ -15,6 +15,15 @@ test.each([
   const scene = createPhantomScene(createCompleteReview(emptyScene.study).document);
 
   expect(createDefaultOptions(scene, { sourceScreen }).views).toEqual(expectedViews);
+});
+
+test.each([
+  ["an image without findings", [], "png"],
+  ["a report once there is a measurement", [createDistanceRecord(10)], "pdf"],
+])("starts with %s", (_title, annotations, expectedType) => {
+  const scene = createPhantomScene({ annotations });
+
+  expect(createDefaultOptions(scene, { sourceScreen: "Slices" }).type).toBe(expectedType);
 });
 
 test("starts with a maximized pane alone", () => {

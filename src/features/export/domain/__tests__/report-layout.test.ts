@@ -127,3 +127,23 @@ test("says that a proposed segment is not accepted", async () => {
 
   expect(listTexts(page)).toContain("Proposed automatically, not accepted");
 });
+
+test("says that a proposed canal stops short", async () => {
+  const openEnds = [{ side: "left", end: "anterior", pointMm: [0, 0, 0] }];
+  const segments = [createAcceptedSegment(study, { label: "canal", status: "proposed", openEnds })];
+
+  const [page] = await layOutPages(createPhantomScene({ segments }));
+
+  expect(listTexts(page)).toContain("The left canal may continue beyond its outline.");
+});
+
+test("a report made in Nerve has the panorama of the whole arch", async () => {
+  const nerveScene = changeView(archScene, { arch: { ...archScene.view.arch, mode: "nerve" } });
+  const [expectedPage] = await layOutPages(archScene, { views: ["panorama"] });
+
+  const [page] = await layOutPages(nerveScene, { views: ["panorama"] });
+
+  expect(buildFigure(listFigures(page)[0]).spec).toEqual(
+    buildFigure(listFigures(expectedPage)[0]).spec,
+  );
+});

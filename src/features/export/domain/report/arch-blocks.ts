@@ -93,7 +93,7 @@ function* layOutSections(context: LayoutContext, sections: readonly Section[]): 
   yield* layOutHeading(
     context,
     `Cross-sections · ${describeArch(context)}`,
-    `${first} to ${last}, every ${context.options.sectionIntervalMm} mm.`,
+    `One every ${context.options.sectionIntervalMm} mm. First: ${first}. Last: ${last}.`,
   );
   yield calibrationBar;
   for (const row of layOutFigureGrid(context, figures, SECTION_GRID))

@@ -17,14 +17,22 @@ const STATUS_DESCRIPTIONS: Readonly<Record<Segment["status"], string>> = {
   accepted: "Accepted",
 };
 
+function describeStatus({ status, openEnds = [], bridges = [] }: Segment): string {
+  const caveats = [
+    ...openEnds.map(({ side }) => `The ${side} canal may continue beyond its outline.`),
+    ...bridges.map(({ side }) => `A stretch of the ${side} canal was not seen, and is bridged.`),
+  ];
+  return [STATUS_DESCRIPTIONS[status], ...new Set(caveats)].join("\n");
+}
+
 export function layOutSegmentTable(
   context: LayoutContext,
   segments: readonly Segment[],
 ): Generator<Block> {
-  const rows = segments.map(({ color, name, status }) => [
-    { swatchColor: color },
-    name,
-    STATUS_DESCRIPTIONS[status],
+  const rows = segments.map((segment) => [
+    { swatchColor: segment.color },
+    segment.name,
+    describeStatus(segment),
   ]);
   return layOutTable(context, COLUMNS, rows);
 }
