@@ -1,5 +1,6 @@
 import type { d, TgpuBindGroup, TgpuRoot } from "typegpu";
 import { getSignBit } from "@/core/dicom/pixels/stored-values";
+import { getNearestSampler } from "@/core/gpu/samplers";
 import { ServiceError, type FileReader, type FileService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
 import type { JobOptions } from "@/core/tasks/job-options";
@@ -51,6 +52,7 @@ const NO_PADDING_INTENSITY = 0.5;
 function createFormat(format: VoxelFormat): d.InferInput<typeof VolumeFormat> {
   return {
     dims: [...format.dims],
+    texelSize: [1 / format.dims[0], 1 / format.dims[1], 1 / format.dims[2]],
     storedBitMask: 2 ** format.bitsStored - 1,
     signBit: getSignBit(format),
     polarity: format.hasInvertedPolarity ? -1 : 1,
@@ -80,7 +82,11 @@ export async function startVolumeUpload(
 ): Promise<VolumeUpload> {
   const voxels = await createVoxelTexture(root, voxelFormat);
   const format = root.createUniform(VolumeFormat, createFormat(voxelFormat));
-  const bindGroup = root.createBindGroup(volumeLayout, { voxels: voxels.createView(), format });
+  const bindGroup = root.createBindGroup(volumeLayout, {
+    voxels: voxels.createView(),
+    nearestSampler: getNearestSampler(root),
+    format,
+  });
 
   function destroy(): void {
     voxels.destroy();

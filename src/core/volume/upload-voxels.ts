@@ -22,7 +22,7 @@ export function createVoxelTexture(root: TgpuRoot, format: VoxelFormat): Promise
     root.device.createTexture({
       dimension: "3d",
       size: [...format.dims],
-      format: format.bitsAllocated === 8 ? "r8uint" : "r16uint",
+      format: format.bitsAllocated === 8 ? "r8unorm" : "rg8unorm",
       // Dawn zeroes a texture that is not renderable through one buffer, which fails over 256 MiB.
       usage:
         GPUTextureUsage.TEXTURE_BINDING |

@@ -6,9 +6,11 @@ const CENTER_TOLERANCE = 0.001;
 
 export const VolumeFormat = d.struct({
   dims: d.vec3i,
-  storedBitMask: d.u32,
+  /** A voxel's size in texture coordinates. */
+  texelSize: d.vec3f,
+  storedBitMask: d.i32,
   /** The most significant stored bit of a signed volume; 0 for an unsigned one. */
-  signBit: d.u32,
+  signBit: d.i32,
   /** -1 when denser tissue has lower stored values, otherwise 1. */
   polarity: d.f32,
   paddingIntensity: d.f32,
@@ -18,7 +20,12 @@ export const VolumeFormat = d.struct({
 });
 
 export const volumeLayout = tgpu.bindGroupLayout({
-  voxels: { texture: d.texture3d(d.u32) },
+  /**
+   * The low and the high byte of each stored value. An integer format would need `textureLoad`,
+   * which takes 2.5 times as long as a sampler on a software driver.
+   */
+  voxels: { texture: d.texture3d(d.f32) },
+  nearestSampler: { sampler: "non-filtering" },
   format: { uniform: VolumeFormat },
 });
 
@@ -29,8 +36,15 @@ export const loadIntensity = tgpu.fn(
 )((voxelIndex) => {
   "use gpu";
   const format = volumeLayout.$.format;
-  const clampedIndex = std.clamp(voxelIndex, d.vec3i(), format.dims.sub(1));
-  const bits = std.textureLoad(volumeLayout.$.voxels, clampedIndex, 0).x & format.storedBitMask;
+  const uvw = d.vec3f(voxelIndex).add(0.5).mul(format.texelSize);
+  const texel = std.textureSampleLevel(
+    volumeLayout.$.voxels,
+    volumeLayout.$.nearestSampler,
+    uvw,
+    0,
+  );
+  const bytes = std.round(texel.xy.mul(255));
+  const bits = d.i32(bytes.x + 256 * bytes.y) & format.storedBitMask;
   return (d.f32(bits ^ format.signBit) - d.f32(format.signBit)) * format.polarity;
 });
 
