@@ -63,7 +63,7 @@ export const getArchCurve = cachePerKey((arch: Arch): ArchCurve => {
   const controlPointsMm = getControlPointsMm(arch);
   const { points, stepLength } = resamplePolyline(sampleSpline(controlPointsMm), ARCH_SAMPLE_COUNT);
   const { arcOrigin, index } = locateArcOrigin(controlPointsMm, points);
-  return {
+  const curve = {
     plane: getArchPlane(arch),
     pointsMm: points,
     tangents: computeTangents(points),
@@ -72,7 +72,15 @@ export const getArchCurve = cachePerKey((arch: Arch): ArchCurve => {
     endMm: (ARCH_SAMPLE_COUNT - 1 - index) * stepLength,
     arcOrigin,
   };
+  return arch.midlineMm ? moveOriginToMidline(curve, arch.midlineMm) : curve;
 });
+
+/** Returns `curve` itself when it stops short of the midline. */
+function moveOriginToMidline(curve: ArchCurve, midlineMm: Vec3): ArchCurve {
+  const shiftMm = convertPatientToArch(curve, midlineMm).arcPosMm;
+  const [startMm, endMm] = [curve.startMm - shiftMm, curve.endMm - shiftMm];
+  return startMm < 0 && endMm > 0 ? { ...curve, startMm, endMm, arcOrigin: "midline" } : curve;
+}
 
 /** Beyond its ends the curve continues in a straight line. */
 function evaluateCurve(curve: ArchCurve, arcPosMm: number): { pointMm: Vec2; tangent: Vec2 } {

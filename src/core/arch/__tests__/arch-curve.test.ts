@@ -1,4 +1,4 @@
-import { computeDistance } from "@/core/geometry/vector";
+import { computeDistance, type Vec3 } from "@/core/geometry/vector";
 import { createJawArch, getJawPointMm } from "@test/builders/jaw-phantom";
 import {
   convertArchToPatient,
@@ -7,9 +7,9 @@ import {
   orientArch,
 } from "../arch-curve";
 
-function createCurve(positionsMm: number[]) {
+function createCurve(positionsMm: number[], midlineMm?: Vec3) {
   const pointsMm = positionsMm.map((arcPosMm) => getJawPointMm(arcPosMm));
-  return getArchCurve(orientArch(createJawArch({ pointsMm })));
+  return getArchCurve(orientArch(createJawArch({ pointsMm, midlineMm })));
 }
 
 test.each([-70, -33, -5, 14, 47])("arc position %d is that many mm along the jaw", (arcPosMm) => {
@@ -33,6 +33,16 @@ test("the midline of an arch with one longer side is still between the central i
   const curve = createCurve([-24, -12, 0, 12, 24, 45, 80]);
 
   expect(curve.startMm).toBeCloseTo(-24, 0);
+});
+
+test("arc positions start at a stored midline that is off the curve's front", () => {
+  const curve = createCurve([-40, -24, -12, 0, 12, 24, 40], getJawPointMm(4));
+
+  expect([curve.startMm, curve.endMm]).toEqual([expect.closeTo(-44, 0), expect.closeTo(36, 0)]);
+});
+
+test("an arch that no longer reaches its stored midline is measured from its mesial end", () => {
+  expect(createCurve([18, 35, 55], getJawPointMm(0)).arcOrigin).toBe("mesialEnd");
 });
 
 test.each([

@@ -13,7 +13,7 @@ import {
 } from "@test/builders/jaw-phantom";
 import { createPhantomVolume, type Phantom } from "@test/builders/phantom-volume";
 import { setUpGpuRoot } from "@test/shared-gpu-root";
-import { getArchCurve } from "../arch-curve";
+import { convertArchToPatient, getArchCurve } from "../arch-curve";
 import { proposeArches } from "../proposal/propose-arches";
 
 const getRoot = setUpGpuRoot();
@@ -32,6 +32,21 @@ function listMaxErrorsMm(arches: Arch[], convertToPhantom = (pointMm: Vec3) => p
       .map(({ buccalMm }) => Math.abs(buccalMm - (arch.jaw === "upper" ? OVERJET_MM : 0)));
     return Math.max(...errorsMm);
   });
+}
+
+function getMidlineMm(arch: Arch) {
+  return convertArchToPatient(getArchCurve(arch), { arcPosMm: 0, buccalMm: 0, heightMm: 0 });
+}
+
+/** A spongy ridge with a dense palatal wall, under a palate that starts 7 mm above its crest. */
+function sampleToothlessUpperJaw(pointMm: Vec3) {
+  const [, , z] = pointMm;
+  const { arcPosMm, buccalMm } = locateOnJaw(pointMm);
+  const offsetMm = buccalMm - OVERJET_MM;
+  if (z < 0 || offsetMm > 8 || Math.abs(arcPosMm) > 58) return sampleJawPhantom(pointMm);
+  if (z < 10 || z > 22 || offsetMm > 5) return 0;
+  if (offsetMm < -5) return z > 17 ? 1200 : 0;
+  return offsetMm < -2 ? 1200 : 500;
 }
 
 function expectBothArchesOnTeeth(errorsMm: number[]) {
@@ -64,16 +79,26 @@ describe("on a level head", () => {
   });
 });
 
-test.each<Vec3>([
+describe.each<Vec3>([
   [1, 0, 0],
   [0, 1, 0],
   [0, 0, 1],
-])("follows a head turned 15 degrees about (%d, %d, %d)", async (...axis) => {
+])("on a head turned 15 degrees about (%d, %d, %d)", (...axis) => {
   const convertToPhantom = (pointMm: Vec3) => rotateVector(pointMm, axis, convertToRadians(15));
+  let arches: Arch[];
+  beforeAll(async () => {
+    arches = await proposeFor((pointMm) => sampleJawPhantom(convertToPhantom(pointMm)));
+  });
 
-  const arches = await proposeFor((pointMm) => sampleJawPhantom(convertToPhantom(pointMm)));
+  test("each arch runs through its own teeth", () => {
+    expectBothArchesOnTeeth(listMaxErrorsMm(arches, convertToPhantom));
+  });
 
-  expectBothArchesOnTeeth(listMaxErrorsMm(arches, convertToPhantom));
+  test("each midline is between the central incisors", () => {
+    const errorsMm = arches.map((arch) => Math.abs(convertToPhantom(getMidlineMm(arch))[0]));
+
+    expect(Math.max(...errorsMm)).toBeLessThan(1);
+  });
 });
 
 test.each<[string, Phantom]>([
@@ -92,6 +117,14 @@ test.each<[string, Phantom]>([
   ],
 ])("copes with %s", async (_, phantom) => {
   expectBothArchesOnTeeth(listMaxErrorsMm(await proposeFor(phantom)));
+});
+
+test("follows the middle of a toothless upper ridge", async () => {
+  const [upperErrorMm] = listMaxErrorsMm(
+    (await proposeFor(sampleToothlessUpperJaw)).filter(({ jaw }) => jaw === "upper"),
+  );
+
+  expect(upperErrorMm).toBeLessThan(1.5);
 });
 
 test("proposes only the right side in a small field around the right molars", async () => {
@@ -114,6 +147,13 @@ test.each<[string, Phantom]>([
   ["an empty scan", () => 0],
   ["a ball", (pointMm) => (computeLength(pointMm) < 22 ? 1200 : 0)],
   ["a plate of bone", ([x, y]) => (Math.abs(x - 0.3 * y) < 4 ? 1200 : 0)],
+  [
+    "a stack of vertebrae with joints at their sides",
+    ([x, y, z]) => {
+      const isJoint = (z + 60) % 12 < 3 || Math.abs(Math.abs(x) - 11) < 1.5;
+      return Math.abs(x) < 24 && Math.abs(y - x ** 2 / 60) < 6 && !isJoint ? 1200 : 0;
+    },
+  ],
 ])("declines %s", async (_, phantom) => {
   expect(await proposeFor(phantom, { dims: [60, 60, 60] })).toEqual([]);
 });

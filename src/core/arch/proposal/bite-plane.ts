@@ -2,12 +2,13 @@ import { clampValue } from "@/core/geometry/scalar";
 import type { SlicePlane } from "@/core/geometry/slice-plane";
 import type { Vec2 } from "@/core/geometry/vector";
 import { computeDot2, subtractVectors2 } from "@/core/geometry/vector2";
-import { MAX_HEIGHT_MM, sampleWall, type GuideCurve } from "./guide-curve";
+import { sampleWall, type GuideCurve } from "./guide-curve";
 import { createFittedPlane, getTiltPrior, listSlopePairs, type PlaneFit } from "./plane-voting";
 import { blurProfile, computeMedian, findPeakIndex, listMultiples } from "./profiles";
 import type { SearchContext } from "./search-context";
-import { computeWallTexture } from "./wall-texture";
 
+/** How far above and below the guide the bite is sought. */
+const MAX_HEIGHT_MM = 56;
 /** Over the density of the jaws' cortical bone. */
 const ENAMEL_RATIOS = { min: 1.1, max: 1.4 };
 const TOOTH_TEXTURE = 0.05;
@@ -17,6 +18,18 @@ const WALL_DENSITY = 0.6;
 const GAP_WEIGHT = 0.35;
 const SMOOTHING_RADIUS_MM = 4;
 const SLOPE_PAIRS = listSlopePairs(listMultiples(0.04, 0.16), listMultiples(0.05, 0.35));
+
+/**
+ * Returns how much each vertical profile differs from the mean of its two neighbors. That is large
+ * along a row of teeth, and small along bone however dense it is.
+ */
+function computeWallTexture(profiles: readonly Float32Array[]): Float32Array[] {
+  return profiles.map((profile, row) => {
+    const previous = profiles[Math.max(row - 1, 0)];
+    const next = profiles[Math.min(row + 1, profiles.length - 1)];
+    return profile.map((density, index) => Math.abs(density - (previous[index] + next[index]) / 2));
+  });
+}
 
 /** Returns how empty each height is between hard tissue above it and below it. */
 function measureGaps(maxima: Float32Array): Float32Array {
@@ -68,7 +81,10 @@ export async function findBitePlane(
   context: SearchContext,
   guide: GuideCurve,
 ): Promise<SlicePlane> {
-  const { means, maxima } = await sampleWall(context, guide);
+  const { means, maxima } = await sampleWall(context, guide, {
+    startHeightMm: -MAX_HEIGHT_MM,
+    endHeightMm: MAX_HEIGHT_MM,
+  });
   const wallDensities = selectEvenItems(maxima).flatMap((profile) => [
     ...profile.filter((density) => density >= WALL_DENSITY),
   ]);

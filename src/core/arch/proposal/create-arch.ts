@@ -18,7 +18,6 @@ import {
   orientArch,
   type ArchCurve,
 } from "../arch-curve";
-import { computeMedian } from "./profiles";
 import type { JawTrace } from "./trace-jaw";
 
 /** From the midline. They are closest together where an arch bends most. */
@@ -41,7 +40,7 @@ function hasBothSides({ startMm, endMm }: ArchCurve): boolean {
   return Math.min(-startMm, endMm) >= STRAIGHT_START_MM + MIN_STRAIGHT_LENGTH_MM;
 }
 
-/** Turns the axes to the bisector of the arch's sides, so that a turned head keeps its midline. */
+/** Turns the axes to the bisector of the arch's sides, so that a turned head looks straight. */
 function alignAxes(arch: Arch): Arch {
   const curve = getArchCurve(arch);
   if (!hasBothSides(curve)) return arch;
@@ -83,11 +82,15 @@ function reduceControlPoints(arch: Arch): Arch {
   };
 }
 
-export function createProposedArch({ plane, pointsMm, heightsMm }: JawTrace, jaw: Jaw): Arch {
+/** `midlineMm` is in the plane of the trace. */
+export function createProposedArch(
+  { plane, pointsMm, neckHeightMm, jaw }: JawTrace,
+  midlineMm?: Vec2,
+): Arch {
   const { originMm, ...axes } = plane;
   const neckPlane = {
     ...axes,
-    originMm: translatePoint(originMm, getPlaneNormal(plane), computeMedian(heightsMm)),
+    originMm: translatePoint(originMm, getPlaneNormal(plane), neckHeightMm),
   };
   const tracedArch: Arch = {
     id: createUuid(),
@@ -95,6 +98,7 @@ export function createProposedArch({ plane, pointsMm, heightsMm }: JawTrace, jaw
     source: "auto",
     pointsMm: pointsMm.map((pointMm) => convertPlaneToPatient(neckPlane, pointMm)),
     axes,
+    midlineMm: midlineMm && convertPlaneToPatient(neckPlane, midlineMm),
     thicknessMm: DEFAULT_PANORAMA_THICKNESS_MM,
     isProposed: true,
   };

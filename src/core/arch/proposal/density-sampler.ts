@@ -1,11 +1,13 @@
 /** A "density" is 0 for air and soft tissue and 1 for typical bone, on any scanner's gray scale. */
 import { d } from "typegpu";
 import type { Vec3 } from "@/core/geometry/vector";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { dispatchGrid } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
+import { convertContrastToIntensity } from "@/core/volume/tissue-levels";
 import { createVoxelTransform, PATIENT_GRID } from "@/core/volume/voxel-transform";
 import { densityLayout, DensitySampling, RowFrame, sampleCells } from "./density-kernel";
 
@@ -22,6 +24,8 @@ interface CellImage {
   readonly columnCount: number;
   /** The number of samples along `depthMm`. */
   readonly layerCount: number;
+  /** Multiplies each density before it is clamped. The default is 1. */
+  readonly gain?: number;
 }
 
 /** One profile for each row. Both are taken along `depthMm`. */
@@ -51,9 +55,9 @@ export async function createDensitySampler(
 ): Promise<DensitySampler> {
   const { root, study, levels } = volume;
   const patientToVoxel = createVoxelTransform(PATIENT_GRID, study);
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
 
-  return async ({ rows, columnCount, layerCount }) => {
+  return async ({ rows, columnCount, layerCount, gain = 1 }) => {
     const size: [number, number] = [columnCount, rows.length];
     const values = new Float32Array(2 * columnCount * rows.length);
     const sampling = {
@@ -61,7 +65,7 @@ export async function createDensitySampler(
       size,
       layerCount,
       softTissueIntensity: levels.softTissue,
-      boneIntensity: levels.bone,
+      boneIntensity: convertContrastToIntensity(levels, 1 / gain),
     };
     const buffers = {
       sampling: root.createBuffer(DensitySampling, sampling).$usage("uniform"),

@@ -15,22 +15,29 @@ import type { DensityImage } from "./density-sampler";
 import type { SearchContext } from "./search-context";
 
 export const GUIDE_STEP_MM = 2;
-/** Index `MAX_HEIGHT_MM + h` of a vertical profile is `h` mm above the guide's plane. */
-export const MAX_HEIGHT_MM = 56;
 
-const WALL_THICKNESS_MM = 20;
+/** Holds a jaw that the guide misses by several millimeters. */
+const DEFAULT_WALL_THICKNESS_MM = 20;
 
 /** An estimate of an arch, along which the study is unrolled. It runs from right to left. */
 export interface GuideCurve {
   readonly plane: SlicePlane;
-  /** About `GUIDE_STEP_MM` apart. */
+  /** At most about `GUIDE_STEP_MM` apart. */
   readonly pointsMm: readonly Vec2[];
 }
 
 export interface Band {
   /** Of its middle above the guide's plane, at each point of the guide. */
-  readonly heightsMm: ArrayLike<number>;
+  readonly heightsMm: readonly number[];
   readonly thicknessMm: number;
+  readonly gain?: number;
+}
+
+/** Heights are above the guide's plane, and differ by a whole number of millimeters. */
+interface Wall {
+  readonly startHeightMm: number;
+  readonly endHeightMm: number;
+  readonly thicknessMm?: number;
 }
 
 function listFrames({
@@ -52,26 +59,29 @@ function listFrames({
   });
 }
 
-/** Returns a vertical profile at each point of the guide: a coarse panorama. */
+/** Returns a vertical profile, in steps of 1 mm, at each point of the guide: a coarse panorama. */
 export function sampleWall(
   { sampleDensity }: SearchContext,
   guide: GuideCurve,
+  { startHeightMm, endHeightMm, thicknessMm = DEFAULT_WALL_THICKNESS_MM }: Wall,
 ): Promise<DensityImage> {
-  const columnStepMm = getPlaneNormal(guide.plane);
+  const superior = getPlaneNormal(guide.plane);
+  const columnStepMm = scaleVector(superior, Math.sign(endHeightMm - startHeightMm));
   const rows = listFrames(guide).map(({ pointMm, widthMm, buccal }) => ({
-    centerMm: pointMm,
+    centerMm: translatePoint(pointMm, superior, (startHeightMm + endHeightMm) / 2),
     columnStepMm,
     widthMm,
-    depthMm: scaleVector(buccal, WALL_THICKNESS_MM),
+    depthMm: scaleVector(buccal, thicknessMm),
   }));
-  return sampleDensity({ rows, columnCount: 2 * MAX_HEIGHT_MM + 1, layerCount: WALL_THICKNESS_MM });
+  const columnCount = Math.round(Math.abs(endHeightMm - startHeightMm)) + 1;
+  return sampleDensity({ rows, columnCount, layerCount: thicknessMm });
 }
 
 /** Returns a profile from lingual to buccal, in steps of 1 mm, at each point of the guide. */
 export async function sampleBand(
   { sampleDensity }: SearchContext,
   guide: GuideCurve,
-  { heightsMm, thicknessMm }: Band,
+  { heightsMm, thicknessMm, gain }: Band,
   halfWidthMm: number,
 ): Promise<readonly Float32Array[]> {
   const superior = getPlaneNormal(guide.plane);
@@ -85,6 +95,7 @@ export async function sampleBand(
     rows,
     columnCount: 2 * halfWidthMm + 1,
     layerCount: thicknessMm,
+    gain,
   });
   return means;
 }

@@ -20,6 +20,18 @@ export function blurProfile(values: ArrayLike<number>, radius: number): Float32A
   return blurred;
 }
 
+/** Returns how much each value differs from the mean of those `lag` before and after it. */
+export function computeTexture(values: ArrayLike<number>, lag: number): Float32Array {
+  const lastIndex = values.length - 1;
+  const textures = new Float32Array(values.length);
+  for (let index = 0; index <= lastIndex; index++) {
+    const previous = values[index > lag ? index - lag : 0];
+    const next = values[index + lag < lastIndex ? index + lag : lastIndex];
+    textures[index] = Math.abs(values[index] - (previous + next) / 2);
+  }
+  return textures;
+}
+
 export function findPeakIndex(values: ArrayLike<number>): number {
   let peakIndex = 0;
   for (let index = 1; index < values.length; index++) {

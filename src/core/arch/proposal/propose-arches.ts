@@ -13,13 +13,10 @@ import { findBitePlane } from "./bite-plane";
 import { createProposedArch } from "./create-arch";
 import { findDensePlanes } from "./dense-planes";
 import { createDensitySampler } from "./density-sampler";
+import { findJaw, type FoundJaw } from "./find-jaw";
+import { listMidlineCandidates, selectMidlinesMm } from "./find-midline";
 import { fitFocalTrough } from "./fit-trough";
 import type { SearchContext } from "./search-context";
-import { traceJaw } from "./trace-jaw";
-import { verifyJaw } from "./verify-jaw";
-
-/** How far each jaw is traced from the midline. The lower one runs through the rami. */
-const REACHES_MM = { upper: DENTAL_REACH_MM, lower: 120 } as const;
 
 /** Of the first fit's score. A bite without teeth has too little to fit, and scores less. */
 const MIN_REFIT_SCORE_RATIO = 0.8;
@@ -32,6 +29,22 @@ async function moveToBite(context: SearchContext, coarseFit: TemplateFit): Promi
       ? refit
       : transferFit(coarseFit, bitePlane);
   return transferFit(fit, await findBitePlane(context, createTemplateGuide(fit, DENTAL_REACH_MM)));
+}
+
+async function createArches(context: SearchContext, jaws: readonly FoundJaw[]): Promise<Arch[]> {
+  const candidatesByJaw = [];
+  for (const { band } of jaws) {
+    await context.yieldIfDue();
+    candidatesByJaw.push(listMidlineCandidates(band));
+  }
+  const midlinesMm = selectMidlinesMm(candidatesByJaw);
+  const arches: Arch[] = [];
+  for (const [index, { trace }] of jaws.entries()) {
+    await context.yieldIfDue();
+    const arch = createProposedArch(trace, midlinesMm[index]);
+    arches.push({ ...arch, trough: await fitFocalTrough(context, arch) });
+  }
+  return arches;
 }
 
 /** Returns an arch for each jaw that the study shows enough of: two, one or none. */
@@ -52,12 +65,9 @@ export async function proposeArches(
   const fit = await moveToBite(context, coarseFit);
   onProgress?.(0.7);
 
-  const arches: Arch[] = [];
-  for (const jaw of ["upper", "lower"] as const) {
-    const trace = await traceJaw(context, createTemplateGuide(fit, REACHES_MM[jaw]), jaw);
-    if (!trace || !(await verifyJaw(context, trace, jaw))) continue;
-    const arch = createProposedArch(trace, jaw);
-    arches.push({ ...arch, trough: await fitFocalTrough(context, arch) });
-  }
-  return arches;
+  const jaws = [await findJaw(context, fit, "upper"), await findJaw(context, fit, "lower")].filter(
+    (jaw) => jaw !== null,
+  );
+  if (!jaws.some(({ confidence }) => confidence === "certain")) return [];
+  return createArches(context, jaws);
 }

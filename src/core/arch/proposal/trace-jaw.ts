@@ -4,74 +4,70 @@ import type { Vec2 } from "@/core/geometry/vector";
 import { interpolatePoints2, translatePoint2 } from "@/core/geometry/vector2";
 import type { Jaw } from "@/core/study/records/primitives";
 import { getBuccalDirection } from "../arch-curve";
-import { MAX_HEIGHT_MM, sampleWall, type GuideCurve } from "./guide-curve";
+import { findCrestDepthsMm, JAW_DIRECTIONS } from "./crest-depths";
+import type { Band, GuideCurve } from "./guide-curve";
 import { blurProfile, computeMedian, findPeakIndex, findStrongestRun } from "./profiles";
 import { MAX_OFFSET_MM, sampleRidgeContrasts } from "./ridge-contrast";
 import { findRidgePath } from "./ridge-path";
 import type { SearchContext } from "./search-context";
 
-export const JAW_DIRECTIONS = { upper: 1, lower: -1 } as const;
-
-const MIN_CREST_DENSITY = 0.45;
-/** Of a resorbed ridge, from the bite plane. */
-const MAX_CREST_DEPTH_MM = 26;
 /** A gap of up to two teeth is bridged at the height of its neighbors. */
 const CREST_MEDIAN_RADIUS = 11;
-/** Longer than the opposing cusps that cross the bite plane. */
-const MIN_CREST_RUN_MM = 6;
-/** From the biting surfaces to the teeth's centroids, which are near their necks. */
-const NECK_DEPTH_MM = 8;
 /** From the bite plane, with the mouth slightly open. A jaw that starts deeper has no teeth there. */
 const MAX_NECK_DEPTH_MM = 14;
-const BAND_THICKNESS_MM = 12;
+/**
+ * The band that is followed, with the range of its middle's depth under the first hard tissue. The
+ * teeth's centroids are near their necks. Under a toothless crest, the gain saturates spongy bone,
+ * or the trace would follow the denser cortex or the palate.
+ */
+const RIDGE_BANDS = {
+  teeth: { minDepthMm: 0, maxDepthMm: 8, thicknessMm: 12, gain: 1, minContrast: 0.12 },
+  bone: { minDepthMm: 1, maxDepthMm: 1, thicknessMm: 8, gain: 5, minContrast: 0.25 },
+} as const;
 const STEP_PENALTY = 0.04;
 const SMOOTHING_RADIUS = 3;
-const MIN_JAW_CONTRAST = 0.12;
 /** About three teeth. */
 const MIN_POINT_COUNT = 12;
+/** From first molar to first molar. */
+const DENTAL_POINT_COUNT = 44;
 const END_POINT_COUNT = 3;
+
+interface TraceTarget {
+  readonly jaw: Jaw;
+  readonly ridge: keyof typeof RIDGE_BANDS;
+}
 
 /** The middle of one jaw's teeth, or of its ridge where they are missing. */
 export interface JawTrace extends GuideCurve {
-  /** Of the teeth's necks, or of the bare crest, above the bite plane, at each point. */
-  readonly heightsMm: readonly number[];
+  readonly jaw: Jaw;
+  /** Of the teeth's necks, or of the bare crest, above the bite plane. */
+  readonly neckHeightMm: number;
+  /** From the bite plane to the first hard tissue, at each point. */
+  readonly crestDepthsMm: readonly number[];
   /** How much denser each point is than the tissue to either side of it. */
   readonly contrasts: readonly number[];
 }
 
-/** Returns the distance from the bite plane to the jaw's first hard tissue, or 0 when there is none. */
-function findCrestDepthMm(maxima: Float32Array, jaw: Jaw): number {
-  let runMm = 0;
-  for (let depthMm = 0; depthMm < MAX_CREST_DEPTH_MM + MIN_CREST_RUN_MM; depthMm++) {
-    runMm =
-      maxima[MAX_HEIGHT_MM + JAW_DIRECTIONS[jaw] * depthMm] >= MIN_CREST_DENSITY ? runMm + 1 : 0;
-    if (runMm === MIN_CREST_RUN_MM) return depthMm + 1 - runMm;
-  }
-  return 0;
-}
-
-async function findNeckHeightsMm(
-  context: SearchContext,
-  guide: GuideCurve,
-  jaw: Jaw,
-): Promise<number[]> {
-  const { maxima } = await sampleWall(context, guide);
-  const depthsMm = maxima.map((profile) => findCrestDepthMm(profile, jaw));
-  return depthsMm.map((_, index) => {
-    const nearbyDepthsMm = depthsMm.slice(
-      Math.max(index - CREST_MEDIAN_RADIUS, 0),
-      index + CREST_MEDIAN_RADIUS + 1,
+function createBand(crestDepthsMm: readonly number[], { jaw, ridge }: TraceTarget): Band {
+  const { minDepthMm, maxDepthMm, thicknessMm, gain } = RIDGE_BANDS[ridge];
+  const heightsMm = crestDepthsMm.map((_, index) => {
+    const crestMm = computeMedian(
+      crestDepthsMm.slice(
+        Math.max(index - CREST_MEDIAN_RADIUS, 0),
+        index + CREST_MEDIAN_RADIUS + 1,
+      ),
     );
-    const crestMm = computeMedian(nearbyDepthsMm);
-    return JAW_DIRECTIONS[jaw] * clampValue(MAX_NECK_DEPTH_MM, crestMm, crestMm + NECK_DEPTH_MM);
+    const depthMm = clampValue(MAX_NECK_DEPTH_MM, crestMm + minDepthMm, crestMm + maxDepthMm);
+    return JAW_DIRECTIONS[jaw] * depthMm;
   });
+  return { heightsMm, thicknessMm, gain };
 }
 
 /** Squaring keeps the faint bone in a gap from pulling the arch out of the line of its teeth. */
 function scoreContrasts(contrastRows: readonly Float32Array[]): Float32Array[] {
   const typicalContrast = Math.max(
     computeMedian(contrastRows.map((row) => row[findPeakIndex(row)])),
-    MIN_JAW_CONTRAST,
+    RIDGE_BANDS.teeth.minContrast,
   );
   return contrastRows.map((row) =>
     row.map((contrast) => Math.max(contrast, 0) ** 2 / typicalContrast),
@@ -82,12 +78,9 @@ function scoreContrasts(contrastRows: readonly Float32Array[]): Float32Array[] {
 async function refineGuide(
   context: SearchContext,
   guide: GuideCurve,
-  jaw: Jaw,
+  target: TraceTarget,
 ): Promise<GuideCurve> {
-  const band = {
-    heightsMm: await findNeckHeightsMm(context, guide, jaw),
-    thicknessMm: BAND_THICKNESS_MM,
-  };
+  const band = createBand(await findCrestDepthsMm(context, guide, target.jaw), target);
   const path = findRidgePath(
     scoreContrasts(await sampleRidgeContrasts(context, guide, band)),
     STEP_PENALTY,
@@ -106,26 +99,33 @@ async function refineGuide(
   };
 }
 
+/** Takes the front of the trace only, because the rami rise through the bite plane. */
+function computeNeckHeightMm(pointsMm: readonly Vec2[], heightsMm: readonly number[]): number {
+  const frontIndices = [...pointsMm.keys()]
+    .sort((first, second) => pointsMm[first][1] - pointsMm[second][1])
+    .slice(0, DENTAL_POINT_COUNT);
+  return computeMedian(frontIndices.map((index) => heightsMm[index]));
+}
+
 /** Returns the part of the guide that lies on hard tissue, or null when that is too short. */
 async function trimGuide(
   context: SearchContext,
   guide: GuideCurve,
-  jaw: Jaw,
+  target: TraceTarget,
 ): Promise<JawTrace | null> {
-  const heightsMm = await findNeckHeightsMm(context, guide, jaw);
-  const contrastRows = await sampleRidgeContrasts(
-    context,
-    guide,
-    { heightsMm, thicknessMm: BAND_THICKNESS_MM },
-    0,
-  );
+  const crestDepthsMm = await findCrestDepthsMm(context, guide, target.jaw);
+  const band = createBand(crestDepthsMm, target);
+  const contrastRows = await sampleRidgeContrasts(context, guide, band, 0);
   const contrasts = contrastRows.map((row) => row[MAX_OFFSET_MM]);
-  const [start, end] = findStrongestRun(contrasts, MIN_JAW_CONTRAST);
+  const [start, end] = findStrongestRun(contrasts, RIDGE_BANDS[target.ridge].minContrast);
   if (end - start < MIN_POINT_COUNT) return null;
+  const pointsMm = guide.pointsMm.slice(start, end);
   return {
     plane: guide.plane,
-    pointsMm: guide.pointsMm.slice(start, end),
-    heightsMm: heightsMm.slice(start, end),
+    pointsMm,
+    jaw: target.jaw,
+    neckHeightMm: computeNeckHeightMm(pointsMm, band.heightsMm.slice(start, end)),
+    crestDepthsMm: crestDepthsMm.slice(start, end),
     contrasts: contrasts.slice(start, end),
   };
 }
@@ -151,12 +151,16 @@ function straightenEnds({ plane, pointsMm }: GuideCurve): GuideCurve {
 export async function traceJaw(
   context: SearchContext,
   templateGuide: GuideCurve,
-  jaw: Jaw,
+  target: TraceTarget,
 ): Promise<JawTrace | null> {
-  const coarseGuide = await refineGuide(context, templateGuide, jaw);
-  const visiblePart = await trimGuide(context, await refineGuide(context, coarseGuide, jaw), jaw);
+  const coarseGuide = await refineGuide(context, templateGuide, target);
+  const visiblePart = await trimGuide(
+    context,
+    await refineGuide(context, coarseGuide, target),
+    target,
+  );
   return (
     visiblePart &&
-    trimGuide(context, await refineGuide(context, straightenEnds(visiblePart), jaw), jaw)
+    trimGuide(context, await refineGuide(context, straightenEnds(visiblePart), target), target)
   );
 }

@@ -1,44 +1,83 @@
-import type { Jaw } from "@/core/study/records/primitives";
-import { GUIDE_STEP_MM, MAX_HEIGHT_MM, sampleWall } from "./guide-curve";
-import { blurProfile, computeMedian } from "./profiles";
-import type { SearchContext } from "./search-context";
-import { JAW_DIRECTIONS, type JawTrace } from "./trace-jaw";
-import { computeWallTexture } from "./wall-texture";
+/** Tells a jaw from the other ridges of bone that a trace can follow. */
+import { computeMean } from "@/core/geometry/mean";
+import { GUIDE_STEP_MM } from "./guide-curve";
+import { averageDepths, NECK_INDEX, type NeckBand } from "./neck-band";
+import { blurProfile, computeMedian, computeTexture } from "./profiles";
+import type { JawTrace } from "./trace-jaw";
 
-/** From the necks into the roots. A scan that ends before it shows only the other jaw's opposing cusps. */
+/** A scan that ends before this depth below the necks shows only the cusps of that jaw. */
 const ROOT_DEPTH_MM = 3;
 const MIN_ROOT_DENSITY = 0.4;
-/** No other bone makes a free-standing ridge this long and this distinct. */
-const WHOLE_JAW = { minLengthMm: 90, minContrast: 0.15 };
-/** A ramus is smoother, and the wall of a sinus is fainter. */
-const TOOTH_ROW = { minTexture: 0.12, minContrast: 0.4 };
-const NECK_RADIUS_MM = 5;
+/** About half the width of a tooth. */
+const TEXTURE_LAG_MM = 3;
+const WINDOW_RADIUS_MM = 5;
+/** The edge of the field is as sharp as that of a tooth. */
+const END_MARGIN_MM = 4;
+/** A ramus is smoother, a vertebra varies as much from top to bottom, and a sinus wall is fainter. */
+const TOOTH = { minTextureToDensity: 0.13, minTextureToVertical: 0.5, minContrast: 0.55 };
+/** About two teeth and one tooth. */
+const MIN_TOOTH_LENGTHS_MM = { certain: 18, plausible: 8 };
+const MIN_WHOLE_JAW_LENGTH_MM = 90;
+/** No other bone makes a free-standing ridge that is as long as a jaw and as distinct. */
+const MIN_WHOLE_JAW_CONTRASTS = { certain: 0.52, plausible: 0.15 };
+/** Half of the gums' thickness between two toothless jaws that touch. */
+const MIN_BARE_CREST_DEPTH_MM = 3;
+const MIN_BARE_CREST_LENGTH_MM = 64;
+/** That of a crest that stands about 2 mm above the bone to either side of it. */
+const MIN_BARE_CREST_CONTRAST = 0.5;
 
-/** True when the trace is a whole jaw, or a part of one that has teeth. */
-export async function verifyJaw(
-  context: SearchContext,
-  trace: JawTrace,
-  jaw: Jaw,
-): Promise<boolean> {
-  const { pointsMm, heightsMm, contrasts } = trace;
-  const { means, maxima } = await sampleWall(context, trace);
-  const getMedianAt = (profiles: readonly Float32Array[], depthMm: number): number =>
-    computeMedian(
-      profiles.map(
-        (profile, index) =>
-          profile[MAX_HEIGHT_MM + heightsMm[index] + JAW_DIRECTIONS[jaw] * depthMm],
+/** A plausible jaw counts only opposite a certain one. */
+export type JawConfidence = "certain" | "plausible";
+
+/** Returns the length of the band that has the vertical stripes of teeth. */
+function measureToothLengthMm({ contrasts }: JawTrace, band: NeckBand): number {
+  const densities = averageDepths(band, -WINDOW_RADIUS_MM, WINDOW_RADIUS_MM + 1);
+  const verticalTextures = band.means.map((profile) =>
+    computeMean(
+      computeTexture(profile, TEXTURE_LAG_MM).subarray(
+        NECK_INDEX - WINDOW_RADIUS_MM,
+        NECK_INDEX + WINDOW_RADIUS_MM + 1,
       ),
-    );
-  if (getMedianAt(maxima, ROOT_DEPTH_MM) < MIN_ROOT_DENSITY) return false;
-
-  const contrast = computeMedian(contrasts);
-  if (pointsMm.length * GUIDE_STEP_MM >= WHOLE_JAW.minLengthMm)
-    return contrast >= WHOLE_JAW.minContrast;
-  const [texture, density] = [computeWallTexture(means), means].map((profiles) =>
-    getMedianAt(
-      profiles.map((profile) => blurProfile(profile, NECK_RADIUS_MM)),
-      -ROOT_DEPTH_MM,
     ),
   );
-  return contrast >= TOOTH_ROW.minContrast && texture / density >= TOOTH_ROW.minTexture;
+  const [density, texture, verticalTexture, contrast] = [
+    densities,
+    computeTexture(densities, TEXTURE_LAG_MM),
+    verticalTextures,
+    densities.map(
+      (_, index) => contrasts[Math.floor((index / densities.length) * contrasts.length)],
+    ),
+  ].map((values) => blurProfile(values, WINDOW_RADIUS_MM).subarray(END_MARGIN_MM, -END_MARGIN_MM));
+  return texture.filter(
+    (value, index) =>
+      value > TOOTH.minTextureToDensity * density[index] &&
+      value > TOOTH.minTextureToVertical * verticalTexture[index] &&
+      contrast[index] > TOOTH.minContrast,
+  ).length;
+}
+
+/** Returns null when the trace is not a jaw with teeth or restorations. */
+export function rateToothedJaw(trace: JawTrace, band: NeckBand): JawConfidence | null {
+  const rootDensities = band.maxima.map((profile) => profile[NECK_INDEX + ROOT_DEPTH_MM]);
+  if (computeMedian(rootDensities) < MIN_ROOT_DENSITY) return null;
+  const toothLengthMm = measureToothLengthMm(trace, band);
+  const isWhole = band.pointsMm.length >= MIN_WHOLE_JAW_LENGTH_MM;
+  const contrast = computeMedian(trace.contrasts);
+  const confidence = (["certain", "plausible"] as const).find(
+    (level) =>
+      toothLengthMm >= MIN_TOOTH_LENGTHS_MM[level] ||
+      (isWhole && contrast >= MIN_WHOLE_JAW_CONTRASTS[level]),
+  );
+  return confidence ?? null;
+}
+
+/** True when a long crest faces the empty space that its teeth left. */
+export function isToothlessJaw({ crestDepthsMm }: JawTrace): boolean {
+  const barePointCount = crestDepthsMm.filter((depth) => depth >= MIN_BARE_CREST_DEPTH_MM).length;
+  return barePointCount * GUIDE_STEP_MM >= MIN_BARE_CREST_LENGTH_MM;
+}
+
+/** False for a toothless jaw that has resorbed until it is flat, and has no ridge to follow. */
+export function hasDistinctCrest({ contrasts }: JawTrace): boolean {
+  return computeMedian(contrasts) >= MIN_BARE_CREST_CONTRAST;
 }

@@ -20,6 +20,8 @@ export const archSchema = z.object({
   pointsMm: z.array(vec3Schema).min(ARCH_POINT_COUNTS.min).max(ARCH_POINT_COUNTS.max).readonly(),
   /** The axes of the plane of `pointsMm`. Without them it is the patient's axial plane. */
   axes: slicePlaneSchema.omit({ originMm: true }).optional(),
+  /** A point between the central incisors. Without it the curve's shape gives the midline. */
+  midlineMm: vec3Schema.optional(),
   /** Of the panorama. */
   thicknessMm: z
     .number()
