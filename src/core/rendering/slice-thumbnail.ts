@@ -4,9 +4,8 @@ import {
   type ValueFormat,
 } from "@/core/dicom/pixels/stored-values";
 import { getAcquisitionPlaneKind } from "@/core/geometry/acquisition-plane";
-import { clampValue } from "@/core/geometry/scalar";
 import { createOrthogonalPlane } from "@/core/geometry/slice-plane";
-import { scaleVector } from "@/core/geometry/vector";
+import { scaleVector, type Vec3 } from "@/core/geometry/vector";
 import { convertVectorToVoxel, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import type { SkiaApi } from "@/core/services";
 import { createSkiaImage } from "./skia-image";
@@ -22,25 +21,37 @@ const WHITE_PERCENTILE = 0.995;
 const OPAQUE_BLACK = 0xff000000;
 const UNIT_GRAY = 0x010101;
 
+/** Returns the voxel steps to the right and down with which the image just fits in a slice. */
+function computePixelSteps(volume: VoxelGrid): Vec3[] {
+  const plane = createOrthogonalPlane(getAcquisitionPlaneKind(volume), volume.originMm);
+  const [right, down] = [plane.rightAxis, plane.downAxis].map((axis) =>
+    convertVectorToVoxel(volume, axis),
+  );
+  const sideMm = Math.min(
+    ...[0, 1].map((axis) => volume.dims[axis] / (Math.abs(right[axis]) + Math.abs(down[axis]))),
+  );
+  return [right, down].map((step) => scaleVector(step, sideMm / SIZE_PX));
+}
+
 /** Samples the central square of a slice, oriented as its pane would show it. */
 function sampleIntensities(pixels: Uint8Array, volume: VolumeDescription): Int32Array {
   const polarity = volume.hasInvertedPolarity ? -1 : 1;
   const words = viewPixelWords(pixels, volume.bitsAllocated);
   const [columnCount, rowCount] = volume.dims;
-  const sideMm = Math.min(columnCount * volume.spacingMm[0], rowCount * volume.spacingMm[1]);
-  const plane = createOrthogonalPlane(getAcquisitionPlaneKind(volume), volume.originMm);
-  const [right, down] = [plane.rightAxis, plane.downAxis].map((axis) =>
-    convertVectorToVoxel(volume, scaleVector(axis, sideMm / SIZE_PX)),
-  );
+  const [[columnsPerX, rowsPerX], [columnsPerY, rowsPerY]] = computePixelSteps(volume);
   const centerPx = (SIZE_PX - 1) / 2;
-  return new Int32Array(SIZE_PX ** 2).map((_, index) => {
-    const x = (index % SIZE_PX) - centerPx;
-    const y = Math.floor(index / SIZE_PX) - centerPx;
-    const column = clampValue(columnCount / 2 + x * right[0] + y * down[0], 0, columnCount - 1);
-    const row = clampValue(rowCount / 2 + x * right[1] + y * down[1], 0, rowCount - 1);
-    const word = words[Math.floor(row) * columnCount + Math.floor(column)];
-    return decodeStoredValue(word, volume) * polarity;
-  });
+  const intensities = new Int32Array(SIZE_PX ** 2);
+  for (let y = 0; y < SIZE_PX; y++) {
+    let column = columnCount / 2 + (y - centerPx) * columnsPerY - centerPx * columnsPerX;
+    let row = rowCount / 2 + (y - centerPx) * rowsPerY - centerPx * rowsPerX;
+    for (let x = 0; x < SIZE_PX; x++) {
+      const word = words[(row | 0) * columnCount + (column | 0)];
+      intensities[y * SIZE_PX + x] = decodeStoredValue(word, volume) * polarity;
+      column += columnsPerX;
+      row += rowsPerX;
+    }
+  }
+  return intensities;
 }
 
 /**
@@ -54,10 +65,12 @@ export function renderSliceThumbnail(pixels: Uint8Array, volume: VolumeDescripti
     (percentile) => sortedIntensities[Math.floor(intensities.length * percentile)],
   );
   const grayPerIntensity = 255 / Math.max(white - black, 1);
-  const rgbaWords = intensities.map((intensity) => {
-    const gray = Math.round(clampValue((intensity - black) * grayPerIntensity, 0, 255));
-    return OPAQUE_BLACK | (gray * UNIT_GRAY);
-  });
+  const grays = new Uint8ClampedArray(intensities.length);
+  const rgbaWords = new Uint32Array(intensities.length);
+  for (let index = 0; index < SIZE_PX * SIZE_PX; index++) {
+    grays[index] = (intensities[index] - black) * grayPerIntensity;
+    rgbaWords[index] = OPAQUE_BLACK | (grays[index] * UNIT_GRAY);
+  }
   return new Uint8Array(rgbaWords.buffer);
 }
 

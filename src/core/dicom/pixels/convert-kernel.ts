@@ -12,6 +12,9 @@ export interface FrameConversion {
   readonly commonRescale: Rescale | null;
 }
 
+/** Enough for the largest frame to fit in WebGPU's 65,535 workgroups. */
+const WORDS_PER_BLOCK = 8;
+
 const Conversion = d.struct({
   inputColumnCount: d.u32,
   outputColumnCount: d.u32,
@@ -26,30 +29,40 @@ const Conversion = d.struct({
 
 const layout = tgpu.bindGroupLayout({ conversion: { storage: Conversion } });
 
-const convertWord = defineFrameKernel(({ id }) => {
+const convertPixel = tgpu.fn(
+  [Conversion, d.u32, d.u32],
+  d.u32,
+)((conversion, column, row) => {
+  "use gpu";
+  const inputIndex = (row * conversion.inputColumnCount + column) * conversion.downsampleFactor;
+  const bits = loadInput(inputIndex, conversion.inputBitCount) & conversion.storedBitMask;
+  const storedValue = d.f32(bits ^ conversion.signBit) - d.f32(conversion.signBit);
+  const value = std.floor(storedValue * conversion.slope + conversion.intercept + 0.5);
+  return d.u32(std.clamp(value, 0, MAX_REQUANTIZED_VALUE));
+});
+
+const convertBlock = defineFrameKernel(({ id }) => {
   "use gpu";
   const conversion = Conversion(layout.$.conversion);
-  const firstIndex = std.intdiv(id.x * 32, conversion.outputBitCount);
+  const firstIndex = std.intdiv(id.x * WORDS_PER_BLOCK * 32, conversion.outputBitCount);
   let row = std.intdiv(firstIndex, conversion.outputColumnCount);
   let column = firstIndex - row * conversion.outputColumnCount;
-  let word = d.u32(0);
-  for (let shift = d.u32(0); shift < 32; shift += conversion.outputBitCount) {
-    const inputIndex = (row * conversion.inputColumnCount + column) * conversion.downsampleFactor;
-    const bits = loadInput(inputIndex, conversion.inputBitCount) & conversion.storedBitMask;
-    const storedValue = d.f32(bits ^ conversion.signBit) - d.f32(conversion.signBit);
-    const value = std.floor(storedValue * conversion.slope + conversion.intercept + 0.5);
-    word |= d.u32(std.clamp(value, 0, MAX_REQUANTIZED_VALUE)) << shift;
-    column++;
-    if (column === conversion.outputColumnCount) {
-      column = 0;
-      row++;
+  for (let wordIndex = d.u32(0); wordIndex < WORDS_PER_BLOCK; wordIndex++) {
+    let word = d.u32(0);
+    for (let shift = d.u32(0); shift < 32; shift += conversion.outputBitCount) {
+      word |= convertPixel(conversion, column, row) << shift;
+      column++;
+      if (column === conversion.outputColumnCount) {
+        column = 0;
+        row++;
+      }
     }
+    storeOutput(id.x * WORDS_PER_BLOCK + wordIndex, word);
   }
-  storeOutput(id.x, word);
 });
 
 export const getConversionPipeline = cachePerRoot((root) =>
-  root.createComputePipeline({ compute: convertWord }),
+  root.createComputePipeline({ compute: convertBlock }),
 );
 
 type ValueMapping = Pick<
@@ -83,6 +96,7 @@ export function createConversionDispatch(
   const mapping = createValueMapping(frame, commonRescale);
   const outputColumnCount = Math.ceil(columnCount / downsampleFactor);
   const pixelCount = outputColumnCount * Math.ceil(rowCount / downsampleFactor);
+  const outputByteLength = (pixelCount * mapping.outputBitCount) / 8;
   const parameters = new ArrayBuffer(d.sizeOf(Conversion));
   writeToArrayBuffer(parameters, Conversion, {
     inputColumnCount: columnCount,
@@ -95,7 +109,7 @@ export function createConversionDispatch(
     input: pixels,
     parameters,
     bindParameters: (root, conversion) => root.createBindGroup(layout, { conversion }),
-    invocationCount: Math.ceil((pixelCount * mapping.outputBitCount) / 32),
-    outputByteLength: (pixelCount * mapping.outputBitCount) / 8,
+    invocationCount: Math.ceil(outputByteLength / (WORDS_PER_BLOCK * 4)),
+    outputByteLength,
   };
 }

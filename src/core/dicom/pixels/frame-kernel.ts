@@ -11,8 +11,7 @@ export interface FrameDispatch {
   readonly outputByteLength: number;
 }
 
-/** With an invocation for each word, the largest frame needs half of WebGPU's 65,535 workgroups. */
-const WORKGROUP_SIZE = 256;
+const WORKGROUP_SIZE = 64;
 const WORD_BYTE_LENGTH = 4;
 
 const frameLayout = tgpu.bindGroupLayout({

@@ -22,25 +22,28 @@ function writePlaneCursors(
   const planeCount = bitsAllocated / 8;
   const pixelCount = columnCount * rowCount;
   const endOffset = segment.byteOffset + segment.byteLength;
+  const bytes = fragment.subarray(0, endOffset);
+  const noOperation = NO_OPERATION;
   let offset = segment.byteOffset;
   let control = NO_OPERATION;
   let decodedCount = 0;
   let wordIndex = 0;
   for (let blockStart = 0; ; blockStart += BLOCK_BYTE_LENGTH / planeCount) {
     const pixelIndex = Math.min(blockStart, pixelCount - 1);
-    while (decodedCount <= pixelIndex && offset < endOffset) {
-      control = fragment[offset];
-      if (control < NO_OPERATION) {
-        decodedCount += control + 1;
-        offset += control + 2;
-      } else if (control > NO_OPERATION) {
+    // This loop is half of an RLE import, so it has no other condition and reads only locals.
+    while (decodedCount <= pixelIndex) {
+      control = bytes[offset];
+      if (control > noOperation) {
         decodedCount += 257 - control;
         offset += 2;
-      } else {
-        offset += 1;
+      } else if (control < noOperation) {
+        decodedCount += control + 1;
+        offset += control + 2;
+      } else if (++offset > endOffset) {
+        break;
       }
     }
-    if (decodedCount <= pixelIndex || offset > endOffset) {
+    if (offset > endOffset) {
       throw new DicomError("malformed-file", `An RLE segment ends before pixel ${pixelIndex}`);
     }
     if (blockStart >= pixelCount) return;
