@@ -76,7 +76,7 @@ export interface SourceFile {
   readonly byteLength: number;
 }
 
-/** Read-only access to what the user picked. A path in app storage is also a valid `uri`. */
+/** Read-only access to what the user picked. A path from `getAssetPath` is also a valid `uri`. */
 export interface SourceService {
   /** Both pickers return an empty list when the user cancels. */
   pickFiles(): Promise<Source[]>;

@@ -1,4 +1,4 @@
-import { ServiceError, type FileInfo, type SourceFile, type SourceService } from "@/core/services";
+import { ServiceError, type SourceFile, type SourceService } from "@/core/services";
 import { NativeBinaryFile } from "@/specs/NativeBinaryFileCxx";
 import { NativeSourceAccess } from "@/specs/NativeSourceAccess";
 import { callNative } from "./call-native";
@@ -12,28 +12,10 @@ function isAppPath(uri: string): boolean {
   return uri.startsWith("/");
 }
 
-async function listAppEntry(
-  path: string,
-  info: FileInfo,
-  pathComponents: readonly string[],
-): Promise<SourceFile[]> {
-  if (!info.isDirectory) {
-    return [{ uri: path, relativePath: pathComponents.join("/"), byteLength: info.byteLength }];
-  }
-  const children = await fileService.listDirectory(path);
-  const filesByChild = await Promise.all(
-    children.map((child) =>
-      listAppEntry(`${path}/${child.name}`, child, [...pathComponents, child.name]),
-    ),
-  );
-  return filesByChild.flat();
-}
-
-async function listAppFiles(path: string, maxFileCount: number): Promise<SourceFile[]> {
+async function getAppFile(path: string): Promise<SourceFile> {
   const info = await fileService.getInfo(path);
   if (!info) throw new ServiceError("not-found", "listFiles failed: nothing exists at source.uri");
-  const files = await listAppEntry(path, info, info.isDirectory ? [] : [info.name]);
-  return files.slice(0, maxFileCount);
+  return { uri: path, relativePath: info.name, byteLength: info.byteLength };
 }
 
 export const sourceService: SourceService = {
@@ -47,8 +29,8 @@ export const sourceService: SourceService = {
     if (isAppPath(uri)) return;
     await callNative("releaseAccess", () => NativeSourceAccess.releaseAccess(uri));
   },
-  listFiles({ uri }, maxFileCount) {
-    if (isAppPath(uri)) return listAppFiles(uri, maxFileCount);
+  async listFiles({ uri }, maxFileCount) {
+    if (isAppPath(uri)) return [await getAppFile(uri)];
     return callNative("listFiles", () => NativeSourceAccess.listFiles(uri, maxFileCount));
   },
   openReader({ uri }) {
