@@ -34,12 +34,13 @@ export function createMaskEditor(source: Mask, { operation, limitMask }: EditOpt
 
   // This runs for every row of a brush stroke, so it divides by the block size with shifts.
   function editSpan(y: number, z: number, startX: number, endX: number): void {
-    const rowKey = blockCountX * ((y >> 5) + blockCountY * (z >> 5));
     const wordIndex = (y & 31) | ((z & 31) << 5);
-    for (let x = startX; x < endX; x = (x | 31) + 1) {
-      const blockKey = rowKey + (x >> 5);
-      let bits = -1 << (x & 31);
-      if (endX <= (x | 31)) bits &= ~(-1 << (endX & 31));
+    let blockKey = (startX >> 5) + blockCountX * ((y >> 5) + blockCountY * (z >> 5));
+    for (let x = startX; x < endX; blockKey++) {
+      // A shift uses only the low five bits of its count.
+      let bits = -1 << x;
+      x = (x | 31) + 1;
+      if (endX < x) bits ^= -1 << endX;
       if (limitMask) bits &= limitMask.blocks.get(blockKey)?.[wordIndex] ?? 0;
       const block = (currentBlocks[blockKey] ??= source.blocks.get(blockKey) ?? EMPTY_BLOCK);
       const word = block[wordIndex];

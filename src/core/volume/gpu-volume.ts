@@ -1,5 +1,4 @@
 import type { d, TgpuBindGroup, TgpuRoot } from "typegpu";
-import { getSignBit } from "@/core/dicom/pixels/stored-values";
 import { getNearestSampler } from "@/core/gpu/samplers";
 import { ServiceError, type FileReader, type FileService } from "@/core/services";
 import type { Study } from "@/core/study/records/study";
@@ -53,8 +52,8 @@ function createFormat(format: VoxelFormat): d.InferInput<typeof VolumeFormat> {
   return {
     dims: [...format.dims],
     texelSize: [1 / format.dims[0], 1 / format.dims[1], 1 / format.dims[2]],
-    storedBitMask: 2 ** format.bitsStored - 1,
-    signBit: getSignBit(format),
+    storedRange: [2 ** format.bitsStored, 2 ** -format.bitsStored],
+    negativeShare: format.signed ? 0.5 : 0,
     polarity: format.hasInvertedPolarity ? -1 : 1,
     paddingIntensity: NO_PADDING_INTENSITY,
     paddingSubstitute: 0,

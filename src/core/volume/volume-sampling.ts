@@ -8,9 +8,10 @@ export const VolumeFormat = d.struct({
   dims: d.vec3i,
   /** A voxel's size in texture coordinates. */
   texelSize: d.vec3f,
-  storedBitMask: d.i32,
-  /** The most significant stored bit of a signed volume; 0 for an unsigned one. */
-  signBit: d.i32,
+  /** 2 to the power of BitsStored, and its reciprocal. */
+  storedRange: d.vec2f,
+  /** The share of that range that is negative: 0.5 for a signed volume, otherwise 0. */
+  negativeShare: d.f32,
   /** -1 when denser tissue has lower stored values, otherwise 1. */
   polarity: d.f32,
   paddingIntensity: d.f32,
@@ -22,11 +23,30 @@ export const VolumeFormat = d.struct({
 export const volumeLayout = tgpu.bindGroupLayout({
   /**
    * The low and the high byte of each stored value. An integer format would need `textureLoad`,
-   * which takes 2.5 times as long as a sampler on a software driver.
+   * which is slower than a sampler on a software driver.
    */
   voxels: { texture: d.texture3d(d.f32) },
   nearestSampler: { sampler: "non-filtering" },
   format: { uniform: VolumeFormat },
+});
+
+/** Exact, because every factor is a power of two. Conversions to integers would double its cost. */
+const decodeVoxel = tgpu.fn(
+  [VolumeFormat, d.vec3f],
+  d.f32,
+)((format, voxelIndex) => {
+  "use gpu";
+  const uvw = voxelIndex.add(0.5).mul(format.texelSize);
+  const texel = std.textureSampleLevel(
+    volumeLayout.$.voxels,
+    volumeLayout.$.nearestSampler,
+    uvw,
+    0,
+  );
+  const bytes = std.round(texel.xy.mul(255));
+  // `fract` drops the bits above BitsStored, and the shift around it extends the sign.
+  const share = std.fract((bytes.x + 256 * bytes.y) * format.storedRange.y + format.negativeShare);
+  return (share - format.negativeShare) * (format.storedRange.x * format.polarity);
 });
 
 /** Returns a voxel's exact intensity. An index outside the volume reads the nearest voxel. */
@@ -35,17 +55,7 @@ export const loadIntensity = tgpu.fn(
   d.f32,
 )((voxelIndex) => {
   "use gpu";
-  const format = volumeLayout.$.format;
-  const uvw = d.vec3f(voxelIndex).add(0.5).mul(format.texelSize);
-  const texel = std.textureSampleLevel(
-    volumeLayout.$.voxels,
-    volumeLayout.$.nearestSampler,
-    uvw,
-    0,
-  );
-  const bytes = std.round(texel.xy.mul(255));
-  const bits = d.i32(bytes.x + 256 * bytes.y) & format.storedBitMask;
-  return (d.f32(bits ^ format.signBit) - d.f32(format.signBit)) * format.polarity;
+  return decodeVoxel(volumeLayout.$.format, d.vec3f(voxelIndex));
 });
 
 export const isPadding = tgpu.fn(
@@ -56,32 +66,52 @@ export const isPadding = tgpu.fn(
   return intensity === volumeLayout.$.format.paddingIntensity;
 });
 
-/** Reads extreme padding as air, so that it never bleeds into a filtered result or a surface. */
+/**
+ * Reads extreme padding as air, so that it never bleeds into a filtered result or a surface.
+ * `format` is a parameter so that a loop can load it once.
+ */
+export const sampleNearestIntensity = tgpu.fn(
+  [VolumeFormat, d.vec3f],
+  d.f32,
+)((format, voxelIndex) => {
+  "use gpu";
+  const intensity = decodeVoxel(format, voxelIndex);
+  return std.select(intensity, format.paddingSubstitute, intensity === format.paddingIntensity);
+});
+
+/** `sampleNearestIntensity` for a whole index. */
 export const loadTissueIntensity = tgpu.fn(
   [d.vec3i],
   d.f32,
 )((voxelIndex) => {
   "use gpu";
-  const intensity = loadIntensity(voxelIndex);
-  return std.select(intensity, volumeLayout.$.format.paddingSubstitute, isPadding(intensity));
+  return sampleNearestIntensity(volumeLayout.$.format, d.vec3f(voxelIndex));
 });
 
 const interpolateRow = tgpu.fn(
-  [d.vec3i, d.f32],
+  [VolumeFormat, d.vec3f, d.f32],
   d.f32,
-)((start, fraction) => {
+)((format, start, fraction) => {
   "use gpu";
-  const end = start.add(d.vec3i(1, 0, 0));
-  return std.mix(loadTissueIntensity(start), loadTissueIntensity(end), fraction);
+  const end = start.add(d.vec3f(1, 0, 0));
+  return std.mix(
+    sampleNearestIntensity(format, start),
+    sampleNearestIntensity(format, end),
+    fraction,
+  );
 });
 
 const interpolateSlice = tgpu.fn(
-  [d.vec3i, d.vec2f],
+  [VolumeFormat, d.vec3f, d.vec2f],
   d.f32,
-)((start, fraction) => {
+)((format, start, fraction) => {
   "use gpu";
-  const end = start.add(d.vec3i(0, 1, 0));
-  return std.mix(interpolateRow(start, fraction.x), interpolateRow(end, fraction.x), fraction.y);
+  const end = start.add(d.vec3f(0, 1, 0));
+  return std.mix(
+    interpolateRow(format, start, fraction.x),
+    interpolateRow(format, end, fraction.x),
+    fraction.y,
+  );
 });
 
 /** Interpolates trilinearly. Integer components of `voxelIndex` are voxel centers. */
@@ -90,15 +120,15 @@ export const sampleIntensity = tgpu.fn(
   d.f32,
 )((voxelIndex) => {
   "use gpu";
-  const nearestCenter = std.round(voxelIndex);
-  if (std.isCloseTo(voxelIndex, nearestCenter, CENTER_TOLERANCE)) {
-    return loadTissueIntensity(d.vec3i(nearestCenter));
+  const format = VolumeFormat(volumeLayout.$.format);
+  if (std.isCloseTo(voxelIndex, std.round(voxelIndex), CENTER_TOLERANCE)) {
+    return sampleNearestIntensity(format, voxelIndex);
   }
-  const start = d.vec3i(std.floor(voxelIndex));
-  const fraction = voxelIndex.sub(d.vec3f(start));
+  const start = std.floor(voxelIndex);
+  const fraction = voxelIndex.sub(start);
   return std.mix(
-    interpolateSlice(start, fraction.xy),
-    interpolateSlice(start.add(d.vec3i(0, 0, 1)), fraction.xy),
+    interpolateSlice(format, start, fraction.xy),
+    interpolateSlice(format, start.add(d.vec3f(0, 0, 1)), fraction.xy),
     fraction.z,
   );
 });
@@ -109,13 +139,13 @@ export const sampleIntensityOnAxis = tgpu.fn(
   d.f32,
 )((voxelIndex) => {
   "use gpu";
+  const format = VolumeFormat(volumeLayout.$.format);
   const nearestCenter = std.round(voxelIndex);
   const offset = voxelIndex.sub(nearestCenter);
   const distance = std.max(std.length(offset), CENTER_TOLERANCE);
-  const nextCenter = nearestCenter.add(std.round(offset.div(distance)));
   return std.mix(
-    loadTissueIntensity(d.vec3i(nearestCenter)),
-    loadTissueIntensity(d.vec3i(nextCenter)),
+    sampleNearestIntensity(format, nearestCenter),
+    sampleNearestIntensity(format, nearestCenter.add(offset.div(distance))),
     std.select(0, distance, distance > CENTER_TOLERANCE),
   );
 });

@@ -5,7 +5,7 @@
 import { d, std, tgpu } from "typegpu";
 import { defineGridKernel } from "@/core/gpu/passes";
 import { getPixelIndex, neighborDirections } from "@/core/gpu/pixel-index";
-import { INTENSITY_OUTPUT, loadImageIntensity } from "@/core/rendering/image/intensity-image";
+import { INTENSITY_FORMAT, loadImageIntensity } from "@/core/rendering/image/intensity-image";
 
 export const UPSCALE_FACTOR = 2;
 
@@ -23,7 +23,7 @@ export const backProjectionLayout = tgpu.bindGroupLayout({
   limits: { storage: d.arrayOf(d.vec2f), access: "mutable" },
   updates: { storage: d.arrayOf(d.f32), access: "mutable" },
   estimates: { storage: d.arrayOf(d.f32), access: "mutable" },
-  output: INTENSITY_OUTPUT,
+  output: { storageTexture: d.textureStorage2d(INTENSITY_FORMAT, "write-only") },
 });
 const layout = backProjectionLayout;
 

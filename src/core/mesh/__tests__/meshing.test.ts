@@ -17,7 +17,6 @@ import {
   computeBoundsMm,
   computeEnclosedVolumeMm3,
   countFaultyEdges,
-  parseStl,
   type StlTriangle,
 } from "@test/inspect-stl";
 import { setUpGpuRoot } from "@test/shared-gpu-root";

@@ -1,5 +1,5 @@
 import { d, std, tgpu } from "typegpu";
-import { loadTissueIntensity } from "@/core/volume/volume-sampling";
+import { sampleNearestIntensity, VolumeFormat, volumeLayout } from "@/core/volume/volume-sampling";
 
 /** Returns the weights of four consecutive samples at `fraction` between the middle two. */
 export const computeCatmullRomWeights = tgpu.fn(
@@ -40,17 +40,18 @@ export const sampleIntensityCubic = tgpu.fn(
   d.f32,
 )((voxelIndex) => {
   "use gpu";
-  const start = d.vec3i(std.floor(voxelIndex)).sub(1);
+  const format = VolumeFormat(volumeLayout.$.format);
+  const start = std.floor(voxelIndex).sub(1);
   const weightsX = computeCatmullRomWeights(std.fract(voxelIndex.x));
   const weightsY = computeCatmullRomWeights(std.fract(voxelIndex.y));
   const weightsZ = computeCatmullRomWeights(std.fract(voxelIndex.z));
   let sum = d.f32(0);
-  let minima = d.vec4f(loadTissueIntensity(start));
+  let minima = d.vec4f(sampleNearestIntensity(format, start));
   for (let z = 0; z < 4; z++) {
     for (let y = 0; y < 4; y++) {
       const row = d.vec4f();
       for (const x of tgpu.unroll(std.range(4))) {
-        row[x] = loadTissueIntensity(start.add(d.vec3i(x, y, z)));
+        row[x] = sampleNearestIntensity(format, start.add(d.vec3f(x, y, z)));
       }
       sum += std.dot(row, weightsX) * weightsY[y] * weightsZ[z];
       minima = std.min(minima, row);

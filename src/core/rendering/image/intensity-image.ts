@@ -17,8 +17,7 @@ const intensityInputLayout = tgpu.bindGroupLayout({
   nearestSampler: { sampler: "non-filtering" },
 });
 
-/** The layout entry through which a kernel writes an `IntensityTexture`. */
-export const INTENSITY_OUTPUT = { storageTexture: d.textureStorage2d("r32float", "write-only") };
+export const INTENSITY_FORMAT = "r32float";
 
 interface IntensityTexture {
   readonly view: GPUTextureView;
@@ -28,8 +27,11 @@ interface IntensityTexture {
 }
 
 export function createIntensityTexture(root: TgpuRoot, size: [number, number]): IntensityTexture {
-  const usage = GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.STORAGE_BINDING;
-  const texture = root.device.createTexture({ size, format: "r32float", usage });
+  const usage =
+    GPUTextureUsage.TEXTURE_BINDING |
+    GPUTextureUsage.STORAGE_BINDING |
+    GPUTextureUsage.RENDER_ATTACHMENT;
+  const texture = root.device.createTexture({ size, format: INTENSITY_FORMAT, usage });
   const view = texture.createView();
   const inputBindGroup = root.createBindGroup(intensityInputLayout, {
     intensities: view,

@@ -1,16 +1,15 @@
 import { d, std, tgpu } from "typegpu";
 import { applyMetalCorrection } from "@/core/enhancement/metal/metal-correction";
-import { defineGridKernel } from "@/core/gpu/passes";
 import {
-  loadTissueIntensity,
   sampleIntensity,
   sampleIntensityOnAxis,
+  sampleNearestIntensity,
+  VolumeFormat,
   volumeLayout,
 } from "@/core/volume/volume-sampling";
 import { intersectBox } from "../ray-box";
 import { sampleIntensityCubic } from "./cubic-filter";
 import { imageRaySlot } from "./image-mapping";
-import { INTENSITY_OUTPUT } from "./intensity-image";
 
 /**
  * "dithered" reads one voxel a sample, at an offset that varies along the ray. Over a thick slab it
@@ -26,7 +25,6 @@ export const reducesMetalSlot = tgpu.slot<boolean>();
 export const Reslicing = d.struct({
   originMm: d.vec2f,
   pitchMm: d.vec2f,
-  size: d.vec2u,
   stepMm: d.f32,
   /** Half the slab's thickness, in steps. */
   halfStepCount: d.f32,
@@ -34,10 +32,7 @@ export const Reslicing = d.struct({
   metalReductionStrength: d.f32,
 });
 
-export const resliceLayout = tgpu.bindGroupLayout({
-  reslicing: { uniform: Reslicing },
-  output: INTENSITY_OUTPUT,
-});
+export const resliceLayout = tgpu.bindGroupLayout({ reslicing: { uniform: Reslicing } });
 
 /** Multiples of this vector, modulo 1, fill the unit cube evenly (Roberts' R3 sequence). */
 const DITHER_INCREMENT = d.vec3f(0.8191725, 0.6710436, 0.5497005);
@@ -45,13 +40,13 @@ const DITHER_INCREMENT = d.vec3f(0.8191725, 0.6710436, 0.5497005);
 const EDGE_TOLERANCE = 0.01;
 
 const filterVoxels = tgpu.fn(
-  [d.vec3f, d.f32],
+  [VolumeFormat, d.vec3f, d.f32],
   d.f32,
-)((voxelIndex, stepIndex) => {
+)((format, voxelIndex, stepIndex) => {
   "use gpu";
   if (voxelFilterSlot.$ === "dithered") {
-    const offset = std.fract(DITHER_INCREMENT.mul(stepIndex).add(0.5));
-    return loadTissueIntensity(d.vec3i(std.floor(voxelIndex.add(offset))));
+    const offset = std.fract(DITHER_INCREMENT.mul(stepIndex).add(0.5)).sub(0.5);
+    return sampleNearestIntensity(format, voxelIndex.add(offset));
   }
   if (voxelFilterSlot.$ === "cubic") {
     return sampleIntensityCubic(voxelIndex);
@@ -63,11 +58,11 @@ const filterVoxels = tgpu.fn(
 });
 
 const sampleRay = tgpu.fn(
-  [d.vec3f, d.f32],
+  [VolumeFormat, d.vec3f, d.f32],
   d.f32,
-)((voxelIndex, stepIndex) => {
+)((format, voxelIndex, stepIndex) => {
   "use gpu";
-  const intensity = filterVoxels(voxelIndex, stepIndex);
+  const intensity = filterVoxels(format, voxelIndex, stepIndex);
   if (reducesMetalSlot.$) {
     const strength = resliceLayout.$.reslicing.metalReductionStrength;
     return applyMetalCorrection(intensity, voxelIndex, strength);
@@ -75,14 +70,16 @@ const sampleRay = tgpu.fn(
   return intensity;
 });
 
-/** Combines the part of the slab that is inside the volume. `center` is inside it. */
+/** Combines the part of the slab that is inside the volume. A ray beside the volume is moved into it. */
 const projectSlab = tgpu.fn(
   [d.vec3f, d.vec3f],
   d.f32,
-)((center, step) => {
+)((voxelIndex, step) => {
   "use gpu";
   const halfStepCount = resliceLayout.$.reslicing.halfStepCount;
-  const maxCorner = d.vec3f(volumeLayout.$.format.dims).sub(1 - EDGE_TOLERANCE);
+  const format = VolumeFormat(volumeLayout.$.format);
+  const center = std.clamp(voxelIndex, d.vec3f(), d.vec3f(format.dims).sub(1));
+  const maxCorner = d.vec3f(format.dims).sub(1 - EDGE_TOLERANCE);
   const inside = intersectBox(center, step, d.vec3f(-EDGE_TOLERANCE), maxCorner);
   const reach = std.ceil(halfStepCount - 0.5 - EDGE_TOLERANCE);
   const lastIndex = std.min(reach, inside.y);
@@ -90,7 +87,7 @@ const projectSlab = tgpu.fn(
   let weightSum = d.f32(0);
   let maximum = d.f32(-65536);
   for (let index = std.max(-reach, std.ceil(inside.x)); index <= lastIndex; index += 1) {
-    const intensity = sampleRay(center.add(step.mul(index)), index);
+    const intensity = sampleRay(format, center.add(step.mul(index)), index);
     const weight = std.min(halfStepCount + 0.5 - std.abs(index), 1);
     sum += intensity * weight;
     weightSum += weight;
@@ -99,16 +96,15 @@ const projectSlab = tgpu.fn(
   return std.select(sum / weightSum, maximum, resliceLayout.$.reslicing.isMaximum === 1);
 });
 
-export const resliceVolume = defineGridKernel(({ id }) => {
+export const resliceVolume = tgpu.fragmentFn({
+  in: { position: d.builtin.position },
+  out: d.vec4f,
+})(({ position }) => {
   "use gpu";
   const reslicing = resliceLayout.$.reslicing;
-  if (std.any(std.ge(id.xy, reslicing.size))) {
-    return;
-  }
-  const ray = imageRaySlot.$(reslicing.originMm.add(d.vec2f(id.xy).mul(reslicing.pitchMm)));
-  const center = std.clamp(ray.voxelIndex, d.vec3f(), d.vec3f(volumeLayout.$.format.dims).sub(1));
+  const ray = imageRaySlot.$(reslicing.originMm.add(position.xy.sub(0.5).mul(reslicing.pitchMm)));
   const intensity = isSlabSlot.$
-    ? projectSlab(center, ray.voxelsPerMm.mul(reslicing.stepMm))
-    : sampleRay(center, 0);
-  std.textureStore(resliceLayout.$.output, id.xy, d.vec4f(intensity));
+    ? projectSlab(ray.voxelIndex, ray.voxelsPerMm.mul(reslicing.stepMm))
+    : sampleRay(volumeLayout.$.format, ray.voxelIndex, 0);
+  return d.vec4f(intensity);
 });

@@ -1,17 +1,17 @@
-import type { TgpuCommandEncoder, TgpuComputePipeline } from "typegpu";
+import { common, type TgpuCommandEncoder, type TgpuRenderPipeline } from "typegpu";
 import type { MetalReducer } from "@/core/enhancement/metal/metal-reducer";
 import {
   createSuperResolver,
   getSuperResolutionPipelines,
 } from "@/core/enhancement/super-resolution/super-resolver";
 import type { Pipeline } from "@/core/gpu/compile-pipelines";
-import { dispatchGrid } from "@/core/gpu/passes";
+import { drawFullScreen } from "@/core/gpu/passes";
 import { cachePerKey, cachePerVariant } from "@/core/gpu/root-cache";
 import { createScratchResources } from "@/core/gpu/scratch-resources";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { Enhancement, Slab } from "../view-spec";
 import { imageRaySlot, type ImageMapping, type ImageView, type RayFunction } from "./image-mapping";
-import { createIntensityTexture, type IntensityImage } from "./intensity-image";
+import { createIntensityTexture, INTENSITY_FORMAT, type IntensityImage } from "./intensity-image";
 import {
   isSlabSlot,
   reducesMetalSlot,
@@ -37,6 +37,8 @@ interface Reslicer {
 }
 
 const MIN_DITHERED_STEP_COUNT = 24;
+/** An average of fewer samples would be visibly noisier than that of every voxel. */
+const MIN_STRIDED_STEP_COUNT = 64;
 const NO_ENHANCEMENT: Enhancement = { superResolutionStrength: 0, metalReductionStrength: 0 };
 
 export const getReslicePipeline = cachePerKey((computeRay: RayFunction) =>
@@ -46,7 +48,11 @@ export const getReslicePipeline = cachePerKey((computeRay: RayFunction) =>
       .with(voxelFilterSlot, filter)
       .with(isSlabSlot, isSlab)
       .with(reducesMetalSlot, reducesMetal)
-      .createComputePipeline({ compute: resliceVolume }),
+      .createRenderPipeline({
+        vertex: common.fullScreenTriangle,
+        fragment: resliceVolume,
+        targets: { format: INTENSITY_FORMAT },
+      }),
   ),
 );
 
@@ -63,19 +69,21 @@ function selectFilter({ mapping, slab }: ResliceRequest): VoxelFilter {
   return mapping.isVoxelAligned ? "aligned" : "linear";
 }
 
+/** Returns the step along a ray, in voxels. A thick average needs none finer than the lattice. */
+function selectStride({ mapping, slab }: ResliceRequest, lattice: SampleLattice): number {
+  if (slab.mode !== "average" || mapping.isVoxelAligned) return 1;
+  const maxStride = countSlabSteps(mapping, slab) / MIN_STRIDED_STEP_COUNT;
+  return Math.max(1, Math.min(lattice.pitchMm[0] / mapping.pitchMm[0], maxStride));
+}
+
 export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): Reslicer {
   const { root } = volume;
   const reslicing = root.createUniform(Reslicing);
-  const scratch = createScratchResources((size) => {
-    const texture = createIntensityTexture(root, size);
-    return {
-      ...texture,
-      bindGroup: root.createBindGroup(resliceLayout, { reslicing, output: texture.view }),
-    };
-  });
+  const bindGroup = root.createBindGroup(resliceLayout, { reslicing });
+  const scratch = createScratchResources((size) => createIntensityTexture(root, size));
   const superResolver = createSuperResolver(volume);
 
-  function getPipeline(request: ResliceRequest): TgpuComputePipeline {
+  function getPipeline(request: ResliceRequest): TgpuRenderPipeline {
     const { mapping, slab, enhancement = NO_ENHANCEMENT } = request;
     const isSlab = countSlabSteps(mapping, slab) > 1;
     const reducesMetal = enhancement.metalReductionStrength > 0;
@@ -97,10 +105,11 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
       const { superResolutionStrength, metalReductionStrength } =
         request.enhancement ?? NO_ENHANCEMENT;
       const output = scratch.reserve(...lattice.size);
+      const stride = selectStride(request, lattice);
       reslicing.write({
         ...lattice,
-        stepMm: mapping.pitchMm[2],
-        halfStepCount: countSlabSteps(mapping, slab) / 2,
+        stepMm: mapping.pitchMm[2] * stride,
+        halfStepCount: countSlabSteps(mapping, slab) / stride / 2,
         isMaximum: Number(slab.mode === "maximum"),
         metalReductionStrength,
       });
@@ -108,9 +117,15 @@ export function createReslicer(volume: GpuVolume, metalReducer: MetalReducer): R
         volume.bindGroup,
         mapping.bindGroup,
         metalReducer.getBindGroup(),
-        output.bindGroup,
+        bindGroup,
       ];
-      dispatchGrid(encoder, getPipeline(request), bindGroups, lattice.size);
+      drawFullScreen(
+        encoder,
+        getPipeline(request),
+        bindGroups,
+        { view: output.view },
+        lattice.size,
+      );
       const image = { lattice, textureSize: output.size, bindGroup: output.inputBindGroup };
       return superResolutionStrength > 0
         ? superResolver.upscale(encoder, image, superResolutionStrength)

@@ -90,10 +90,12 @@ const computePanoramaRay = tgpu.fn(
 
 function encodeSamples({ pointsMm, tangents }: ArchCurve): ArrayBuffer {
   const values = new Float32Array(4 * ARCH_SAMPLE_COUNT);
-  pointsMm.forEach((pointMm, index) => {
-    values.set(pointMm, 4 * index);
-    values.set(tangents[index], 4 * index + 2);
-  });
+  for (let index = 0; index < ARCH_SAMPLE_COUNT; index++) {
+    values[4 * index] = pointsMm[index][0];
+    values[4 * index + 1] = pointsMm[index][1];
+    values[4 * index + 2] = tangents[index][0];
+    values[4 * index + 3] = tangents[index][1];
+  }
   return values.buffer;
 }
 
