@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SIZES, SPACING, type ColorName } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
 import { Icon, type IconComponent } from "./icon";
 import { Touchable } from "./touchable";
@@ -23,6 +24,7 @@ export interface ButtonProps {
   readonly onPress: () => void;
   readonly variant?: ButtonVariant;
   readonly size?: "large" | "medium";
+  /** Left out where large text needs its room. */
   readonly icon?: IconComponent;
   readonly isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -41,6 +43,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useWindowLayout();
   const { foreground, background, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +60,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} size={size === "large" ? 20 : 18} color={foreground} />}
+      {icon && !isBusy && !isNarrow && (
+        <Icon icon={icon} size={size === "large" ? 20 : 18} color={foreground} />
+      )}
       <AppText
         variant={size === "large" ? "heading" : "value"}
         color={foreground}

@@ -10,6 +10,7 @@ import { Touchable } from "./touchable";
 export interface ListRowProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Left out where large text needs its room. */
   readonly icon?: IconComponent;
   readonly leading?: ReactNode;
   /** Secondary text at the row's end, or under the title when the text is large. */
@@ -38,11 +39,11 @@ export function ListRow({
   role = "button",
   isChecked,
 }: ListRowProps): ReactElement {
-  const { hasLargeText } = useWindowLayout();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={isDestructive ? "danger" : "accent"} />}
+      {icon && !isNarrow && <Icon icon={icon} color={isDestructive ? "danger" : "accent"} />}
       <View style={styles.text}>
         <AppText
           variant={subtitle === undefined ? "body" : "bodyStrong"}

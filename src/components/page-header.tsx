@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 
@@ -14,19 +15,24 @@ interface TabHeaderProps {
 
 /** The large title of a tab. It goes in the page's content and scrolls with it. */
 export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color="textSecondary">
+      {subtitle}
+    </AppText>
+  );
   return (
-    <View style={styles.tabHeader}>
-      <View style={styles.title}>
-        <AppText role="heading" variant="largeTitle" isCompact>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+    <View>
+      <View style={styles.tabHeader}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="largeTitle" isCompact>
+            {title}
           </AppText>
-        )}
+          {!isNarrow && subtitleText}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {isNarrow && subtitleText}
     </View>
   );
 }

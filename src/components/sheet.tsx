@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: SPACING.md,

@@ -1,6 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { renderWithServices } from "@test/render-with-services";
-import { createNodeServices } from "@test/services/node-services";
 import { OverlayHost } from "../overlay-host";
 import { PromptDialog } from "../prompt-dialog";
 
@@ -17,7 +16,6 @@ async function cancelNote(typedText: string) {
         onClose={onClose}
       />
     </OverlayHost>,
-    createNodeServices(),
   );
   await userEvent.paste(screen.getByLabelText("Note"), typedText);
   await userEvent.press(screen.getByRole("button", { name: "Cancel" }));

@@ -12,7 +12,7 @@ export const OPEN_SCAN_ARTICLE: Article = {
       heading: "Add it to the Library",
       steps: [
         "In the Library, tap Open.",
-        "Choose the whole scan folder, or the ZIP from the imaging center. Lamina finds the images among viewers and other files.",
+        "Tap Choose a folder for a scan folder or a whole disc, or Choose files for the ZIP from the imaging center. Lamina finds the images among viewers and other files.",
         "Check the patient’s name, birth date and scan date, then tap Open series. The original volume is recommended over reformats.",
       ],
     },

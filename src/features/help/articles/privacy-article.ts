@@ -17,7 +17,7 @@ export const PRIVACY_ARTICLE: Article = {
     },
     {
       heading: "What is stored",
-      text: "A copy of each scan with its date and DICOM identifiers, your saved states and your settings. A scan can still identify a person, so protect this device with a passcode.",
+      text: "A copy of each scan with its date and DICOM identifiers, your saved states, your recent exports and your settings. A scan can still identify a person, so protect this device with a passcode.",
     },
     {
       heading: "Backups and search",

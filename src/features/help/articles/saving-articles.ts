@@ -13,7 +13,7 @@ export const STATES_ARTICLE: Article = {
     },
     {
       heading: "Restore it",
-      text: "Tap a state under its study in the Library, or in the Save State sheet. Its menu renames or deletes it.",
+      text: "Tap a state on its study’s card in the Library, or in the Save State sheet. Its menu renames or deletes it.",
     },
     {
       heading: "Keep a copy or change devices",

@@ -24,7 +24,7 @@ export function ArticleGroupView({ title, articles }: ArticleGroup): ReactElemen
           {articles.map((article) => (
             <View
               key={article.slug}
-              style={[styles.cell, { width: isLandscape ? "25%" : "33.3%" }]}
+              style={[styles.cell, { width: isLandscape ? "20%" : "33.3%" }]}
             >
               <ArticleTile article={article} onPress={() => openArticle(article)} />
             </View>

@@ -49,7 +49,7 @@ export function LibraryScreen(): ReactElement {
   const isLoaded = typeof listing !== "string";
   if (!isLoaded || listing.studies.length + listing.unreadableStudies.length === 0) {
     return (
-      <Page>
+      <Page isWide>
         <TabHeader title="Library" />
         {listing === "loading" && <LoadingState message="Loading studies" />}
         {listing === "failed" && (

@@ -3,7 +3,9 @@ import { mkdirSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Study } from "@/core/study/records/study";
+import { saveState } from "@/core/study/states/state-repository";
 import { getStudyDirectory } from "@/core/study/study-paths";
+import { createReview } from "@test/builders/review";
 import { createSeriesDirectory } from "@test/import-fixtures";
 import { importPath } from "@test/import-path";
 import { pressButton, renderLibraryFlow } from "@test/render-library-flow";
@@ -76,6 +78,25 @@ test("marks a reduced-resolution study", async () => {
   await renderLibraryFlow(services);
 
   expect(await screen.findByText("Reduced resolution")).toBeOnTheScreen();
+});
+
+describe("with five saved states", () => {
+  beforeEach(async () => {
+    for (const name of ["Site A", "Site B", "Site C", "Site D", "Site E"]) {
+      await saveState(services, study, { id: randomUUID(), name }, createReview());
+    }
+    await renderLibraryFlow(services);
+  });
+
+  test("lists three at first", async () => {
+    expect(await screen.findAllByText(/^Site /)).toHaveLength(3);
+  });
+
+  test("lists all on request", async () => {
+    await pressButton("Show all 5 states");
+
+    expect(screen.getAllByText(/^Site /)).toHaveLength(5);
+  });
 });
 
 test("still opens an intact copy whose source needs reselecting", async () => {
