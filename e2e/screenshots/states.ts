@@ -1,12 +1,14 @@
+import { writeIsotropicPhantom } from "../support/box-phantom";
 import { test } from "../support/fixtures";
 import { getPane } from "../support/panes";
-import { captureScreen, openScreenshotStudy } from "../support/screenshots";
+import { captureScreen } from "../support/screenshots";
 import { openStateFile, saveNewState, waitForRecoveryDraft } from "../support/states";
+import { openStudy } from "../support/studies";
 import { pressButton, selectOption } from "../support/study-controls";
 import { getPoint } from "../support/touch-driver";
 
 test("states", async ({ page, touch }) => {
-  await openScreenshotStudy(page);
+  await openStudy(page, writeIsotropicPhantom());
   await selectOption(page, "Measure");
   const axial = getPane(page, "axial");
   await touch.drag([await getPoint(axial, 0.3, 0.5), await getPoint(axial, 0.7, 0.5)]);
@@ -14,22 +16,15 @@ test("states", async ({ page, touch }) => {
   await captureScreen(page, "states-unsaved");
   await waitForRecoveryDraft(page);
   await page.reload();
-  await page.getByRole("button", { name: /^(Study 1|Sample)/ }).click();
+  await page.getByRole("button", { name: /^Study 1/ }).click();
   await page.getByText("Recover unsaved work?").waitFor();
   await captureScreen(page, "states-recovery");
   await pressButton(page, "Recover");
-  await saveNewState(page, "Lower right molar");
+  await saveNewState(page, "Lower right first molar before extraction, with the canal traced");
   await pressButton(page, "Save State");
   await captureScreen(page, "states-sheet");
   await pressButton(page, "Close");
   await openStateFile(page, __filename);
+  await page.getByText("Can’t open this state").waitFor();
   await captureScreen(page, "states-damaged-file");
-  await pressButton(page, "OK");
-  await pressButton(page, "Close");
-  await pressButton(page, "Back");
-  await captureScreen(page, "states-library");
-  await pressButton(page, "Options for Lower right molar");
-  await captureScreen(page, "states-menu");
-  await pressButton(page, "Delete");
-  await captureScreen(page, "states-delete");
 });

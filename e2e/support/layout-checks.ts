@@ -2,13 +2,15 @@ import type { Page } from "@playwright/test";
 import { SIZES } from "@/theme/tokens";
 
 /**
- * Lists controls smaller than the touch target, and controls and text that are cut off where no
- * scrolling reveals them. Text that `numberOfLines` ends with an ellipsis is not a fault.
+ * Lists controls smaller than the touch target, controls and text that are cut off where no
+ * scrolling reveals them, and words that are broken across lines. Text that `numberOfLines` ends
+ * with an ellipsis is not a fault.
  */
 export function listLayoutFaults(page: Page): Promise<string[]> {
   return page.evaluate((minTargetPt) => {
     const TOLERANCE_PT = 1.5;
     const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "slider", "switch", "tab"];
+    const WORD_PATTERN = /(?<=^|\s)[a-z]{2,14}\b/gi;
     const AXES = [
       { start: "left", end: "right", overflow: "overflowX" },
       { start: "top", end: "bottom", overflow: "overflowY" },
@@ -41,6 +43,17 @@ export function listLayoutFaults(page: Page): Promise<string[]> {
       });
     }
 
+    function hasBrokenWord(element: HTMLElement): boolean {
+      const range = document.createRange();
+      return [...element.childNodes].some((node) =>
+        [...(node.nodeValue ?? "").matchAll(WORD_PATTERN)].some(({ 0: word, index }) => {
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        }),
+      );
+    }
+
     function describeElement(element: HTMLElement): string {
       const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
       return `"${name}" (${element.offsetWidth} × ${element.offsetHeight} pt)`;
@@ -55,6 +68,7 @@ export function listLayoutFaults(page: Page): Promise<string[]> {
       ...[...controls, ...texts]
         .filter(isCutOff)
         .map((element) => `Cut off: ${describeElement(element)}`),
+      ...texts.filter(hasBrokenWord).map((element) => `Broken word: ${describeElement(element)}`),
     ];
   }, SIZES.touchTarget);
 }

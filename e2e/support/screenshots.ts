@@ -1,6 +1,6 @@
 import path from "node:path";
 import AxeBuilder from "@axe-core/playwright";
-import { expect, test, type Page } from "@playwright/test";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 import { emulateDisplay, getDisplayName, listRequestedDisplays } from "./display";
 import { listLayoutFaults } from "./layout-checks";
 import { openSampleStudy, openStudy } from "./studies";
@@ -11,6 +11,8 @@ interface CaptureOptions {
    * on the screen. It is captured at the first size only, without waiting for the panes.
    */
   readonly isTransient?: boolean;
+  /** Is scrolled to the middle of each display. */
+  readonly subject?: Locator;
 }
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -35,22 +37,32 @@ async function waitUntilIdle(page: Page, paneTimeoutMs: number): Promise<void> {
       const busySelector = "[data-testid^=pane-] [aria-busy=true]:not([aria-hidden=true] *)";
       let frameCount = 0;
       let idleFrameCount = 0;
-      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      const resetIdleCount = () => (idleFrameCount = 0);
+      const observer = new MutationObserver(resetIdleCount);
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      window.addEventListener("scroll", resetIdleCount, true);
       while (idleFrameCount++ < requiredIdleFrameCount && frameCount++ < maxFrameCount) {
         await new Promise(requestAnimationFrame);
+        // react-native-web delivers `onLayout` from a timer.
+        await new Promise((resolve) => setTimeout(resolve));
         if (performance.now() < deadlineMs && document.querySelector(busySelector)) {
           frameCount = idleFrameCount = 0;
         }
       }
       observer.disconnect();
+      window.removeEventListener("scroll", resetIdleCount, true);
     },
     [IDLE_FRAME_COUNT, MAX_ANIMATED_FRAME_COUNT, paneTimeoutMs],
   );
 }
 
-async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
-  const { violations } = await axe.setLegacyMode().analyze();
+async function listSeriousViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  // AxeBuilder evaluates `axeSource`, which is axe itself by default, before each analysis.
+  const isAxeLoaded = await page.evaluate(() => "axe" in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ";" : undefined })
+    .options({ runOnly: ruleIds, resultTypes: ["violations"] })
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -59,10 +71,9 @@ async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
 /** Runs all of axe on the first display, and its contrast rule in each further color scheme. */
 async function listFaults(page: Page, displayIndex: number): Promise<string[]> {
   const faults = await listLayoutFaults(page);
-  const axe = new AxeBuilder({ page });
-  if (displayIndex === 0) return [...faults, ...(await listSeriousViolations(axe))];
+  if (displayIndex === 0) return [...faults, ...(await listSeriousViolations(page))];
   if (DISPLAYS[displayIndex].colorScheme === DISPLAYS[0].colorScheme) return faults;
-  return [...faults, ...(await listSeriousViolations(axe.withRules("color-contrast")))];
+  return [...faults, ...(await listSeriousViolations(page, ["color-contrast"]))];
 }
 
 /**
@@ -72,7 +83,7 @@ async function listFaults(page: Page, displayIndex: number): Promise<string[]> {
 export async function captureScreen(
   page: Page,
   name: string,
-  { isTransient = false }: CaptureOptions = {},
+  { isTransient = false, subject }: CaptureOptions = {},
 ): Promise<void> {
   test.setTimeout(test.info().timeout + DISPLAYS.length * IMAGE_TIMEOUT_MS);
   const paneTimeoutMs = isTransient ? 0 : PANE_TIMEOUT_MS;
@@ -80,8 +91,9 @@ export async function captureScreen(
   for (const [index, display] of DISPLAYS.entries()) {
     if (isTransient && display.size !== DISPLAYS[0].size) break;
     const displayName = getDisplayName(display);
-    await emulateDisplay(page, display);
+    if (index > 0) await emulateDisplay(page, display);
     await waitUntilIdle(page, paneTimeoutMs);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: "center" }));
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, displayName, `${name}.png`) });
     faults.push(...(await listFaults(page, index)).map((fault) => `${displayName}: ${fault}`));
   }
