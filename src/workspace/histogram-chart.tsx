@@ -18,6 +18,9 @@ interface HistogramChartProps {
   readonly heightPt?: number;
 }
 
+/** The chart otherwise mounts an empty text view for each bin. */
+const renderNoLabel = (): null => null;
+
 const HistogramPlot = memo(function HistogramPlot({
   histogram,
   widthPt,
@@ -28,7 +31,7 @@ const HistogramPlot = memo(function HistogramPlot({
   return (
     <LineChart
       areaChart
-      data={values.map((value) => ({ value }))}
+      data={values.map((value) => ({ value, labelComponent: renderNoLabel }))}
       maxValue={Math.max(...values)}
       width={widthPt}
       height={heightPt - SPACING.xs}

@@ -4,7 +4,7 @@ import { ServiceError } from "@/core/services";
 
 export function describeStlFailure(error: unknown): string {
   if (error instanceof ServiceError && error.code === "disk-full") {
-    return "There isn’t enough free storage for this file. Your work is intact. Free some space, or choose reduced detail.";
+    return "There isn’t enough free storage. Your work is intact. Free some space, or choose Reduced.";
   }
   if (error instanceof GpuMemoryError) {
     return "This device ran out of memory. Your work is intact. Close other apps and try again.";

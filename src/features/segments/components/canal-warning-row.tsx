@@ -19,10 +19,10 @@ export function CanalWarningRow({ title, detail, pointMm }: CanalWarning): React
     >
       <Icon icon={CircleDashed} size={20} color="warning" />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color="warning">
+        <AppText variant="bodyStrong" color="warning" isCompact numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" isCompact numberOfLines={3}>
           {detail}
         </AppText>
       </View>

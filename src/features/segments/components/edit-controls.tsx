@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { Divider } from "@/components/divider";
 import type { Segment } from "@/core/study/records/segment";
+import { SPACING } from "@/theme/tokens";
 import { BrushModeButtons } from "@/workspace/brush/brush-mode-buttons";
 import { BrushSlider } from "@/workspace/brush/brush-slider";
 import type { BrushMode } from "@/workspace/brush/brush-store";
-import { ToolRow } from "@/workspace/frame/tool-row";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { PlaneControls } from "@/workspace/segments/plane-controls";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
@@ -14,7 +16,7 @@ import { SLICE_CELL_ID } from "./segment-panes";
 
 export function EditControls({ segment }: { readonly segment: Segment }): ReactElement {
   const session = useSession();
-  const { isTablet, isShort } = useStudyLayout();
+  const { hasSidePanel, isTablet, isShort } = useStudyLayout();
   const brushStore = getSegmentBrushStore(session);
   const mode = useStore(brushStore, (brush) => brush.mode);
   const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
@@ -29,6 +31,7 @@ export function EditControls({ segment }: { readonly segment: Segment }): ReactE
 
   return (
     <>
+      {!hasSidePanel && <Divider />}
       <PlaneControls
         kind={planeKind}
         onChange={(segmentsPlane) => session.updateView({ segmentsPlane })}
@@ -36,10 +39,15 @@ export function EditControls({ segment }: { readonly segment: Segment }): ReactE
       {(mode !== "navigate" || isTablet) && (
         <BrushSlider brushStore={brushStore} isDisabled={mode === "navigate"} />
       )}
-      <ToolRow>
+      <View style={styles.actions}>
         <BrushModeButtons mode={mode} onChange={changeMode} />
         <ReviewButtons segment={segment} />
-      </ToolRow>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Large text moves the review buttons to a row of their own.
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: 2 },
+});

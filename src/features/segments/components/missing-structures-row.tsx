@@ -13,7 +13,13 @@ export function MissingStructuresRow({ names }: MissingStructuresRowProps): Reac
   return (
     <View style={styles.row}>
       <Icon icon={CircleOff} size={16} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isCompact
+        numberOfLines={4}
+        style={styles.text}
+      >
         {`Not found: ${names.join(", ")}`}
       </AppText>
     </View>

@@ -61,6 +61,6 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", gap: 6, marginLeft: SPACING.xs },
-  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  row: { flexGrow: 1, flexDirection: "row", gap: 6 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

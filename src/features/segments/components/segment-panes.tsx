@@ -55,8 +55,7 @@ function buildSurfacesWithWarnings(scene: Scene, size: ViewSize): ViewContent<Me
 
 export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactElement {
   const { updateView } = useSession();
-  const { hasSidePanel, isShortPortrait } = useStudyLayout();
-  const isStacked = !hasSidePanel && !isShortPortrait;
+  const { isShort } = useStudyLayout();
   const planeKind = useStudyStore(({ view }) => view.segmentsPlane);
   const isEmpty = useStudyStore(({ document }) =>
     listAnatomySegments(document).every(({ mask }) => isMaskEmpty(mask)),
@@ -83,7 +82,7 @@ export function SegmentPanes({ hasSegments, tool }: SegmentPanesProps): ReactEle
   );
   return (
     <PaneGrid
-      rows={isStacked ? STACKED_ROWS : SIDE_BY_SIDE_ROWS}
+      rows={isShort ? SIDE_BY_SIDE_ROWS : STACKED_ROWS}
       rowFlexes={tool ? BRUSH_ROW_FLEXES : REVIEW_ROW_FLEXES}
       renderPane={(cellId) => (cellId === SLICE_CELL_ID ? slicePane : orbitPane)}
     />

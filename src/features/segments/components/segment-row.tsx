@@ -50,13 +50,13 @@ export function SegmentRow({ segment, isSelected }: SegmentRowProps): ReactEleme
       >
         <ColorSwatch color={color} isDimmed={!isVisible} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" isCompact numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" isCompact numberOfLines={2}>
             {hasBadge ? volumeText : `${volumeText} · `}
             {!hasBadge && (
-              <AppText variant="caption" color={TONES[badge.tone].foreground}>
+              <AppText variant="caption" color={TONES[badge.tone].foreground} isCompact>
                 {badge.label}
               </AppText>
             )}

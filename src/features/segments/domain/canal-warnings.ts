@@ -31,7 +31,7 @@ export function listCanalWarnings(
     })),
     ...bridges.map(({ side, startMm, endMm }) => ({
       title: `${CANAL_NAMES[side]}: ${formatLengthMm(computeDistance(startMm, endMm), decimalCount)} bridged`,
-      detail: "A straight link where no canal was seen.",
+      detail: "No canal was seen here.",
       pointMm: interpolatePoints(startMm, endMm, 0.5),
     })),
   ];

@@ -1,8 +1,9 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
-import { Button } from "@/components/button";
 import { ProgressState } from "@/components/progress-state";
+import { ToolButton } from "@/components/tool-button";
 import type { LatestJob } from "@/components/use-latest-job";
 import { isMaskEmpty } from "@/core/mask/mask";
 import type { SurfaceSource } from "@/core/mesh/surface-source";
@@ -11,12 +12,15 @@ import { SMALL_PART_VOLUME_MM3 } from "@/core/mesh/threshold-surface";
 import { updateSurface } from "@/features/surface/store/surface-store";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 
 function NoticeCard({ children }: { readonly children: ReactNode }): ReactElement {
   const colors = useColors();
+  // The card clears the pane's title, unless large text needs the height.
+  const paddingTop = useWindowLayout().hasLargeText ? SPACING.xs : SIZES.touchTarget;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop }]}>
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         {children}
       </View>
@@ -35,12 +39,16 @@ function MessageCard({ title, message, actionLabel, onAction }: MessageCardProps
   return (
     <NoticeCard>
       <View accessible role="alert" style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="heading" isCompact numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCompact numberOfLines={3}>
           {message}
         </AppText>
       </View>
-      <Button label={actionLabel} variant="secondary" size="medium" onPress={onAction} />
+      <View>
+        <ToolButton icon={RotateCcw} label={actionLabel} onPress={onAction} />
+      </View>
     </NoticeCard>
   );
 }
@@ -106,7 +114,6 @@ export function ResultNotice({
 const styles = StyleSheet.create({
   layer: {
     alignItems: "center",
-    paddingTop: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
     pointerEvents: "box-none",
   },

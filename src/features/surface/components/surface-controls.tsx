@@ -1,4 +1,3 @@
-import Box from "lucide-react-native/icons/box";
 import BrushCleaning from "lucide-react-native/icons/brush-cleaning";
 import Crop from "lucide-react-native/icons/crop";
 import type { ReactElement } from "react";
@@ -43,7 +42,6 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
         />
         <Button
           label="Export STL"
-          icon={Box}
           size="medium"
           isDisabled={!canExport}
           onPress={onExport}

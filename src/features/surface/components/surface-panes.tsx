@@ -26,6 +26,8 @@ import { OrthogonalPane } from "@/workspace/panes/orthogonal-pane";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 
 const SLICE_CELL_ID = "surface-slice";
+const STACKED_ROWS = [[SURFACE_PANE_ID], [SLICE_CELL_ID]];
+const SIDE_BY_SIDE_ROWS = [[SURFACE_PANE_ID, SLICE_CELL_ID]];
 /** Leaves room around the scan for the crop box's handles. */
 const CROP_FIELD_SCALE = 1.15;
 
@@ -86,12 +88,10 @@ function TintedSlicePane({ cleanedMask }: SurfacePaneProps): ReactElement {
 }
 
 export function SurfacePanes(props: SurfacePaneProps): ReactElement {
-  const { hasSidePanel } = useStudyLayout();
+  const { hasSidePanel, isShort } = useStudyLayout();
   return (
     <PaneGrid
-      rows={
-        hasSidePanel ? [[SURFACE_PANE_ID, SLICE_CELL_ID]] : [[SURFACE_PANE_ID], [SLICE_CELL_ID]]
-      }
+      rows={hasSidePanel || isShort ? SIDE_BY_SIDE_ROWS : STACKED_ROWS}
       rowFlexes={[1.25, 1]}
       renderPane={(cellId) =>
         cellId === SURFACE_PANE_ID ? <PreviewPane {...props} /> : <TintedSlicePane {...props} />
