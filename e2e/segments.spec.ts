@@ -1,10 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
-import { writeSampleCrop } from "@test/builders/sample-crop";
 import { computeBoundsMm, countFaultyEdges, parseStl } from "@test/inspect-stl";
 import { catchDownload } from "./support/downloads";
 import { expect, test } from "./support/fixtures";
 import { getPane, readPanePixels } from "./support/panes";
-import { getSegmentRow, waitForProposal } from "./support/segments";
+import { getSegmentRow, waitForProposal, writeSampleHalfJaw } from "./support/segments";
 import { openStudy } from "./support/studies";
 import { pressButton, selectOption, toggleTool, waitForPanes } from "./support/study-controls";
 import { getPoint } from "./support/touch-driver";
@@ -25,11 +24,7 @@ async function hasCanalOutline(page: Page, paneId: string): Promise<boolean> {
 }
 
 test.beforeEach(async ({ page }) => {
-  // The right half of the lower jaw.
-  await openStudy(
-    page,
-    writeSampleCrop(test.info().outputPath("jaw"), [20, 45, 0], [115, 125, 110]),
-  );
+  await openStudy(page, writeSampleHalfJaw());
   await page.getByRole("tab", { name: "Segments" }).click();
   await pressButton(page, "Propose segments");
   await waitForProposal(page);

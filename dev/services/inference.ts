@@ -3,6 +3,10 @@ import { CanceledError, throwIfAborted } from "@/core/tasks/cancellation";
 import { getFile } from "./files";
 import type { InferenceRequest, InferenceResponse } from "./inference-worker";
 
+function createRunError(message: string): ServiceError {
+  return new ServiceError(message.includes("bad_alloc") ? "out-of-memory" : "failed", message);
+}
+
 function requestInference(
   worker: Worker,
   request: InferenceRequest,
@@ -13,7 +17,7 @@ function requestInference(
   signal.addEventListener("abort", rejectAsCanceled);
   worker.onerror = ({ message }) => reject(new ServiceError("failed", message));
   worker.onmessage = ({ data }: MessageEvent<InferenceResponse>) =>
-    "output" in data ? resolve(data.output) : reject(new ServiceError("failed", data.errorMessage));
+    "output" in data ? resolve(data.output) : reject(createRunError(data.errorMessage));
   worker.postMessage(request);
   return promise.finally(() => signal.removeEventListener("abort", rejectAsCanceled));
 }

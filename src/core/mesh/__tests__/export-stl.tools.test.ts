@@ -1,4 +1,3 @@
-import { execFileSync } from "node:child_process";
 import { resolve } from "node:path";
 import { createGpuRoot } from "@/core/gpu/gpu-root";
 import { filterComponents } from "@/core/mask/connected-components";
@@ -8,6 +7,7 @@ import { computeThresholdMask } from "@/core/mask/threshold-mask";
 import { getSuggestedThreshold } from "@/core/scene/surface-content";
 import { getExportFile } from "@/core/study/exports/export-jobs";
 import { loadVolume, type GpuVolume } from "@/core/volume/gpu-volume";
+import { runAdmesh, type AdmeshReport } from "@test/admesh";
 import { importPath } from "@test/import-path";
 import { createNodeServices } from "@test/services/node-services";
 import { exportStl } from "../export-stl";
@@ -15,16 +15,6 @@ import { planSurface } from "../plan-surface";
 
 /** Oblique, with restorations, and with bone at the edge of its field. */
 const SCAN_PATH = resolve("../shared/scans/slicer-head.zip");
-const REPAIR_LABELS = [
-  "Total disconnected facets",
-  "Degenerate facets",
-  "Edges fixed",
-  "Facets removed",
-  "Facets added",
-  "Facets reversed",
-  "Backwards edges",
-  "Normals fixed",
-];
 
 const services = createNodeServices();
 let volume: GpuVolume;
@@ -46,25 +36,21 @@ beforeAll(async () => {
 afterAll(() => volume.root.device.destroy());
 
 describe.each(["threshold", "mask"])("a Smooth %s surface of a real scan's bone", (sourceKind) => {
-  let report: string;
-  const readFigure = (label: string) =>
-    Number(new RegExp(`${label} +: +([\\d.]+)`).exec(report)?.[1]);
+  let report: AdmeshReport;
 
   beforeAll(async () => {
     const { root, study } = volume;
     const threshold = sourceKind === "threshold" ? { volume, intensity } : undefined;
     const plan = await planSurface(root, { mask, threshold, style: "smooth", stride: 1 });
     const job = await exportStl(services, { root, study, surfaces: [{ name: "Bone", plan }] });
-    report = execFileSync("admesh", [getExportFile(services.files, job).path], {
-      encoding: "utf8",
-    });
+    report = runAdmesh(getExportFile(services.files, job).path);
   });
 
   test("needs no repair by admesh", () => {
-    expect(REPAIR_LABELS.filter((label) => readFigure(label) !== 0)).toEqual([]);
+    expect(report.repairs).toEqual([]);
   });
 
   test("has the volume of its voxels within 2%, as admesh measures it", () => {
-    expect(Math.abs(readFigure("Volume") / computeMaskVolumeMm3(mask) - 1)).toBeLessThan(0.02);
+    expect(Math.abs(report.volumeMm3 / computeMaskVolumeMm3(mask) - 1)).toBeLessThan(0.02);
   });
 });
