@@ -40,8 +40,12 @@ function listOuterCornersMm(grid: VoxelGrid, { start, end }: VoxelBox): Vec3[] {
   );
 }
 
+export function encloseBox(grid: VoxelGrid, box: VoxelBox, marginMm = 0): Bounds {
+  return enclosePoints(listOuterCornersMm(grid, box), marginMm);
+}
+
 export function encloseGrid(grid: VoxelGrid): Bounds {
-  return enclosePoints(listOuterCornersMm(grid, { start: [0, 0, 0], end: grid.dims }));
+  return encloseBox(grid, { start: [0, 0, 0], end: grid.dims });
 }
 
 /** Returns null when every mask is empty. */

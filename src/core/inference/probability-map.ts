@@ -9,6 +9,8 @@ export interface ProbabilityMap {
   readonly root: TgpuRoot;
   readonly grid: VoxelGrid;
   readonly texture: GPUTexture;
+  /** Created once, because a driver may block `createView` while the GPU is busy. */
+  readonly view: GPUTextureView;
 }
 
 /** The caller destroys the map's texture. */
@@ -25,7 +27,7 @@ export async function createProbabilityMap(
       usage: COPY_DST | STORAGE_BINDING | TEXTURE_BINDING,
     }),
   );
-  return { root, grid, texture };
+  return { root, grid, texture, view: texture.createView() };
 }
 
 const layout = tgpu.bindGroupLayout({
@@ -56,13 +58,13 @@ export const sampleProbabilities = tgpu.fn(
 });
 
 export async function runWithMapBinding<Result>(
-  { root, grid, texture }: ProbabilityMap,
+  { root, grid, view }: ProbabilityMap,
   samplingGrid: VoxelGrid,
   operation: (bindGroup: TgpuBindGroup) => Promise<Result>,
 ): Promise<Result> {
   const voxelToMap = root.createUniform(d.mat4x4f, createVoxelTransform(samplingGrid, grid));
   const bindGroup = root.createBindGroup(layout, {
-    probabilities: texture.createView(),
+    probabilities: view,
     linearSampler: getLinearSampler(root),
     voxelToMap,
   });

@@ -1,5 +1,5 @@
 import type { Mask } from "@/core/mask/mask";
-import type { CanalBridge, CanalSide } from "@/core/study/records/segment";
+import type { CanalBridge, CanalSide, OpenCanalEnd } from "@/core/study/records/segment";
 
 /** In drawing order. */
 export const ANATOMY_LABELS = [
@@ -17,6 +17,7 @@ export interface AnatomyProposal {
   readonly masks: Readonly<Record<AnatomyLabel, Mask>>;
   /** The sides on which a canal was found. */
   readonly canalSides: readonly CanalSide[];
+  readonly openEnds: readonly OpenCanalEnd[];
   readonly bridges: readonly CanalBridge[];
   /** The voxels of the canal mask that `bridges` added. */
   readonly bridgedMask: Mask;

@@ -13,6 +13,8 @@ const POINT_SPACING_MM = 0.45;
 const END_RADIUS_MM = 2.5;
 /** The length of canal from which the direction of an end is estimated. */
 const DIRECTION_RADIUS_MM = 9;
+/** Holds a mental foramen that the canal loops back to. */
+const NEARBY_RADIUS_MM = 7;
 /** A shorter piece is too round to have a direction. */
 const MIN_FRAGMENT_LENGTH_MM = 3.5;
 
@@ -20,6 +22,8 @@ export interface FragmentEnd {
   readonly pointMm: Vec3;
   /** The unit vector along which the canal would continue. */
   readonly direction: Vec3;
+  /** Points of the canal within `NEARBY_RADIUS_MM` of its tip. */
+  readonly nearbyPointsMm: readonly Vec3[];
 }
 
 /** One connected piece of the voxels that the network called canal. */
@@ -37,10 +41,16 @@ function findFarthestPoint(pointsMm: readonly Vec3[], originMm: Vec3): Vec3 {
 }
 
 function describeEnd(pointsMm: readonly Vec3[], tipMm: Vec3): FragmentEnd {
-  const [pointMm, innerPointMm] = [END_RADIUS_MM, DIRECTION_RADIUS_MM].map((radiusMm) =>
-    computeCentroid(pointsMm.filter((point) => computeDistance(point, tipMm) <= radiusMm)),
-  );
-  return { pointMm, direction: normalizeVector(subtractVectors(pointMm, innerPointMm)) };
+  const distancesMm = pointsMm.map((pointMm) => computeDistance(pointMm, tipMm));
+  const selectPointsMm = (radiusMm: number): Vec3[] =>
+    pointsMm.filter((_, index) => distancesMm[index] <= radiusMm);
+  const pointMm = computeCentroid(selectPointsMm(END_RADIUS_MM));
+  const innerPointMm = computeCentroid(selectPointsMm(DIRECTION_RADIUS_MM));
+  return {
+    pointMm,
+    direction: normalizeVector(subtractVectors(pointMm, innerPointMm)),
+    nearbyPointsMm: selectPointsMm(NEARBY_RADIUS_MM),
+  };
 }
 
 /** Returns null for a connected `mask` that is too short to be part of a canal. */

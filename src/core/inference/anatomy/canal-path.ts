@@ -24,6 +24,8 @@ interface Gap {
 export interface CanalPath {
   readonly fragments: readonly CanalFragment[];
   readonly gaps: readonly Gap[];
+  /** Its two outer ends, in no order. */
+  readonly ends: readonly FragmentEnd[];
 }
 
 interface Link extends Gap {
@@ -66,9 +68,12 @@ export function findCanalPath(candidates: readonly CanalFragment[]): CanalPath |
   const [longest] = [...candidates].sort((first, second) => second.lengthMm - first.lengthMm);
   const fragments = [longest];
   const gaps: Gap[] = [];
+  const ends: FragmentEnd[] = [];
   for (const end of longest.ends) {
     const unused = candidates.filter((fragment) => !fragments.includes(fragment));
-    for (const { fragment, startMm, endMm } of followLinks(end, unused)) {
+    const links = followLinks(end, unused);
+    ends.push(links.at(-1)?.farEnd ?? end);
+    for (const { fragment, startMm, endMm } of links) {
       fragments.push(fragment);
       gaps.push({ startMm, endMm });
     }
@@ -77,5 +82,5 @@ export function findCanalPath(candidates: readonly CanalFragment[]): CanalPath |
   const gapLengthMm = gaps.reduce((sum, gap) => sum + measureGapMm(gap), 0);
   const isCertain =
     foundLengthMm >= MIN_FOUND_LENGTH_MM && gapLengthMm <= MAX_GAP_TO_FOUND_RATIO * foundLengthMm;
-  return isCertain ? { fragments, gaps } : null;
+  return isCertain ? { fragments, gaps, ends } : null;
 }

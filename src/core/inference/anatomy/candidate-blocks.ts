@@ -1,6 +1,7 @@
 import { d, std, tgpu } from "typegpu";
 import type { Vec3 } from "@/core/geometry/vector";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { defineGridKernel, dispatchGrid } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
@@ -67,7 +68,7 @@ export async function findCandidateBlocks(
   { grid, channelIndex, minProbability }: BlockSearch,
 ): Promise<(blockIndex: Vec3) => boolean> {
   const { root } = map;
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
   const blockCounts = getBlockCounts(grid);
   const flags = new Uint32Array(countVoxels({ dims: blockCounts }));
   const mapToVoxel = createVoxelTransform(map.grid, grid);
@@ -78,8 +79,7 @@ export async function findCandidateBlocks(
     minProbability,
   });
   const blockFlags = root.createBuffer(d.arrayOf(d.atomic(d.u32), flags.length)).$usage("storage");
-  const probabilities = map.texture.createView();
-  const bindGroup = root.createBindGroup(layout, { search, probabilities, blockFlags });
+  const bindGroup = root.createBindGroup(layout, { search, probabilities: map.view, blockFlags });
   const readFlags = async (): Promise<void> => {
     const encoder = root.createCommandEncoder();
     dispatchGrid(encoder, getPipeline(root), [bindGroup], map.grid.dims);

@@ -1,15 +1,16 @@
 import { d, std, tgpu } from "typegpu";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { cachePerRoot } from "@/core/gpu/root-cache";
-import { computeMask, createMaskPipeline } from "@/core/mask/compute-mask";
-import type { Mask } from "@/core/mask/mask";
-import type { JobOptions } from "@/core/tasks/job-options";
 import { convertBoundsToVoxelBox, type Bounds } from "@/core/inference/model-grid";
 import {
   runWithMapBinding,
   sampleProbabilities,
   type ProbabilityMap,
 } from "@/core/inference/probability-map";
+import { computeMask, createMaskPipeline } from "@/core/mask/compute-mask";
+import type { Mask } from "@/core/mask/mask";
+import type { JobOptions } from "@/core/tasks/job-options";
 import { findCandidateBlocks } from "./candidate-blocks";
 
 const MIN_FOREGROUND_PROBABILITY = 0.5;
@@ -54,6 +55,7 @@ export async function extractMask(
   options?: JobOptions,
 ): Promise<Mask> {
   const { root } = map;
+  await compilePipelines([getPipeline(root)]);
   const search = { grid, channelIndex, minProbability: MIN_BEST_PROBABILITY };
   const isCandidateBlock = await findCandidateBlocks(map, search);
   const channel = root.createUniform(d.u32, channelIndex);

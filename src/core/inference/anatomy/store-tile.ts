@@ -1,7 +1,10 @@
-import { d, std, tgpu, type TgpuRoot } from "typegpu";
-import { convertPatientToVoxel, countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { d, std, tgpu, type TgpuBindGroup } from "typegpu";
+import { convertPatientToVoxel } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
+import { defineGridKernel, dispatchGrid } from "@/core/gpu/passes";
 import { cachePerRoot } from "@/core/gpu/root-cache";
-import { submitInBatches } from "@/core/gpu/submissions";
+import { waitUntilResumed } from "@/core/gpu/submissions";
+import type { Prediction } from "@/core/inference/model-session";
 import {
   runWithMapBinding,
   sampleProbabilities,
@@ -12,82 +15,72 @@ import { TILE_MARGIN } from "./tiling";
 
 /** Below this probability in the prior, a prediction is scaled down in proportion. */
 const FULL_SUPPORT_PROBABILITY = 0.2;
-const WORKGROUP_SIZE = 8;
-const VALUES_PER_UPLOAD = 2 ** 19;
+/** Divides the depth of every core. `writeBuffer` copies at once, so a whole tile is a long task. */
+const SLAB_DEPTH = 8;
 
-interface TilePrediction {
-  readonly tile: VoxelGrid;
-  /** Four values for each voxel of `tile`. */
-  readonly probabilities: Float32Array;
-}
-
-const TilePosition = d.struct({ start: d.vec3i, dims: d.vec3u });
+const Slab = d.struct({ start: d.vec3i, sliceDims: d.vec2u });
 
 const layout = tgpu.bindGroupLayout({
-  position: { uniform: TilePosition },
+  slab: { uniform: Slab },
   values: { storage: d.arrayOf(d.vec4f) },
   map: { storageTexture: d.textureStorage3d("rgba8unorm") },
 });
 
-const storeCore = tgpu.computeFn({
-  workgroupSize: [WORKGROUP_SIZE, WORKGROUP_SIZE],
-  in: { id: d.builtin.globalInvocationId },
-})(({ id }) => {
+const storeCore = defineGridKernel(({ id }) => {
   "use gpu";
-  const tileIndex = id.add(TILE_MARGIN);
-  const mapIndex = d.vec3u(d.vec3i(tileIndex).add(layout.$.position.start));
+  const slabIndex = id.add(d.vec3u(TILE_MARGIN, TILE_MARGIN, 0));
+  const mapIndex = d.vec3u(d.vec3i(slabIndex).add(layout.$.slab.start));
   if (std.any(std.ge(mapIndex, std.textureDimensions(layout.$.map)))) {
     return;
   }
-  const dims = layout.$.position.dims;
-  const value = layout.$.values[tileIndex.x + dims.x * (tileIndex.y + dims.y * tileIndex.z)];
-  const prior = sampleProbabilities(d.vec3f(tileIndex));
+  const dims = layout.$.slab.sliceDims;
+  const value = layout.$.values[slabIndex.x + dims.x * (slabIndex.y + dims.y * slabIndex.z)];
+  const prior = sampleProbabilities(d.vec3f(mapIndex));
   const support = std.saturate(prior.div(FULL_SUPPORT_PROBABILITY));
   std.textureStore(layout.$.map, mapIndex, value.mul(support));
 });
 
 const getPipeline = cachePerRoot((root) => root.createComputePipeline({ compute: storeCore }));
 
-/** `writeBuffer` copies synchronously, so a whole tile at once would be a long task. */
-async function uploadValues(
-  root: TgpuRoot,
-  buffer: GPUBuffer,
-  values: Float32Array,
-): Promise<void> {
-  const yieldIfDue = createTimeSlicer();
-  for (let startIndex = 0; startIndex < values.length; startIndex += VALUES_PER_UPLOAD) {
-    const part = values.subarray(startIndex, startIndex + VALUES_PER_UPLOAD);
-    root.device.queue.writeBuffer(buffer, startIndex * values.BYTES_PER_ELEMENT, part);
-    await yieldIfDue();
-  }
-}
-
 /** Writes the core of a tile to `map`, suppressing each channel where `prior` rules it out. */
 export async function storeTile(
   map: ProbabilityMap,
   prior: ProbabilityMap,
-  { tile, probabilities }: TilePrediction,
+  { grid: tile, probabilities }: Prediction,
 ): Promise<void> {
   const { root } = map;
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
+  const [width, height, depth] = tile.dims;
   const [x, y, z] = convertPatientToVoxel(map.grid, tile.originMm).map(Math.round);
-  const [coreWidth, coreHeight, coreDepth] = tile.dims.map((size) => size - 2 * TILE_MARGIN);
-  const position = root.createUniform(TilePosition, { start: [x, y, z], dims: [...tile.dims] });
-  const values = root.createBuffer(d.arrayOf(d.vec4f, countVoxels(tile))).$usage("storage");
-  const pipeline = getPipeline(root).with(
-    root.createBindGroup(layout, { position, values, map: map.texture.createView() }),
-  );
+  const sliceLength = 4 * width * height;
+  const slabCounts = [width - 2 * TILE_MARGIN, height - 2 * TILE_MARGIN, SLAB_DEPTH];
+  const slab = root.createUniform(Slab);
+  const values = root
+    .createBuffer(d.arrayOf(d.vec4f, width * height * SLAB_DEPTH))
+    .$usage("storage");
+  const bindGroup = root.createBindGroup(layout, { slab, values, map: map.view });
+  const yieldIfDue = createTimeSlicer();
+
+  async function storeSlabs(priorBindGroup: TgpuBindGroup): Promise<void> {
+    for (let slice = TILE_MARGIN; slice < depth - TILE_MARGIN; slice += SLAB_DEPTH) {
+      await yieldIfDue();
+      await waitUntilResumed(root);
+      slab.write({ start: [x, y, z + slice], sliceDims: [width, height] });
+      const slabValues = probabilities.subarray(
+        slice * sliceLength,
+        (slice + SLAB_DEPTH) * sliceLength,
+      );
+      root.device.queue.writeBuffer(root.unwrap(values), 0, slabValues);
+      const encoder = root.createCommandEncoder();
+      dispatchGrid(encoder, getPipeline(root), [bindGroup, priorBindGroup], slabCounts);
+      encoder.submit();
+    }
+  }
+
   try {
-    await uploadValues(root, root.unwrap(values), probabilities);
-    await runWithMapBinding(prior, tile, (priorBindGroup) =>
-      submitInBatches(root, { itemCount: 1, batchSize: 1 }, () => {
-        pipeline
-          .with(priorBindGroup)
-          .dispatchWorkgroups(coreWidth / WORKGROUP_SIZE, coreHeight / WORKGROUP_SIZE, coreDepth);
-      }),
-    );
+    await runWithMapBinding(prior, map.grid, storeSlabs);
   } finally {
-    position.buffer.destroy();
+    slab.buffer.destroy();
     values.destroy();
   }
 }

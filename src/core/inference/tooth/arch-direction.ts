@@ -10,8 +10,9 @@ import {
   type Vec3,
 } from "@/core/geometry/vector";
 import { getGridCenterMm } from "@/core/geometry/voxel-grid";
+import type { Crop } from "@/core/inference/model-session";
 import type { EndoTooth } from "@/core/study/records/endo";
-import type { Crop, CropSize } from "./tooth-crop";
+import type { CropSize } from "./tooth-crop";
 
 /** One axial slice that reaches the far side of the arch from any tooth. */
 export const ARCH_SLICE_SIZE: CropSize = { dims: [88, 72, 1], spacingMm: 1.6 };

@@ -1,9 +1,12 @@
+/** The tooth network's four values are the tooth's probability, the pulp's and two zeros. */
 import { d, std, tgpu, type TgpuRoot } from "typegpu";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
 import { allocateChecked } from "@/core/gpu/allocation";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
 import { convertBoundsToVoxelBox, type Bounds } from "@/core/inference/model-grid";
+import type { Prediction } from "@/core/inference/model-session";
 import {
   createProbabilityMap,
   runWithMapBinding,
@@ -15,12 +18,6 @@ import type { Mask } from "@/core/mask/mask";
 
 const MIN_PROBABILITY = 0.5;
 const WORKGROUP_SIZE = 8;
-
-/** The model's output: tooth probability, pulp probability and two zeros for each voxel. */
-export interface Prediction {
-  readonly grid: VoxelGrid;
-  readonly probabilities: Float32Array;
-}
 
 interface MaskRequest {
   readonly labels: readonly ("tooth" | "pulp")[];
@@ -65,12 +62,11 @@ const getPipelines = cachePerRoot((root) => ({
 }));
 
 async function fillMap(
-  { root, grid, texture }: ProbabilityMap,
+  { root, grid, view }: ProbabilityMap,
   probabilities: Float32Array,
 ): Promise<void> {
   const [width, height, depth] = grid.dims;
   const { copy } = getPipelines(root);
-  await copy.initAsync();
   const values = await allocateChecked(root, () =>
     root.device.createBuffer({
       size: countVoxels(grid) * d.sizeOf(d.vec4f),
@@ -81,7 +77,7 @@ async function fillMap(
     await submitInBatches(root, { itemCount: 1, batchSize: 1 }, () => {
       root.device.queue.writeBuffer(values, 0, probabilities);
       copy
-        .with(root.createBindGroup(layout, { values, map: texture.createView() }))
+        .with(root.createBindGroup(layout, { values, map: view }))
         .dispatchWorkgroups(width / WORKGROUP_SIZE, height / WORKGROUP_SIZE, depth);
     });
   } finally {
@@ -96,6 +92,7 @@ export async function thresholdPrediction(
   { labels, grid, bounds }: MaskRequest,
   signal: AbortSignal,
 ): Promise<Mask[]> {
+  await compilePipelines(Object.values(getPipelines(root)));
   const box = convertBoundsToVoxelBox(grid, bounds);
   const map = await createProbabilityMap(root, prediction.grid);
   try {

@@ -1,4 +1,6 @@
 /** The tooth pipeline: find the tooth at the target, center the crop on it, then outline it. */
+import { computePrincipalAxis } from "@/core/geometry/principal-axis";
+import { convertToRadians } from "@/core/geometry/scalar";
 import {
   computeCentroid,
   computeCross,
@@ -8,7 +10,12 @@ import {
 } from "@/core/geometry/vector";
 import { encloseGrid, encloseMasks, type Bounds } from "@/core/inference/model-grid";
 import { createModelRunner, type ModelRunner } from "@/core/inference/model-runner";
-import { runWithSession, type InferenceServices } from "@/core/inference/model-session";
+import {
+  runNetwork,
+  runWithSession,
+  type InferenceServices,
+  type Prediction,
+} from "@/core/inference/model-session";
 import { filterComponents } from "@/core/mask/connected-components";
 import { isMaskEmpty, type Mask } from "@/core/mask/mask";
 import { intersectMasks } from "@/core/mask/mask-operations";
@@ -18,8 +25,8 @@ import type { JobOptions } from "@/core/tasks/job-options";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { ARCH_SLICE_SIZE, estimateArchDirection } from "./arch-direction";
 import { estimateLongAxis, sampleTooth, type ToothSample } from "./long-axis";
-import { thresholdPrediction, type Prediction } from "./threshold-prediction";
-import { readCrop, type CropSize } from "./tooth-crop";
+import { thresholdPrediction } from "./threshold-prediction";
+import { createTurnedOrientation, readCrop, type CropPose, type CropSize } from "./tooth-crop";
 
 export interface ToothTarget {
   readonly volume: GpuVolume;
@@ -49,6 +56,8 @@ const MIN_TOOTH_VOLUME_MM3 = 80;
 /** A tap on a prosthetic crown can be this far from the tooth under it. */
 const MAX_TARGET_DISTANCE_MM = 3;
 const MIN_PULP_PART_VOLUME_MM3 = 0.2;
+/** A tooth that leans more than this from the vertical may not fit in an upright crop. */
+const MAX_UPRIGHT_TILT_RAD = convertToRadians(45);
 
 interface Detection {
   readonly prediction: Prediction;
@@ -58,13 +67,12 @@ interface Detection {
 
 async function detectTooth(
   session: InferenceSession,
-  { volume, pointMm }: ToothTarget,
+  volume: GpuVolume,
+  pose: CropPose,
   signal: AbortSignal,
 ): Promise<Detection | null> {
-  const { grid, values } = await readCrop(volume, pointMm, MODEL_CROP_SIZE, signal);
-  const [width, height, depth] = grid.dims;
-  const output = await session.run({ shape: [1, 1, depth, height, width], values }, signal);
-  const prediction = { grid, probabilities: output.values };
+  const { grid, values } = await readCrop(volume, pose, MODEL_CROP_SIZE, signal);
+  const prediction = await runNetwork(session, { grid, values }, signal);
   const request = { labels: ["tooth"], grid, bounds: encloseGrid(grid) } as const;
   const [candidates] = await thresholdPrediction(volume.root, prediction, request, signal);
   const filter = { maxComponentCount: 1, minVolumeMm3: MIN_TOOTH_VOLUME_MM3 };
@@ -72,9 +80,18 @@ async function detectTooth(
   const bounds = encloseMasks([mask], MODEL_CROP_SIZE.spacingMm);
   const samples = await sampleTooth(mask, values, signal);
   const isAtTarget = samples.some(
-    (sample) => computeDistance(sample.pointMm, pointMm) < MAX_TARGET_DISTANCE_MM,
+    ({ pointMm }) => computeDistance(pointMm, pose.centerMm) < MAX_TARGET_DISTANCE_MM,
   );
   return bounds && isAtTarget ? { prediction, bounds, samples } : null;
+}
+
+/** A crop around a tap on the crown cuts off the apices, and so does one across a lying tooth. */
+function fitCropPose({ samples }: Detection): CropPose {
+  const pointsMm = samples.map(({ pointMm }) => pointMm);
+  const centerMm = computeCentroid(pointsMm);
+  const longAxis = computePrincipalAxis(pointsMm, [0, 0, 1]);
+  const isUpright = longAxis[2] > Math.cos(MAX_UPRIGHT_TILT_RAD);
+  return isUpright ? { centerMm } : { centerMm, orientation: createTurnedOrientation(longAxis) };
 }
 
 async function createStudyMasks(
@@ -101,7 +118,7 @@ async function estimatePosition(
 ): Promise<ToothPosition> {
   const { jaw, centerMm, apicalAxis, lengthMm } = estimateLongAxis(samples);
   const { tangent, side } = estimateArchDirection(
-    await readCrop(volume, centerMm, ARCH_SLICE_SIZE, signal),
+    await readCrop(volume, { centerMm }, ARCH_SLICE_SIZE, signal),
   );
   const archAxis = normalizeVector(computeCross(computeCross(apicalAxis, tangent), apicalAxis));
   return { frame: { centerMm, apicalAxis, archAxis, lengthMm }, jaw, side };
@@ -109,17 +126,14 @@ async function estimatePosition(
 
 async function proposeTooth(
   session: InferenceSession,
-  target: ToothTarget,
+  { volume, pointMm }: ToothTarget,
   { signal, onProgress }: Required<JobOptions>,
 ): Promise<ToothProposal | null> {
-  const { volume } = target;
   onProgress(STAGE_START_FRACTIONS.locate);
-  const located = await detectTooth(session, target, signal);
+  const located = await detectTooth(session, volume, { centerMm: pointMm }, signal);
   if (!located) return null;
   onProgress(STAGE_START_FRACTIONS.outline);
-  // A crop around a tap on the crown cuts off the apices.
-  const centroidMm = computeCentroid(located.samples.map(({ pointMm }) => pointMm));
-  const centered = await detectTooth(session, { volume, pointMm: centroidMm }, signal);
+  const centered = await detectTooth(session, volume, fitCropPose(located), signal);
   if (!centered) return null;
   onProgress(STAGE_START_FRACTIONS.align);
   const position = await estimatePosition(volume, centered, signal);

@@ -2,15 +2,25 @@ import { z } from "zod";
 import type { Mask } from "@/core/mask/mask";
 import { colorSchema, idSchema, vec3Schema } from "./primitives";
 
+const canalSideSchema = z.enum(["right", "left"]);
+
 /** A straight stretch that joins two parts of a canal where the model found none. */
 const canalBridgeSchema = z.object({
-  side: z.enum(["right", "left"]),
+  side: canalSideSchema,
   startMm: vec3Schema,
   endMm: vec3Schema,
 });
 
+/** Where a proposed canal stops inside the bone, short of its foramen and of the scan's edge. */
+const openCanalEndSchema = z.object({
+  side: canalSideSchema,
+  end: z.enum(["anterior", "posterior"]),
+  pointMm: vec3Schema,
+});
+
 export type CanalBridge = Readonly<z.infer<typeof canalBridgeSchema>>;
-export type CanalSide = CanalBridge["side"];
+export type CanalSide = z.infer<typeof canalSideSchema>;
+export type OpenCanalEnd = Readonly<z.infer<typeof openCanalEndSchema>>;
 
 /** The stored part of a segment. A state stores it with the accepted mask. */
 export const segmentRecordSchema = z.object({
@@ -35,6 +45,8 @@ export const segmentRecordSchema = z.object({
   nerveTraceId: idSchema.optional(),
   /** The stretches in `bridgedMask`; absent once accepted. */
   bridges: z.array(canalBridgeSchema).readonly().optional(),
+  /** Absent once accepted. */
+  openEnds: z.array(openCanalEndSchema).readonly().optional(),
 });
 
 export type SegmentRecord = Readonly<z.infer<typeof segmentRecordSchema>>;

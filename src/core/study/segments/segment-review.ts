@@ -30,6 +30,7 @@ export function acceptSegment(segment: Segment): Segment {
     proposedMask: null,
     bridgedMask: null,
     bridges: undefined,
+    openEnds: undefined,
   };
 }
 

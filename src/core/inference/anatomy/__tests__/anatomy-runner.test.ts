@@ -1,11 +1,10 @@
-import type { TgpuRoot } from "typegpu";
 import { createPhantomVolume } from "@test/builders/phantom-volume";
-import { getDawnGpu } from "@test/services/dawn";
 import { createNodeServices } from "@test/services/node-services";
+import { setUpGpuRoot } from "@test/shared-gpu-root";
 import { clampValue } from "@/core/geometry/scalar";
 import { computeCentroid, computeDistance, type Vec3 } from "@/core/geometry/vector";
-import { createGpuRoot } from "@/core/gpu/gpu-root";
 import type { InferenceServices } from "@/core/inference/model-session";
+import { splitComponents } from "@/core/mask/connected-components";
 import { isMaskEmpty } from "@/core/mask/mask";
 import { computeMaskVolumeMm3 } from "@/core/mask/mask-statistics";
 import { ServiceError, type Tensor } from "@/core/services";
@@ -16,11 +15,7 @@ import { listRunMidpointsMm } from "../mask-points";
 const BALL_CENTER_MM: Vec3 = [5, -3, 2];
 const BALL_RADIUS_MM = 8;
 
-let root: TgpuRoot;
-beforeAll(async () => {
-  root = await createGpuRoot(getDawnGpu());
-});
-afterAll(() => root.device.destroy());
+const getRoot = setUpGpuRoot();
 
 /** Bone with an edge that is blurred over 2 mm, in textured soft tissue, with air on one side. */
 function createBoneVolume(getDepthMm: (pointMm: Vec3) => number, overrides: Partial<Study>) {
@@ -29,7 +24,7 @@ function createBoneVolume(getDepthMm: (pointMm: Vec3) => number, overrides: Part
     const density = x < -10 ? -1 : clampValue(0.5 + getDepthMm(pointMm) / 2, 0, 1);
     return 1000 * density + 15 * Math.sin(7 * x + 11 * y + 13 * z);
   }
-  return createPhantomVolume(root, getIntensity, overrides);
+  return createPhantomVolume(getRoot(), getIntensity, overrides);
 }
 
 function createBallVolume(overrides: Partial<Study> = {}) {
@@ -96,6 +91,19 @@ test("a structure that spans several tiles keeps its volume", async () => {
 
   const expectedMm3 = Math.PI * 6 ** 2 * 70 + (4 / 3) * Math.PI * 6 ** 3;
   expect(computeMaskVolumeMm3(masks.upperJaw) / expectedMm3).toBeCloseTo(1, 1);
+});
+
+test("a small part between two large ones is removed", async () => {
+  const volume = await createBoneVolume(
+    ([x, y, z]) => Math.max(6 - Math.hypot(x, y, Math.abs(z) - 13), 3 - Math.hypot(x, y, z)),
+    { dims: [32, 24, 44] },
+  );
+
+  const { masks } = await createAnatomyRunner(
+    createServices((input) => copyToChannel(input, 1)),
+  ).run(volume, jest.fn());
+
+  expect(await splitComponents(masks.upperJaw, {})).toHaveLength(2);
 });
 
 test("a structure on which the locator and the jaws network disagree is not found", async () => {

@@ -1,4 +1,4 @@
-import { createMaskGrid } from "@test/builders/mask";
+import { createBoxMask, createMaskGrid } from "@test/builders/mask";
 import type { Vec3 } from "@/core/geometry/vector";
 import { convertPatientToVoxel } from "@/core/geometry/voxel-grid";
 import { applyBrushStroke } from "@/core/mask/brush-stroke";
@@ -63,6 +63,17 @@ test.each([
   expect(canalSides).toEqual([side]);
 });
 
+test.each([
+  ["right", -1],
+  ["left", 1],
+])("names the %s canal in a ramus whose front is lateral to it", async (side, sign) => {
+  const backMm: Vec3 = [28 * sign, 70, 0];
+  const ramus = createTubes([[[28 * sign, 40, 0], backMm]], 8);
+  const canal = createTubes([[[22 * sign, 48, 0], backMm]]);
+
+  expect((await assembleCanals(canal, ramus)).canalSides).toEqual([side]);
+});
+
 test("a broken canal becomes one connected path", async () => {
   const { mask } = await assembleCanals(BROKEN_CANAL, WHOLE_JAW);
 
@@ -111,4 +122,44 @@ test.each([
 
   expect(canalSides).toEqual([]);
   expect(isMaskEmpty(mask)).toBe(true);
+});
+
+describe("in a right jaw that the scan cuts off at y = 70 mm", () => {
+  const chin = {
+    startMm: [0, -5, 0],
+    endMm: [-20, 5, 0],
+    radiusMm: 4,
+    operation: "paint",
+  } as const;
+  const jaw = applyBrushStroke(createBoxMask([26, 28, 4], [55, 160, 36], GRID), chin);
+
+  async function findOpenEnds(lines: readonly Line[]) {
+    return (await assembleCanals(createTubes(lines), jaw)).openEnds;
+  }
+
+  test("a canal that stops inside the bone has an open end there", async () => {
+    const pointMm = [-21, 40, 0].map((value): unknown => expect.closeTo(value, 0));
+
+    expect(await findOpenEnds([createLine(-21, 40, 68)])).toEqual([
+      { side: "right", end: "anterior", pointMm },
+    ]);
+  });
+
+  test("the two sides of a bridge are not open ends", async () => {
+    const openEnds = await findOpenEnds([createLine(-21, 10, 35), createLine(-21, 43, 55)]);
+
+    expect(openEnds.map(({ end, pointMm }) => [end, Math.round(pointMm[1])])).toEqual([
+      ["anterior", 10],
+      ["posterior", 55],
+    ]);
+  });
+
+  test("a canal that loops back to the buccal surface has no open end", async () => {
+    const loop: Line = [
+      [-21, 20, 0],
+      [-26, 24, 0],
+    ];
+
+    expect(await findOpenEnds([createLine(-21, 20, 68), loop])).toEqual([]);
+  });
 });

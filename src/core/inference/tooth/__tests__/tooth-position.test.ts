@@ -1,8 +1,8 @@
 import { computeDot, rotateVector, type Vec2, type Vec3 } from "@/core/geometry/vector";
+import type { Crop } from "@/core/inference/model-session";
 import { PATIENT_GRID } from "@/core/volume/voxel-transform";
 import { estimateArchDirection } from "../arch-direction";
 import { estimateLongAxis, type ToothSample } from "../long-axis";
-import type { Crop } from "../tooth-crop";
 
 /** A 20 mm cone with its apex down, then tilted about x. Its wide end is dense by default. */
 function createCone(tiltRad: number, getValue = (heightMm: number) => heightMm): ToothSample[] {
