@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { estimateWidthEm } from "@/core/overlay/label-metrics";
@@ -7,14 +7,13 @@ import { useSession } from "@/workspace/session/session-context";
 import { SavedStatus } from "@/workspace/states/saved-status";
 
 /** The study's label over its saved status. A label too long for a heading is set smaller and wraps. */
-export function StudyTitle(): ReactElement {
+export function StudyTitle({ widthPt }: { readonly widthPt: number }): ReactElement {
   const { label } = useSession().study;
   const { fontScale } = useWindowDimensions();
-  const [widthPt, setWidthPt] = useState(Infinity);
   const fontSizePt = TYPOGRAPHY.heading.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const fitsAsHeading = estimateWidthEm(label) * fontSizePt <= widthPt;
   return (
-    <View onLayout={(event) => setWidthPt(event.nativeEvent.layout.width)} style={styles.title}>
+    <View style={styles.title}>
       <AppText
         role="heading"
         variant={fitsAsHeading ? "heading" : "label"}

@@ -11,6 +11,7 @@ import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { ViewContent } from "@/core/scene/scene";
 import { useColors } from "@/theme/color-scheme";
 import { RADII, SPACING } from "@/theme/tokens";
+import { isSameValue } from "./is-same-value";
 import { Loupe } from "./loupe";
 import type { PaneStore } from "./pane-store";
 import { ShapeOverlay } from "./shape-overlay";
@@ -59,12 +60,22 @@ export function FeedbackLayer<Content extends ViewContent>({
   );
 }
 
+interface StatusLayerProps<Content extends ViewContent> extends LayerProps<Content> {
+  readonly size: ViewSize | null;
+  readonly onRetry: () => void;
+}
+
 export function StatusLayer<Content extends ViewContent>({
   paneStore,
+  size,
   onRetry,
-}: LayerProps<Content> & { readonly onRetry: () => void }): ReactElement {
+}: StatusLayerProps<Content>): ReactElement {
   const colors = useColors();
   const status = useStore(paneStore, (state) => state.status);
+  const isResizing = useStore(
+    paneStore,
+    ({ content }) => !isSameValue(content?.spec.viewport.size, size),
+  );
   if (status === "failed") {
     return (
       <View style={[StyleSheet.absoluteFill, styles.center, styles.failure]}>
@@ -77,7 +88,7 @@ export function StatusLayer<Content extends ViewContent>({
   }
   return (
     <View
-      aria-busy={status !== "complete"}
+      aria-busy={status !== "complete" || isResizing}
       style={[StyleSheet.absoluteFill, styles.center, styles.passThrough]}
     >
       {status === "loading" && (

@@ -89,7 +89,11 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
-      <StatusLayer paneStore={paneStore} onRetry={() => setAttemptIndex(attemptIndex + 1)} />
+      <StatusLayer
+        paneStore={paneStore}
+        size={size}
+        onRetry={() => setAttemptIndex(attemptIndex + 1)}
+      />
       {title !== undefined && (
         <PaneHeader
           title={title}

@@ -13,14 +13,12 @@ import { IconButton } from "@/components/icon-button";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import { resetPanes } from "@/core/scene/pane-transform";
 import { useColors } from "@/theme/color-scheme";
-import { RADII } from "@/theme/tokens";
+import { RADII, SIZES } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { PANE_ACTIONS, type PaneActionName } from "./pane-actions";
 import { PaneButton } from "./pane-button";
 
 const ICON_SIZE_PT = 19;
-/** Clears the scale bar, the corner buttons and the 3D orientation marker. */
-const BAR_BOTTOM_PT = 70;
 
 const ACTION_BUTTONS = [
   { name: "zoomOut", icon: ZoomOut },
@@ -76,7 +74,8 @@ export function ViewControls({ paneId, onAction }: ViewControlsProps): ReactElem
 const styles = StyleSheet.create({
   bar: {
     position: "absolute",
-    bottom: BAR_BOTTOM_PT,
+    // Above the scale bar and the corner buttons.
+    bottom: SIZES.touchTarget,
     alignSelf: "center",
     flexDirection: "row",
     borderWidth: 1,

@@ -10,7 +10,6 @@ import {
 import { fitPanorama } from "@/core/arch/panorama-framing";
 import { getCurrentSection } from "@/core/arch/section";
 import { getSectionSlice, SECTION_PANE_ID } from "@/core/arch/section-content";
-import { formatSectionPosition } from "@/core/arch/section-text";
 import type { ViewSize } from "@/core/geometry/viewport";
 import type { Scene } from "@/core/scene/scene";
 import {
@@ -18,13 +17,14 @@ import {
   type SliceContent,
   type SliceDefinition,
 } from "@/core/scene/slice-content";
-import type { Arch, SectionLocation } from "@/core/study/records/arch";
+import type { Arch } from "@/core/study/records/arch";
 import { useColors } from "@/theme/color-scheme";
-import { MAX_BAR_FONT_SCALE } from "@/theme/tokens";
+import { MAX_BAR_FONT_SCALE, TYPOGRAPHY } from "@/theme/tokens";
 import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
 import { Pane } from "@/workspace/panes/pane";
 import { SlicePane } from "@/workspace/panes/slice-pane";
 import { useSession } from "@/workspace/session/session-context";
+import { fitSectionTitle } from "../domain/arch-text";
 import { getEditableAxialSlice } from "../domain/axial-slice";
 import { buildNerveHandles } from "../domain/handle-shapes";
 import { listSectionPoints } from "../domain/nerve-edits";
@@ -34,12 +34,8 @@ import { getArchStore } from "../store/arch-store";
 import { startAxialDrag } from "../store/axial-tool";
 import { OptionsButton } from "./options-button";
 
-const MIN_TITLE_WIDTHS_PT = { oneLine: 180, twoLines: 140 };
-
-function fitSectionTitle(title: string, location: SectionLocation, widthPt: number): string {
-  if (widthPt < MIN_TITLE_WIDTHS_PT.twoLines) return formatSectionPosition(location);
-  return widthPt < MIN_TITLE_WIDTHS_PT.oneLine ? title.replace(" · ", "\n") : title;
-}
+/** The padding around a pane's title, and its maximize button. */
+const TITLE_MARGINS_PT = 51;
 
 export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
   const isSeriesShown = useIsSeriesShown();
@@ -77,7 +73,8 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
   const colors = useColors();
   const isSeriesShown = useIsSeriesShown();
   const tool = useSectionTool();
-  const titleScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  const titleSizePt = TYPOGRAPHY.smallLabel.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const isCurrent = seriesOffset === 0;
 
   const buildContent = (scene: Scene, size: ViewSize): SliceContent => {
@@ -92,7 +89,7 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
     const isNeighbor = !isCurrent && view.maximizedPaneId === null;
     const paneSlice: SliceDefinition = {
       ...slice,
-      title: fitSectionTitle(slice.title, section.location, size.widthPt / titleScale),
+      title: fitSectionTitle(section.location, (size.widthPt - TITLE_MARGINS_PT) / titleSizePt),
       color: isNeighbor ? colors.textSecondary : slice.color,
       isScaleBarHidden: isNeighbor,
       buildShapes: (viewport) => buildNerveHandles(points, viewport),

@@ -9,6 +9,7 @@ import { findArch } from "@/core/arch/arch-view";
 import { isOverlayVisible } from "@/core/scene/scene";
 import { SPACING } from "@/theme/tokens";
 import { ToolRow } from "@/workspace/frame/tool-row";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { useArch, useArchView } from "../hooks/use-arch";
 import { selectMode, setOverlayVisible } from "../store/arch-actions";
@@ -17,6 +18,7 @@ import { JawControl } from "./jaw-control";
 /** Pressing the selected mode returns to navigating. */
 export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }): ReactElement {
   const session = useSession();
+  const { isShort } = useStudyLayout();
   const mode = useArchView("mode");
   const hasArch = useArch() !== undefined;
   const hasLowerArch = useStudyStore((scene) => findArch(scene, "lower") !== undefined);
@@ -26,7 +28,7 @@ export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }):
   return (
     <ToolRow>
       {hasJawControl && <JawControl />}
-      <View style={styles.tools}>
+      <View style={[styles.tools, isShort && styles.narrowTools]}>
         <ToolButton icon={PenTool} label="Draw" onPress={() => selectMode(session, "draw")} />
         <ToolButton
           icon={Ruler}
@@ -44,7 +46,7 @@ export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }):
         <ToolButton
           icon={Flag}
           label="Guides"
-          isSelected={areGuidesVisible}
+          isSelected={hasArch && areGuidesVisible}
           isDisabled={!hasArch}
           onPress={() => setOverlayVisible(session, "guides", !areGuidesVisible)}
         />
@@ -54,6 +56,7 @@ export function ModeRow({ hasJawControl }: { readonly hasJawControl: boolean }):
 }
 
 const styles = StyleSheet.create({
-  // With the row's own gaps, the labels would not fit a width of 320 pt.
-  tools: { flexGrow: 2, flexShrink: 1, flexDirection: "row", gap: 1, marginRight: -SPACING.xs },
+  tools: { flexGrow: 2, flexShrink: 1, flexDirection: "row", gap: SPACING.xs },
+  // With wider gaps, the labels would not fit a width of 320 pt.
+  narrowTools: { gap: 1, marginRight: -SPACING.xs },
 });

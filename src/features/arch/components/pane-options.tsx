@@ -20,7 +20,7 @@ import { editArch, updateArchView } from "../store/arch-actions";
 import { getArchStore, type OptionsPanel } from "../store/arch-store";
 import { AxialHeightSlider, PanoramaThicknessSlider } from "./arch-sliders";
 import { SETTINGS, SettingSlider } from "./setting-slider";
-import { SliderRow } from "./slider-row";
+import { FullWidthRow } from "./full-width-row";
 
 const PANORAMA_MODES = [
   { value: "average", label: "Average" },
@@ -64,9 +64,9 @@ function PanoramaOptions({ arch }: OptionsProps): ReactElement {
   return (
     <>
       <PanoramaThicknessSlider arch={arch} />
-      <SliderRow>
+      <FullWidthRow>
         <SettingSlider name="buccalOffsetMm" />
-      </SliderRow>
+      </FullWidthRow>
       <DoneRow>
         <SegmentedControl
           label="Panorama projection"
@@ -91,18 +91,22 @@ function AxialOptions({ arch }: OptionsProps): ReactElement {
     variant: "secondary",
     size: "medium",
     isDisabled: offsetMm === 0,
-    style: styles.button,
   } as const;
   return (
     <>
       <AxialHeightSlider />
       <ToolRow>
-        <Button label="Back to arch" onPress={returnToArch} {...buttonProps} />
-        <Button label="Move arch here" onPress={moveArch} {...buttonProps} />
+        <Button
+          label="Back to arch"
+          onPress={returnToArch}
+          {...buttonProps}
+          style={[styles.button, styles.firstButton]}
+        />
+        <Button label="Move arch here" onPress={moveArch} {...buttonProps} style={styles.button} />
       </ToolRow>
       <DoneRow>
-        <AppText variant="heading" isCompact>
-          Axial slice
+        <AppText variant="caption" color="textSecondary" isCompact numberOfLines={2}>
+          Height moves the axial slice above or below the arch.
         </AppText>
       </DoneRow>
     </>
@@ -151,5 +155,6 @@ export function PaneOptions({
 
 const styles = StyleSheet.create({
   beforeDone: { flex: 1, marginRight: SPACING.sm },
+  firstButton: { marginRight: SPACING.xs },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

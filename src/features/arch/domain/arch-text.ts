@@ -1,6 +1,14 @@
 import { countUnconfirmedPoints } from "@/core/arch/panorama-nerves";
+import {
+  formatSectionLocation,
+  formatSectionPosition,
+  formatSectionTitle,
+  JAW_NAMES,
+} from "@/core/arch/section-text";
 import { formatCount, formatLengthMm } from "@/core/format/quantities";
+import { estimateWidthEm } from "@/core/overlay/label-metrics";
 import type { Annotation } from "@/core/study/records/annotation";
+import type { SectionLocation } from "@/core/study/records/arch";
 import type { NerveTrace } from "@/core/study/records/nerve-trace";
 
 export const SIDE_NAMES = { right: "Right", left: "Left" } as const;
@@ -8,6 +16,17 @@ export const SIDE_NAMES = { right: "Right", left: "Left" } as const;
 /** "15 mm" or "2.5 mm" */
 export function formatSettingMm(lengthMm: number): string {
   return formatLengthMm(lengthMm, Number.isInteger(lengthMm) ? 0 : 1);
+}
+
+/** Returns the longest name of the section that fits on a line of `widthEm`, or else the shortest. */
+export function fitSectionTitle(location: SectionLocation, widthEm: number): string {
+  const position = formatSectionPosition(location);
+  const titles = [
+    formatSectionLocation(location),
+    formatSectionTitle(location),
+    `${JAW_NAMES[location.jaw]} ${position}`,
+  ];
+  return titles.find((title) => estimateWidthEm(title) <= widthEm) ?? position;
 }
 
 /** "1 distance" or "3 drawings" */

@@ -46,9 +46,13 @@ export function buildNerveHandles(
       radiusPt: NERVE_POINT_RADIUS_PT,
       fillColor: OVERLAY_COLORS.nerve,
     };
+    const fitsBelow = centerPt[1] < viewport.size.heightPt / 2 + NERVE_LABEL_OFFSET_PT;
     const label: OverlayShape = {
       kind: "label",
-      centerPt: addVectors2(centerPt, [0, -NERVE_LABEL_OFFSET_PT]),
+      centerPt: addVectors2(centerPt, [
+        0,
+        fitsBelow ? NERVE_LABEL_OFFSET_PT : -NERVE_LABEL_OFFSET_PT,
+      ]),
       lines: ["Tap the canal"],
       color: OVERLAY_COLORS.invalidMeasurement,
       fontSizePt: NERVE_LABEL_FONT_SIZE_PT,

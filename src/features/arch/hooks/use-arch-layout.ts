@@ -22,7 +22,6 @@ export interface ArchLayout {
 }
 
 const SERIES_ROWS = [
-  ["panorama"],
   ["section-2", "section-1", "section"],
   ["section+1", "section+2", "archAxial"],
 ] as const;
@@ -32,28 +31,33 @@ const LAYOUTS = {
   wideDrawing: { rows: [["archAxial"]], panelCellId: "panorama" },
   single: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 2] },
   largePanorama: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 1.25] },
-  phoneSeries: { rows: SERIES_ROWS, rowFlexes: [0.75, 1, 1] },
-  tabletSeries: { rows: SERIES_ROWS, rowFlexes: [1.2, 1, 1] },
-  wideSeries: {
+  phoneSeries: { rows: [["panorama"], ...SERIES_ROWS], rowFlexes: [0.85, 1, 1] },
+  tabletSeries: { rows: [["panorama"], ...SERIES_ROWS], rowFlexes: [1.2, 1, 1] },
+  widePhoneSeries: { rows: SERIES_ROWS, panelCellId: "panorama" },
+  wideTabletSeries: {
     rows: [["panorama"], ["section-2", "section-1", "section", "section+1", "section+2"]],
     panelCellId: "archAxial",
   },
 } as const satisfies Record<string, ArchLayout>;
 
 export function useArchLayout(): ArchLayout {
-  const { hasSidePanel, isTablet } = useStudyLayout();
+  const { hasSidePanel, isTablet, isShortPortrait } = useStudyLayout();
   const isSeriesShown = useIsSeriesShown();
   const mode = useArchView("mode");
-  const hasArch = useArch() !== undefined;
+  const arch = useArch();
   const hasPinnedSection = useStudyStore(({ view }) => view.arch.pinnedSection !== null);
   const maximizedPaneId = useStudyStore(({ view }) => view.maximizedPaneId);
-  if (mode === "draw" || !(hasArch || hasPinnedSection))
+  if (mode === "draw" || !(arch || hasPinnedSection))
     return hasSidePanel ? LAYOUTS.wideDrawing : LAYOUTS.drawing;
   if (hasSidePanel && maximizedPaneId === "archAxial")
     return { ...LAYOUTS.single, panelCellId: "panorama" };
-  if (isSeriesShown && hasSidePanel) return LAYOUTS.wideSeries;
+  if (!isTablet && maximizedPaneId === "panorama") return LAYOUTS.single;
+  if (isSeriesShown && hasSidePanel)
+    return isTablet ? LAYOUTS.wideTabletSeries : LAYOUTS.widePhoneSeries;
   if (isSeriesShown) return isTablet ? LAYOUTS.tabletSeries : LAYOUTS.phoneSeries;
   if (hasSidePanel) return LAYOUTS.largePanorama;
   const layout = mode === "nerve" ? LAYOUTS.largePanorama : LAYOUTS.single;
-  return { ...layout, isStatusUnderAxial: maximizedPaneId === null };
+  // Accept arch would take half of a small phone's axial pane.
+  const hasRoomForStatus = !(isShortPortrait && arch?.isProposed);
+  return { ...layout, isStatusUnderAxial: hasRoomForStatus && maximizedPaneId === null };
 }

@@ -97,7 +97,7 @@ export const GRAY_VALUES_ARTICLE: Article = {
   title: "Gray values are not HU",
   summary: "What a region’s numbers mean",
   keywords: ["Hounsfield", "density", "ROI", "mean", "SD"],
-  illustration: "surface",
+  illustration: "grayValues",
   caution: "Do not use gray values to grade bone density.",
   sections: [
     {

@@ -11,6 +11,7 @@ import type { OrthogonalPlaneKind } from "@/core/geometry/slice-plane";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
+import { OverlaysSheet } from "./overlays-sheet";
 import { ViewButtons } from "./view-buttons";
 import { ActivePaneSlider, RotationSlider, SlabSlider, ZoomSlider } from "./view-sliders";
 
@@ -30,6 +31,10 @@ const VOLUME_PRESETS = [
   { value: "teeth", label: "Teeth" },
   { value: "xray", label: "X-ray" },
 ] as const;
+
+interface ControlsProps {
+  readonly viewButtons: ReactElement;
+}
 
 function SlabModeControl(): ReactElement {
   const { updateView } = useSession();
@@ -69,7 +74,10 @@ function VolumeTools(): ReactElement {
 }
 
 /** One slider at a time: a tool button swaps the slice slider for its own. */
-function CompactSliceControls({ kind }: { readonly kind: OrthogonalPlaneKind }): ReactElement {
+function CompactSliceControls({
+  kind,
+  viewButtons,
+}: ControlsProps & { readonly kind: OrthogonalPlaneKind }): ReactElement {
   const [selectedTool, setSelectedTool] = useState<(typeof SLIDER_TOOLS)[number] | null>(null);
   return (
     <>
@@ -84,22 +92,23 @@ function CompactSliceControls({ kind }: { readonly kind: OrthogonalPlaneKind }):
             onPress={() => setSelectedTool(tool === selectedTool ? null : tool)}
           />
         ))}
-        {selectedTool?.label === "Slab" ? <SlabModeControl /> : <ViewButtons />}
+        {selectedTool?.label === "Slab" ? <SlabModeControl /> : viewButtons}
       </ToolRow>
     </>
   );
 }
 
 /** Everything at once, for the side panel. */
-function FullControls({ kind }: { readonly kind: OrthogonalPlaneKind | null }): ReactElement {
+function FullControls({
+  kind,
+  viewButtons,
+}: ControlsProps & { readonly kind: OrthogonalPlaneKind | null }): ReactElement {
   return (
     <>
       <ActivePaneSlider />
       {kind && <RotationSlider kind={kind} />}
       {kind && <ZoomSlider kind={kind} />}
-      <ToolRow>
-        <ViewButtons />
-      </ToolRow>
+      <ToolRow>{viewButtons}</ToolRow>
       <SectionHeading title="Slab" />
       <SlabSlider />
       <ToolRow>
@@ -113,18 +122,36 @@ function FullControls({ kind }: { readonly kind: OrthogonalPlaneKind | null }): 
   );
 }
 
-export function NavigateControls(): ReactElement {
-  const { hasSidePanel } = useStudyLayout();
-  const kind = useStudyStore(({ view }) => (view.activePane === "volume" ? null : view.activePane));
-  if (hasSidePanel) return <FullControls kind={kind} />;
-  if (kind) return <CompactSliceControls kind={kind} />;
+function CompactVolumeControls({ viewButtons }: ControlsProps): ReactElement {
   return (
     <>
       <ActivePaneSlider />
       <ToolRow>
         <VolumeTools />
-        <ViewButtons />
+        {viewButtons}
       </ToolRow>
+    </>
+  );
+}
+
+function LayoutControls(props: ControlsProps): ReactElement {
+  const { hasSidePanel } = useStudyLayout();
+  const kind = useStudyStore(({ view }) => (view.activePane === "volume" ? null : view.activePane));
+  if (hasSidePanel) return <FullControls kind={kind} {...props} />;
+  return kind ? (
+    <CompactSliceControls kind={kind} {...props} />
+  ) : (
+    <CompactVolumeControls {...props} />
+  );
+}
+
+/** The Overlays sheet is outside the layout, so that it stays open when the device turns. */
+export function NavigateControls(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <LayoutControls viewButtons={<ViewButtons onOpenOverlays={() => setIsSheetOpen(true)} />} />
+      {isSheetOpen && <OverlaysSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,14 +1,13 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ToolButton } from "@/components/tool-button";
 import { resetPanes } from "@/core/scene/pane-transform";
 import { PLANE_KINDS } from "@/core/scene/plane-axes";
 import type { Scene } from "@/core/scene/scene";
 import type { ViewState } from "@/core/study/records/view-state";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
-import { OverlaysSheet } from "./overlays-sheet";
 
 /** Keeps the crosshair and the window, so that the reader stays on the same anatomy. */
 function resetView({ view }: Scene): ViewState {
@@ -21,19 +20,21 @@ function resetView({ view }: Scene): ViewState {
 }
 
 /** The tool buttons that act on all four panes. */
-export function ViewButtons(): ReactElement {
+export function ViewButtons({
+  onOpenOverlays,
+}: {
+  readonly onOpenOverlays: () => void;
+}): ReactElement {
   const { updateView } = useSession();
   const areOverlaysHidden = useStudyStore(({ view }) => view.areOverlaysHidden);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ToolButton
         icon={areOverlaysHidden ? EyeOff : Eye}
         label="Overlays"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onOpenOverlays}
       />
       <ToolButton icon={RotateCcw} label="Reset" onPress={() => updateView(resetView)} />
-      {isSheetOpen && <OverlaysSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ToolRow } from "@/workspace/frame/tool-row";
 
-/** Gives a slider the height of the tool rows that take its place, so that the panes never resize. */
-export function SliderRow({ children }: { readonly children: ReactNode }): ReactElement {
+/** Gives one control the height of the tool rows that replace it, so that the panes never resize. */
+export function FullWidthRow({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <ToolRow>
       <View style={styles.fill}>{children}</View>
