@@ -1,4 +1,5 @@
 import type { TgpuRoot } from "typegpu";
+import type { Vec3 } from "@/core/geometry/vector";
 
 export class GpuMemoryError extends Error {
   constructor(message: string) {
@@ -20,4 +21,16 @@ export async function allocateChecked<Resource extends { destroy(): void }>(
     throw new GpuMemoryError(error.message);
   }
   return resource;
+}
+
+/** Returns a texture that copies fill and shaders sample. */
+export function createTexture3d(
+  { device }: TgpuRoot,
+  dims: Vec3,
+  format: GPUTextureFormat,
+): GPUTexture {
+  const { TEXTURE_BINDING, COPY_DST, RENDER_ATTACHMENT } = GPUTextureUsage;
+  // Dawn zeroes a texture that is not renderable through one buffer, which it fills on this thread.
+  const usage = TEXTURE_BINDING | COPY_DST | RENDER_ATTACHMENT;
+  return device.createTexture({ dimension: "3d", size: [...dims], format, usage });
 }

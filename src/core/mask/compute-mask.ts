@@ -2,6 +2,7 @@
 import { d, std, tgpu, type TgpuComputePipeline, type TgpuRoot } from "typegpu";
 import type { Vec3 } from "@/core/geometry/vector";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { readBuffer } from "@/core/gpu/read-back";
 import { processInBatches } from "@/core/gpu/submissions";
 import type { VoxelBox } from "@/core/rendering/view-spec";
@@ -96,7 +97,7 @@ export async function computeMask(
   const blockIndices = listBlockIndices({ start, end }).filter(isCandidateBlock);
   const blockCounts = getBlockCounts(grid);
   const blocks = new Map<number, MaskBlock>();
-  await pipeline.initAsync();
+  await compilePipelines([pipeline]);
   const batch = root.createBuffer(BlockBatch).$usage("uniform");
   const packedBlocks = root.createBuffer(PackedBlocks).$usage("storage");
   const boundPipeline = pipeline.with(root.createBindGroup(layout, { batch, packedBlocks }));

@@ -1,5 +1,6 @@
 /** Runs a kernel over the triangles of a surface and reads back what it writes. */
 import { d, tgpu, type TgpuComputePipeline, type TgpuRoot } from "typegpu";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { readBuffer } from "@/core/gpu/read-back";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { buildSurface, type MeshBatch } from "./build-surface";
@@ -50,6 +51,6 @@ export async function readTriangles(
       batch.destroy();
     }
   }
-  await pipeline.initAsync();
+  await compilePipelines([pipeline]);
   await buildSurface(root, plan, readBatch, options);
 }

@@ -37,7 +37,7 @@ const loadContrasts = tgpu.fn(
   return d.vec2f(pixel.original, pixel.original + pixel.correction);
 });
 
-/** No valley ends deeper than the scan's own, because a dark line reads as a gap or a fracture. */
+/** Fills a valley to the scan's own depth, because a dark line reads as a gap or a fracture. */
 const limitCorrection = tgpu.fn(
   [d.vec2i],
   d.f32,

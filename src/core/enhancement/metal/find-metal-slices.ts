@@ -1,5 +1,6 @@
 import { d, std, tgpu } from "typegpu";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { defineGridKernel, dispatchGrid } from "@/core/gpu/passes";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import { submitInBatches } from "@/core/gpu/submissions";
@@ -46,7 +47,7 @@ export async function findMetalSlices(
 ): Promise<number[]> {
   const { root, study } = volume;
   const [columnCount, rowCount, sliceCount] = grid.dims;
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
   const search = root.createUniform(Search, {
     gridToVoxel: createVoxelTransform(grid, study),
     criteria: getMetalCriteria(volume),

@@ -1,5 +1,6 @@
 import { d, std, tgpu, type TgpuBindGroup } from "typegpu";
 import type { VoxelGrid } from "@/core/geometry/voxel-grid";
+import { createTexture3d } from "@/core/gpu/allocation";
 import { getLinearSampler } from "@/core/gpu/samplers";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { convertContrastToIntensity } from "@/core/volume/tissue-levels";
@@ -50,12 +51,7 @@ export function createMetalCorrection(
   { root, study, levels }: GpuVolume,
   grid: VoxelGrid,
 ): MetalCorrection {
-  const texture = root.device.createTexture({
-    dimension: "3d",
-    size: [...grid.dims],
-    format: "r16float",
-    usage: GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.COPY_DST,
-  });
+  const texture = createTexture3d(root, grid.dims, "r16float");
   const placement = root.createUniform(Placement, {
     voxelToGrid: createVoxelTransform(study, grid),
     intensityPerContrast: levels.bone - levels.softTissue,

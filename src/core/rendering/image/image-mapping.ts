@@ -11,7 +11,7 @@ export type RayFunction = (imagePointMm: d.v2f) => d.InferGPU<typeof ImageRay>;
 export const imageRaySlot = tgpu.slot<RayFunction>();
 
 /**
- * All that distinguishes one kind of 2D view from another. Image coordinates are in mm, rightward
+ * The geometry of one kind of 2D view. Image coordinates are in mm, rightward
  * and downward, and do not change as the view pans or zooms.
  */
 export interface ImageMapping {

@@ -1,6 +1,7 @@
 import { d, std, tgpu, type TgpuRoot } from "typegpu";
 import { scaleVector } from "@/core/geometry/vector";
 import { convertVoxelToPatient, countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { dispatchGrid, defineGridKernel } from "@/core/gpu/passes";
 import { readBuffer } from "@/core/gpu/read-back";
 import { cachePerRoot } from "@/core/gpu/root-cache";
@@ -58,7 +59,7 @@ export async function computeBlockMaxima(
     originMm: convertVoxelToPatient(fieldGrid, scaleVector([1, 1, 1], SKIP_BLOCK_SIZE / 2)),
     orientation: fieldGrid.orientation,
   };
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
   const maxima = root.createBuffer(d.arrayOf(d.u32, countVoxels(grid))).$usage("storage");
   try {
     const encoder = root.createCommandEncoder();

@@ -1,7 +1,8 @@
-import { d, tgpu, type TgpuBindGroup, type TgpuRoot } from "typegpu";
+import { d, tgpu, type TgpuBindGroup } from "typegpu";
 import type { SlicePlane } from "@/core/geometry/slice-plane";
 import { countVoxels, type VoxelGrid } from "@/core/geometry/voxel-grid";
-import { allocateChecked } from "@/core/gpu/allocation";
+import { allocateChecked, createTexture3d } from "@/core/gpu/allocation";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { dispatchGrid } from "@/core/gpu/passes";
 import { alignRowByteLength } from "@/core/gpu/read-back";
 import { getLinearSampler } from "@/core/gpu/samplers";
@@ -104,29 +105,20 @@ function planFieldGrid(study: VoxelGrid): VoxelGrid {
   return reduceGrid(study, Math.cbrt(volumeMm3 / REDUCED_VOXEL_COUNT));
 }
 
-function createDensityTexture({ device }: TgpuRoot, { dims }: VoxelGrid): GPUTexture {
-  return device.createTexture({
-    dimension: "3d",
-    size: [...dims],
-    format: "r8unorm",
-    usage: GPUTextureUsage.TEXTURE_BINDING | GPUTextureUsage.COPY_DST,
-  });
-}
-
 export async function createDensityField(
   volume: GpuVolume,
   signal: AbortSignal,
 ): Promise<DensityField> {
   const { root, study, levels } = volume;
   const grid = planFieldGrid(study);
-  await getReductionPipeline(root).initAsync();
-  const densities = await allocateChecked(root, () => createDensityTexture(root, grid));
+  await compilePipelines([getReductionPipeline(root)]);
+  const densities = await allocateChecked(root, () => createTexture3d(root, grid.dims, "r8unorm"));
   try {
     await fillDensities(volume, grid, densities, signal);
     const blocks = await computeBlockMaxima(root, grid, densities.createView());
     throwIfAborted(signal);
 
-    const blockMaxima = createDensityTexture(root, blocks.grid);
+    const blockMaxima = createTexture3d(root, blocks.grid.dims, "r8unorm");
     const [bytesPerRow, rowsPerImage] = blocks.grid.dims;
     const dataLayout = { bytesPerRow, rowsPerImage };
     root.device.queue.writeTexture({ texture: blockMaxima }, blocks.values, dataLayout, [

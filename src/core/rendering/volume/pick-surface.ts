@@ -2,6 +2,7 @@ import { d, tgpu } from "typegpu";
 import { getPlaneNormal } from "@/core/geometry/slice-plane";
 import { translatePoint, type Vec2, type Vec3 } from "@/core/geometry/vector";
 import { convertScreenToPatient } from "@/core/geometry/viewport";
+import { compilePipelines } from "@/core/gpu/compile-pipelines";
 import { cachePerRoot } from "@/core/gpu/root-cache";
 import type { GpuVolume } from "@/core/volume/gpu-volume";
 import type { VolumeViewSpec } from "../view-spec";
@@ -28,7 +29,7 @@ export async function pickSurface(
 ): Promise<Vec3 | null> {
   const { root } = volume;
   const { plane, size } = spec.viewport;
-  await getPipeline(root).initAsync();
+  await compilePipelines([getPipeline(root)]);
   const sceneValue = encodeScene(volume, field, spec, { widthPx: 1, heightPx: 1 });
   const scene = root.createUniform(VolumeScene, sceneValue);
   const uv: Vec2 = [positionPt[0] / size.widthPt, positionPt[1] / size.heightPt];
