@@ -37,6 +37,8 @@ interface Reslicer {
 }
 
 const MIN_DITHERED_STEP_COUNT = 24;
+/** With coarser voxels, dithering shows as ripples in thin cortex. */
+const MAX_DITHERED_PITCH_MM = 0.35;
 /** An average of fewer samples would be visibly noisier than that of every voxel. */
 const MIN_STRIDED_STEP_COUNT = 64;
 const NO_ENHANCEMENT: Enhancement = { superResolutionStrength: 0, metalReductionStrength: 0 };
@@ -64,7 +66,9 @@ export function countSlabSteps(mapping: ImageMapping, slab: Slab): number {
 function selectFilter({ mapping, slab }: ResliceRequest): VoxelFilter {
   const stepCount = countSlabSteps(mapping, slab);
   if (stepCount < 2 && !mapping.isVoxelAligned) return "cubic";
-  const canDither = slab.mode === "average" || mapping.isVoxelAligned;
+  const canDither =
+    mapping.isVoxelAligned ||
+    (slab.mode === "average" && mapping.pitchMm[2] <= MAX_DITHERED_PITCH_MM);
   if (canDither && stepCount >= MIN_DITHERED_STEP_COUNT) return "dithered";
   return mapping.isVoxelAligned ? "aligned" : "linear";
 }
