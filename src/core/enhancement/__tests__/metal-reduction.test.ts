@@ -47,6 +47,20 @@ function computeError(values: ArrayLike<number>, isInRegion: Region) {
   );
 }
 
+/** How much darker each pixel is than both pixels two away, on the line where that is most. */
+function listValleyDepths(values: ArrayLike<number>) {
+  const offsets = [1, JAW_SIZE - 1, JAW_SIZE, JAW_SIZE + 1].map((step) => 2 * step);
+  return Array.from(values, (value, index) =>
+    Math.max(
+      0,
+      ...offsets.map(
+        (offset) =>
+          Math.min(values[index - offset] ?? value, values[index + offset] ?? value) - value,
+      ),
+    ),
+  );
+}
+
 describe("a corrected slice", () => {
   let corrected: Int16Array;
   let neighbor: Int16Array;
@@ -75,6 +89,19 @@ describe("a corrected slice", () => {
     expect(Math.min(...darkenedValues)).toBeGreaterThan(-100);
   });
 
+  test("has a deeper valley than the scan at under 0.25% of its pixels", () => {
+    const originalDepths = listValleyDepths(STREAKED);
+
+    const increases = listValleyDepths(corrected).map(
+      (depth, index) => depth - originalDepths[index],
+    );
+
+    // The soft tissue itself varies by 40.
+    expect(
+      selectPixels(increases, isOutsideMetal).filter((depth) => depth > 40).length,
+    ).toBeLessThan(0.0025 * JAW_SIZE ** 2);
+  });
+
   test("keeps the metal as it was", () => {
     const isInMetal: Region = (x, y) => computeDistanceToFillingMm(x, y) < -JAW_PIXEL_MM / 2;
 
@@ -84,6 +111,21 @@ describe("a corrected slice", () => {
   test("leaves the next slice, which has no metal, unchanged", () => {
     expect([...neighbor]).toEqual([...CLEAN]);
   });
+});
+
+test("air beside a crown that is barely metal stays air", async () => {
+  const slice = CLEAN.map((_, index) => {
+    const [x, y] = [index % JAW_SIZE, Math.floor(index / JAW_SIZE)];
+    if (Math.hypot(x - 26, y - 30) < 1.5) return 6500;
+    return [26, 35].some((toothX) => Math.hypot(x - toothX, y - 30) < 4) ? 3800 : -1000;
+  });
+  const renderer = await createStackRenderer([slice, ...repeatSlice(CLEAN, 5)]);
+
+  const [corrected] = await readEnhancedValues(renderer, { metalReductionStrength: 1 });
+
+  const isFarFromTeeth: Region = (x, y) =>
+    [26, 35].every((toothX) => Math.hypot(x - toothX, y - 30) > 6);
+  expect(Math.max(...selectPixels(corrected, isFarFromTeeth))).toBeLessThan(-950);
 });
 
 test("a coronal view shows the correction", async () => {
