@@ -4,7 +4,7 @@ import type { Services } from "@/core/services";
 import { createGpuRoot } from "./gpu-root";
 import { cachePerKey } from "./root-cache";
 
-export interface DeviceLease {
+interface DeviceLease {
   /** Requests the device on first use, and again after it is lost or detached. */
   getRoot(): Promise<TgpuRoot>;
   /** Stops sharing the device that `pendingRoot` gives: the caller now has to destroy it. */

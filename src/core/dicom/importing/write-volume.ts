@@ -13,7 +13,7 @@ import { computeCommonRescale, hasUniformRescale, REQUANTIZED_FORMAT } from "../
 import { decodeStoredValue } from "../pixels/stored-values";
 import { requireFreeSpace } from "../pixels/unpack-input";
 import type { Frame, Rescale } from "../scanning/frame";
-import { hasInvertedPolarity } from "../scanning/image-instance";
+import { hasInvertedPolarity, isEncapsulated } from "../scanning/image-instance";
 import type { ImportServices } from "../scanning/input-file";
 import type { AcceptedSeries } from "../scanning/series";
 import { createSeriesHash } from "./series-checksum";
@@ -79,7 +79,10 @@ async function copyVoxels(
   options: JobOptions,
 ): Promise<Checksums> {
   const { frames, grid } = series;
-  const hash = createSeriesHash(services.codecs, DEFERRED_HASH_BYTE_LENGTH);
+  // A kernel's buffers take the memory that deferred frames would.
+  const runsKernel =
+    downsampleFactor > 1 || commonRescale !== null || isEncapsulated(frames[0].instance);
+  const hash = createSeriesHash(services.codecs, runsKernel ? 0 : DEFERRED_HASH_BYTE_LENGTH);
   const writes = createBackgroundQueue(MAX_PENDING_WRITE_COUNT);
   let volumeCrc32 = 0;
 

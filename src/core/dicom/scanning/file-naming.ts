@@ -1,5 +1,5 @@
 /** What the paths of a series' files suggest about another file. It never orders slices. */
-export interface FileNaming {
+interface FileNaming {
   /** True when the names count up or down with the slices. */
   readonly isSequential: boolean;
   /** True when `path` could name the slice before the first or after the last. */
