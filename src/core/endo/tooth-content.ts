@@ -5,7 +5,7 @@ import { convertPatientToScreen, type ViewSize } from "@/core/geometry/viewport"
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { PathShape } from "@/core/overlay/overlay-shape";
 import type { MeshViewSpec, Tube } from "@/core/rendering/view-spec";
-import { computeCameraAngles, createCameraViewport } from "@/core/scene/camera";
+import { computeCameraAngles, createCameraViewport, type CameraFraming } from "@/core/scene/camera";
 import { PLANE_TITLES } from "@/core/scene/plane-axes";
 import { isOverlayVisible, type Scene, type ViewContent } from "@/core/scene/scene";
 import type { SliceDefinition } from "@/core/scene/slice-content";
@@ -28,6 +28,8 @@ const TOOTH_FIELD_WIDTH_MM = 19;
 const TOOTH_FIELD_MARGIN_MM = 4;
 /** Holds the whole tooth wherever on it the target is. */
 const TARGET_FIELD_MM: Vec2 = [32, 46];
+/** The 3D view is upright in the patient, so a tilted tooth is wider there than on its planes. */
+const SURFACE_WIDTH_FACTOR = 1.25;
 const TRACE_DIAMETER_MM = 0.4;
 
 function getFieldMm({ frame }: EndoTooth): Vec2 {
@@ -86,10 +88,11 @@ export function buildToothSurface(
   tooth: EndoTooth,
   size: ViewSize,
 ): ViewContent<MeshViewSpec> {
-  const framing = {
+  const [widthMm, heightMm] = getFieldMm(tooth);
+  const framing: CameraFraming = {
     paneId: TOOTH_PANE_IDS.surface,
     centerMm: getToothCenterMm(tooth),
-    fieldMm: getFieldMm(tooth),
+    fieldMm: [widthMm * SURFACE_WIDTH_FACTOR, heightMm],
     defaultAngles:
       tooth.frame && computeCameraAngles(createAlignedPlane(tooth.frame, "sagittal", 0)),
   };

@@ -4,7 +4,6 @@ import type { ViewSize } from "@/core/geometry/viewport";
 import { isMaskEmpty } from "@/core/mask/mask";
 import type { MeshViewSpec } from "@/core/rendering/view-spec";
 import { moveCrosshair } from "@/core/scene/crosshair";
-import { getTiledFieldMm } from "@/core/scene/orthogonal-slice";
 import type { Scene, ViewContent } from "@/core/scene/scene";
 import {
   buildSegmentSurfaces,
@@ -39,10 +38,8 @@ interface SegmentPanesProps {
 }
 
 function getSliceWithWarnings(scene: Scene): SliceDefinition {
-  const slice = getSegmentsSlice(scene);
   return {
-    ...slice,
-    minFieldMm: scene.view.maximizedPaneId === SLICE_CELL_ID ? undefined : getTiledFieldMm(slice),
+    ...getSegmentsSlice(scene),
     buildShapes: (viewport) => buildWarningRings(scene, viewport, MAX_WARNING_DISTANCE_MM),
   };
 }
