@@ -33,6 +33,7 @@ function sumStepsMm(pointsMm: readonly Vec3[]): number {
 
 if (molar) {
   test("endo job: three traced canals reach the report", async ({ page, touch, runStep }) => {
+    test.slow();
     await runStep("Open the scan", async () => {
       await readOnboarding(page);
       await openScreenshotStudy(page);

@@ -13,6 +13,7 @@ import type { SharedFile } from "@/core/services";
 import { getExportFile } from "@/core/study/exports/export-jobs";
 import type { JobOptions } from "@/core/tasks/job-options";
 import { SIZES, SPACING } from "@/theme/tokens";
+import { useWindowLayout } from "@/theme/window-layout";
 import { useStudyStore } from "@/workspace/session/session-context";
 import { StlOptionFields } from "./stl-option-fields";
 import { StlStatus } from "./stl-status";
@@ -37,6 +38,7 @@ export function StlExportSheet({
   ...props
 }: StlExportSheetProps): ReactElement {
   const services = useServices();
+  const { isShort } = useWindowLayout();
   const showToast = useShowToast();
   const { root, study } = useStudyStore(({ renderer }) => renderer.volume);
   const [surfaces] = useState(props.surfaces);
@@ -70,6 +72,16 @@ export function StlExportSheet({
   }
 
   const hasChecklist = surfaces.length > 1 || (surfaces.length === 1 && footnote !== undefined);
+  // In a short window the list follows the options, which it would push out of view.
+  const checklist = hasChecklist && (
+    <SurfaceChecklist
+      surfaces={surfaces}
+      footnote={footnote}
+      excludedIds={excludedIds}
+      onChange={setExcludedIds}
+      isDisabled={isWriting}
+    />
+  );
   const buttonProps = { isDisabled: !canExport, style: styles.button };
   const footer = (
     <>
@@ -101,17 +113,10 @@ export function StlExportSheet({
           message="This study is a reduced-resolution preview, so its surfaces are coarser than the scan."
         />
       )}
-      {hasChecklist && (
-        <SurfaceChecklist
-          surfaces={surfaces}
-          footnote={footnote}
-          excludedIds={excludedIds}
-          onChange={setExcludedIds}
-          isDisabled={isWriting}
-        />
-      )}
+      {!isShort && checklist}
       <StlOptionFields options={options} onChange={setOptions} isDisabled={isWriting} />
       {fullDetailText !== undefined && <Banner tone="neutral" message={fullDetailText} />}
+      {isShort && checklist}
     </Sheet>
   );
 }

@@ -63,7 +63,7 @@ export function StlOptionFields({
   isDisabled,
 }: StlOptionFieldsProps): ReactElement {
   return (
-    <>
+    <View style={styles.fields}>
       <OptionField
         label="Style"
         options={STYLE_OPTIONS}
@@ -78,10 +78,12 @@ export function StlOptionFields({
         isDisabled={isDisabled}
         onChange={(stride) => onChange({ ...options, stride })}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm },
+  // The two fields share a row in a wide sheet.
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  field: { flexGrow: 1, flexBasis: 240, gap: SPACING.sm },
 });
