@@ -4,11 +4,9 @@ export function clampValue(value: number, minimum: number, maximum: number): num
 }
 
 export function convertToRadians(angleDeg: number): number {
-  "worklet";
   return (angleDeg * Math.PI) / 180;
 }
 
 export function convertToDegrees(angleRad: number): number {
-  "worklet";
   return (angleRad * 180) / Math.PI;
 }

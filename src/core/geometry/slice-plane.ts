@@ -31,20 +31,17 @@ export function createOrthogonalPlane(kind: OrthogonalPlaneKind, originMm: Vec3)
 
 /** Returns the unit normal that points into the screen, away from the viewer. */
 export function getPlaneNormal(plane: SlicePlane): Vec3 {
-  "worklet";
   return computeCross(plane.rightAxis, plane.downAxis);
 }
 
 /** `planePointMm` is measured from the plane's origin along its right and down axes. */
 export function convertPlaneToPatient(plane: SlicePlane, planePointMm: Vec2): Vec3 {
-  "worklet";
   const alongRightMm = translatePoint(plane.originMm, plane.rightAxis, planePointMm[0]);
   return translatePoint(alongRightMm, plane.downAxis, planePointMm[1]);
 }
 
 /** Projects `pointMm` along the plane's normal. */
 export function convertPatientToPlane(plane: SlicePlane, pointMm: Vec3): Vec2 {
-  "worklet";
   const offsetMm = subtractVectors(pointMm, plane.originMm);
   return [computeDot(offsetMm, plane.rightAxis), computeDot(offsetMm, plane.downAxis)];
 }
@@ -55,6 +52,5 @@ export function projectOnPlane(plane: SlicePlane, pointMm: Vec3): Vec3 {
 
 /** Positive when `pointMm` is behind the plane, as the viewer sees it. */
 export function computeSignedDistanceMm(plane: SlicePlane, pointMm: Vec3): number {
-  "worklet";
   return computeDot(subtractVectors(pointMm, plane.originMm), getPlaneNormal(plane));
 }

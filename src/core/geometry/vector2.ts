@@ -2,7 +2,6 @@ import { clampValue } from "./scalar";
 import type { Vec2 } from "./vector";
 
 export function addVectors2(a: Vec2, b: Vec2): Vec2 {
-  "worklet";
   return [a[0] + b[0], a[1] + b[1]];
 }
 

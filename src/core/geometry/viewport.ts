@@ -19,7 +19,6 @@ export interface Viewport {
 
 /** `positionPt` is measured from the view's top-left corner. */
 export function convertScreenToPatient({ plane, size, mmPerPt }: Viewport, positionPt: Vec2): Vec3 {
-  "worklet";
   return convertPlaneToPatient(plane, [
     (positionPt[0] - size.widthPt / 2) * mmPerPt,
     (positionPt[1] - size.heightPt / 2) * mmPerPt,
@@ -27,7 +26,6 @@ export function convertScreenToPatient({ plane, size, mmPerPt }: Viewport, posit
 }
 
 export function convertPatientToScreen({ plane, size, mmPerPt }: Viewport, pointMm: Vec3): Vec2 {
-  "worklet";
   const [rightMm, downMm] = convertPatientToPlane(plane, pointMm);
   return [size.widthPt / 2 + rightMm / mmPerPt, size.heightPt / 2 + downMm / mmPerPt];
 }

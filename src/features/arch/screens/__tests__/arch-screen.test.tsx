@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { createRenderer, type Renderer } from "@/core/rendering/renderer";
 import type { StudySession } from "@/workspace/session/study-session";
 import { getArch, getSection } from "@test/arch-session";
@@ -66,6 +67,18 @@ test.each([
   await pressButton(name);
 
   expect(getArch(session).pointsMm).toHaveLength(pointCount + change);
+});
+
+test("an open sheet stays open when the device turns", async () => {
+  await openArch();
+  await fireEvent.press(screen.getByRole("switch", { name: "Measure" }));
+  await pressButton("List");
+  const portrait = Dimensions.get("window");
+  const landscape = { ...portrait, width: portrait.height, height: portrait.width };
+
+  for (const window of [landscape, portrait]) await act(() => Dimensions.set({ window }));
+
+  expect(screen.getByText("Nothing measured yet")).toBeOnTheScreen();
 });
 
 test("confirming a nerve point opens the section of the next unconfirmed one", async () => {
