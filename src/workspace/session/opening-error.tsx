@@ -2,11 +2,13 @@ import FileX from "lucide-react-native/icons/file-x";
 import MonitorOff from "lucide-react-native/icons/monitor-off";
 import type { ReactElement } from "react";
 import { ErrorState } from "@/components/error-state";
+import { useServices } from "@/components/services-context";
 import { useAppNavigation } from "@/components/use-app-navigation";
 import { useOpenSource } from "@/components/use-open-source";
 import { GpuMemoryError } from "@/core/gpu/allocation";
 import { GpuUnavailableError } from "@/core/gpu/gpu-root";
 import { ServiceError } from "@/core/services";
+import { readStudy } from "@/core/study/library/study-repository";
 
 interface OpeningErrorProps {
   readonly studyId: string;
@@ -19,11 +21,19 @@ function isDamagedCopyError(error: unknown): boolean {
 }
 
 export function OpeningError({ studyId, error, onRetry }: OpeningErrorProps): ReactElement {
+  const { files } = useServices();
   const navigation = useAppNavigation();
-  const { openSourceSheet, sourceSheet } = useOpenSource((sources) =>
+  const { openSourceSheet, openSampleStudy, sourceSheet } = useOpenSource((sources) =>
     navigation.replace("Import", { sources, reselectedStudyId: studyId }),
   );
   const backAction = { label: "Back to Library", onPress: () => navigation.goBack() };
+
+  /** The sample's source is inside the app, where no picker reaches. */
+  async function reselectSource(): Promise<void> {
+    const study = await readStudy(files, studyId).catch(() => null);
+    if (study?.isSynthetic) openSampleStudy();
+    else openSourceSheet();
+  }
 
   if (error instanceof GpuUnavailableError) {
     return (
@@ -43,7 +53,7 @@ export function OpeningError({ studyId, error, onRetry }: OpeningErrorProps): Re
           icon={FileX}
           title="Lamina’s copy of this scan is damaged"
           message="Your original files and saved states are untouched. Select the original files again to repair the copy."
-          actions={[{ label: "Reselect source", onPress: openSourceSheet }, backAction]}
+          actions={[{ label: "Reselect source", onPress: () => void reselectSource() }, backAction]}
         />
         {sourceSheet}
       </>
