@@ -122,8 +122,8 @@ export function startPanoramaNerveDrag(
 }
 
 /**
- * Confirms the point under the finger and moves it. Elsewhere, a touch brings the section's
- * unconfirmed point there, or else adds one. Returns null where the section does not tell the side.
+ * Moves a nearby point, or else the section's unconfirmed point, to the finger and confirms it.
+ * With neither, it adds a point. Returns null where the section does not tell the side.
  */
 export function startSectionNerveDrag(
   session: StudySession,
@@ -141,18 +141,11 @@ export function startSectionNerveDrag(
     isConfirmed: true,
   });
 
-  if (index >= 0) {
-    const grabbed = points[index];
-    const movePoint = (pointer: PanePointer): ReviewDocument =>
-      grabbed.isConfirmed && pointer.isTap
-        ? document
-        : replaceNervePoint(document, grabbed, createPoint(pointer));
-    return { ...startPlacementDrag(session, start, movePoint), handlePt: handlesPt[index] };
-  }
-  const unconfirmed = findUnconfirmedPoint(points);
-  if (unconfirmed) {
+  // The point keeps no offset from the finger: a tap beside its ring says where the canal is.
+  const movedPoint = index >= 0 ? points[index] : findUnconfirmedPoint(points);
+  if (movedPoint) {
     return startPlacementDrag(session, start, (pointer) =>
-      replaceNervePoint(document, unconfirmed, createPoint(pointer)),
+      replaceNervePoint(document, movedPoint, createPoint(pointer)),
     );
   }
   const side = source.section && getSide(source.section);

@@ -64,16 +64,21 @@ test("points placed out of order are joined along the canal", () => {
   expect(positionsMm).toEqual([-70, -60, -50, -40]);
 });
 
-test("a tap on the section moves its unconfirmed point there and confirms it", () => {
-  const session = createSession();
-  touchPanorama(session, [-47, 12, 0]);
+test.each([1, 4])(
+  "a tap %d mm from the section's unconfirmed point confirms it at the tap",
+  (buccalMm) => {
+    const session = createSession();
+    touchPanorama(session, [-47, 12, 0]);
 
-  touchSection(session, getJawPointMm(-47, 4, -22));
+    touchSection(session, getJawPointMm(-47, buccalMm, -22));
 
-  const { points } = getTraces(session)[0];
-  expect(points).toMatchObject([{ isConfirmed: true }]);
-  expect(computeDistance(points[0].positionMm, getJawPointMm(-47, 4, -22))).toBeLessThan(0.2);
-});
+    const { points } = getTraces(session)[0];
+    expect(points).toMatchObject([{ isConfirmed: true }]);
+    expect(computeDistance(points[0].positionMm, getJawPointMm(-47, buccalMm, -22))).toBeLessThan(
+      0.2,
+    );
+  },
+);
 
 test("a confirmed point that is dragged on the panorama keeps its depth but is unconfirmed", () => {
   const session = createSession();
