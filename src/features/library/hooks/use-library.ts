@@ -1,7 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { useServices } from "@/components/services-context";
-import { useAsyncValue } from "@/components/use-async-value";
 import { measureDirectory } from "@/core/study/library/storage-usage";
 import { listStudies, type StudyListing } from "@/core/study/library/study-repository";
 import { STUDIES_DIRECTORY_NAME } from "@/core/study/study-paths";
@@ -17,6 +16,7 @@ interface Library {
 export function useLibrary(): Library {
   const { files } = useServices();
   const [listing, setListing] = useState<Library["listing"]>("loading");
+  const [storedByteCount, setStoredByteCount] = useState<number | null>(null);
   const latestRequestIdRef = useRef(0);
 
   const reloadLibrary = useCallback(() => {
@@ -28,10 +28,18 @@ export function useLibrary(): Library {
   }, [files]);
   useFocusEffect(reloadLibrary);
 
-  const storedByteCount = useAsyncValue(
-    useCallback(async () => {
-      if (typeof listing === "string") return null;
-      return measureDirectory(files, `${files.dataDirectory}/${STUDIES_DIRECTORY_NAME}`);
+  useFocusEffect(
+    useCallback(() => {
+      if (typeof listing === "string") return undefined;
+      const controller = new AbortController();
+      const directory = `${files.dataDirectory}/${STUDIES_DIRECTORY_NAME}`;
+      // A failed or canceled measurement leaves the previous figure.
+      measureDirectory(files, directory, controller.signal).then(
+        setStoredByteCount,
+        () => undefined,
+      );
+      // Measuring a large Library must not slow down the study that opens.
+      return () => controller.abort();
     }, [files, listing]),
   );
   return { listing, storedByteCount, reloadLibrary };
