@@ -18,7 +18,13 @@ export function Badge({ label, tone = "accent", icon }: BadgeProps): ReactElemen
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size={13} color={foreground} />}
-        <AppText variant="smallLabel" color={foreground} isCompact style={styles.label}>
+        <AppText
+          variant="smallLabel"
+          color={foreground}
+          isCompact
+          adjustsFontSizeToFit
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

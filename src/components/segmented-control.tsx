@@ -70,6 +70,7 @@ export function SegmentedControl<Value extends string | number>({
             <View
               style={[
                 styles.thumb,
+                fontScale > 1 && styles.unpadded,
                 { backgroundColor: isSelected ? colors.accent : colors.surfaceMuted },
               ]}
             >
@@ -103,5 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field - THUMB_INSET_PT,
   },
+  unpadded: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

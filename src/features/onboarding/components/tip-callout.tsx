@@ -6,6 +6,7 @@ import {
   View,
   type LayoutRectangle,
 } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -31,6 +32,7 @@ export function TipCallout({
   onDisableTips,
 }: TipCalloutProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [layer, setLayer] = useState<AnchorView | null>(null);
   const [layerFrame, setLayerFrame] = useState<LayoutRectangle | null>(null);
   const anchorFrame = useAnchorFrame(anchor, layer);
@@ -45,7 +47,7 @@ export function TipCallout({
     <View
       ref={setLayer}
       onLayout={(event) => setLayerFrame(event.nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, styles.layer]}
+      style={[StyleSheet.absoluteFill, styles.layer, { right: insets.right }]}
     >
       {placement && (
         <ColorSchemeContext value="light">
