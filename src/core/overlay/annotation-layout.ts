@@ -17,6 +17,7 @@ import {
   LABEL_GAP_PT,
   type Box,
 } from "./label-placement";
+import { buildNerveRings } from "./nerve-rings";
 import { SIDE_LABEL_HEIGHT_FRACTION } from "./orientation-labels";
 import { OVERLAY_COLORS } from "./overlay-colors";
 import type { LabelShape } from "./overlay-shape";
@@ -104,15 +105,24 @@ function layOutAnnotation(
   return { ...layout, label: { kind: "label", centerPt, lines, color, fontSizePt } };
 }
 
+/** The orientation labels, and the nerve rings, at which a ridge height ends. */
+function listFixedObstacles({ document }: Scene, viewport: Viewport): Box[] {
+  const { widthPt, heightPt } = viewport.size;
+  const edgeLabelBoxes = [0, widthPt].map((x) =>
+    createCenteredBox([x, heightPt * SIDE_LABEL_HEIGHT_FRACTION], EDGE_LABEL_AREA),
+  );
+  const ringBoxes = buildNerveRings(document.nerveTraces, viewport).map(({ centerPt, radiusPt }) =>
+    getBoundingBox([centerPt], radiusPt + LABEL_MARGIN_PT),
+  );
+  return [...edgeLabelBoxes, ...ringBoxes];
+}
+
 /** Lays out the visible annotations of the viewport's plane, the draft included. */
 export function layOutAnnotations(scene: Scene, viewport: Viewport): AnnotationLayout[] {
   const { view, document, draftAnnotation, study } = scene;
   if (!isOverlayVisible(view, "measurements")) return [];
   const annotations = document.annotations.concat(draftAnnotation ?? []);
-  const { widthPt, heightPt } = viewport.size;
-  const obstacles = [0, widthPt].map((x) =>
-    createCenteredBox([x, heightPt * SIDE_LABEL_HEIGHT_FRACTION], EDGE_LABEL_AREA),
-  );
+  const obstacles = listFixedObstacles(scene, viewport);
   return filterAnnotationsOnPlane(annotations, viewport.plane, study).map((annotation) => {
     const recentObstacles = obstacles.slice(-MAX_OBSTACLE_COUNT);
     const layout = layOutAnnotation(scene, annotation, viewport, recentObstacles);

@@ -126,6 +126,24 @@ describe("annotation labels", () => {
     expect(computeOverlapArea(getLabelBox(first, 0), getLabelBox(second, 0))).toBe(0);
   });
 
+  test("avoid a nerve ring", () => {
+    const points = [{ positionMm: [10, 4, 0], isConfirmed: true }] as const;
+    const scene = createPhantomScene({
+      annotations: [
+        createAnnotation("distance", [
+          [0, 0],
+          [0, 8],
+        ]),
+      ],
+      nerveTraces: [{ id: "trace", side: "left", diameterMm: 3, points }],
+    });
+
+    const [{ label }] = layOutAnnotations(scene, viewport);
+
+    // The ring is to the right of the line, which is at 100 pt.
+    expect(label?.centerPt[0]).toBeLessThan(100);
+  });
+
   test("stay inside the pane", () => {
     const [label] = layOutLabels(
       createAnnotation("distance", [
