@@ -9,7 +9,9 @@ import { getPoint, type TouchDriver } from "./touch-driver";
 const MODEL_TIMEOUT_MS = 120_000;
 /** About 2 mm, in moves that are too slow for a fling. */
 const DEPTH_DRAG = { distancePt: 52, stepCount: 13 };
-const MAX_CANAL_SHIFT_MM = 3;
+const MAX_START_ERROR_MM = 3;
+/** Between two depths. A larger value lets a trace jump to the next canal where its pulp ends. */
+const MAX_CANAL_SHIFT_MM = 1.2;
 const CANAL_WIDTH_MM = 1;
 
 const isPulpPink: ColorPredicate = (red, green, blue) => red - green > 30 && blue > green;
@@ -21,9 +23,13 @@ export async function findTooth(page: Page): Promise<void> {
 }
 
 /** Returns the center of the pulp that is nearest to `expectedMm`, or else `expectedMm`. */
-async function findCanalOffsetMm(page: Page, expectedMm: Vec2): Promise<Vec2> {
+async function findCanalOffsetMm(
+  page: Page,
+  expectedMm: Vec2,
+  maxDistanceMm: number,
+): Promise<Vec2> {
   const pulpMm = await findColorOffsetsMm(getPane(page, "tooth-axial"), isPulpPink);
-  const nearestIndex = findNearestPointIndex(pulpMm, expectedMm, MAX_CANAL_SHIFT_MM);
+  const nearestIndex = findNearestPointIndex(pulpMm, expectedMm, maxDistanceMm);
   if (nearestIndex < 0) return expectedMm;
   const [x, y] = computeCentroid(
     pulpMm
@@ -52,7 +58,8 @@ export async function traceCanal(
       const start = await getPoint(depthSlider);
       await touch.drag([start, { ...start, x: start.x - DEPTH_DRAG.distancePt }], DEPTH_DRAG);
     }
-    offsetMm = await findCanalOffsetMm(page, offsetMm);
+    const maxDistanceMm = pointsMm.length === 0 ? MAX_START_ERROR_MM : MAX_CANAL_SHIFT_MM;
+    offsetMm = await findCanalOffsetMm(page, offsetMm, maxDistanceMm);
     const depthMm = parseFloat(String(await depthSlider.getAttribute("aria-valuetext")));
     await touch.tap(await locateOffset(getPane(page, "tooth-axial"), offsetMm));
     pointsMm.push([...offsetMm, depthMm]);

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { TICK_SPACING_PT } from "@/components/ruler-paths";
 import { RulerSlider } from "@/components/ruler-slider";
 import {
   DEPTH_MARGIN_MM,
@@ -22,7 +23,9 @@ import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { moveFocus, updateEndoView } from "../store/endo-store";
 
 const DEPTH_STEP_MM = 0.1;
-const DRAG_DISTANCE_PER_STEP_PT = 2;
+const DRAG_DISTANCE_PER_DEPTH_STEP_PT = 2;
+/** Puts a tick at every 3°, and so at 0°. */
+const DRAG_DISTANCE_PER_DEG_PT = TICK_SPACING_PT / 3;
 /** One slider turns both long planes, so the switch skips the second. */
 const ALIGNED_SLIDER_KINDS = ["axial", "sagittal"] as const;
 
@@ -37,7 +40,7 @@ function RotationSlider(): ReactElement {
       minimum={-MAX_TOOTH_ROTATION_DEG}
       maximum={MAX_TOOTH_ROTATION_DEG}
       step={1}
-      ptPerStep={DRAG_DISTANCE_PER_STEP_PT}
+      ptPerStep={DRAG_DISTANCE_PER_DEG_PT}
       markerColor={OVERLAY_COLORS.sagittal}
       onChange={(value) => updateEndoView(session, { rotationDeg: value })}
     />
@@ -56,7 +59,7 @@ function DepthSlider({ frame }: { readonly frame: ToothFrame }): ReactElement {
       minimum={-DEPTH_MARGIN_MM}
       maximum={Math.floor(frame.lengthMm) + DEPTH_MARGIN_MM}
       step={DEPTH_STEP_MM}
-      ptPerStep={DRAG_DISTANCE_PER_STEP_PT}
+      ptPerStep={DRAG_DISTANCE_PER_DEPTH_STEP_PT}
       markerColor={OVERLAY_COLORS.axial}
       onChange={(value) =>
         updateEndoView(session, { focusOffsetMm: moveFocusToDepth(frame, focusOffsetMm, value) })
