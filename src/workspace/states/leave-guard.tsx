@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { hasUnsavedEdits } from "@/workspace/session/study-store";
@@ -9,7 +14,12 @@ export function LeaveGuard(): ReactElement | null {
   const navigation = useNavigation();
   const session = useSession();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(useStudyStore(hasUnsavedEdits), ({ data }) => setPendingAction(data.action));
+  usePreventRemove(useStudyStore(hasUnsavedEdits), ({ data }) => {
+    // "Open in Lamina" can arrive while Export or Help covers this screen and its dialog.
+    if (!navigation.isFocused())
+      navigation.dispatch(StackActions.popTo("Study", {}, { merge: true }));
+    setPendingAction(data.action);
+  });
 
   if (!pendingAction) return null;
   const leaveStudy = (): void => {
