@@ -8,7 +8,7 @@ import type { VoxelGrid } from "@/core/geometry/voxel-grid";
 /** Receives voxels `startX` to `endX` (exclusive) of row (`y`, `z`). */
 export type SpanVisitor = (y: number, z: number, startX: number, endX: number) => void;
 
-export interface Capsule {
+interface Capsule {
   /** Voxel indices. */
   readonly start: Vec3;
   readonly end: Vec3;
