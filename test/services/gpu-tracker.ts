@@ -2,6 +2,7 @@ export interface GpuResourceCounts {
   readonly deviceCount: number;
   readonly bufferCount: number;
   readonly textureCount: number;
+  readonly byteCount: number;
 }
 
 export interface GpuTracker {
@@ -12,7 +13,15 @@ export interface GpuTracker {
   readonly destroyDevices: () => void;
 }
 
-type DeviceCounts = Record<"bufferCount" | "textureCount", number>;
+type DeviceCounts = Record<"bufferCount" | "textureCount" | "byteCount", number>;
+
+function computeByteLength(resource: GPUBuffer | GPUTexture): number {
+  if ("size" in resource) return resource.size;
+  // Depth formats do not match, and take four bytes.
+  const [, channels = "r", bitCount = "32"] = /^([rgba]+)(\d+)/.exec(resource.format) ?? [];
+  const texelCount = resource.width * resource.height * resource.depthOrArrayLayers;
+  return (texelCount * resource.sampleCount * channels.length * Number(bitCount)) / 8;
+}
 
 /** Holds no reference to `resource`, so that tracking does not keep it in memory. */
 function countUntilDestroyed<Resource extends GPUBuffer | GPUTexture>(
@@ -21,17 +30,20 @@ function countUntilDestroyed<Resource extends GPUBuffer | GPUTexture>(
   resource: Resource,
 ): Resource {
   const destroyResource = resource.destroy.bind(resource);
+  const byteLength = computeByteLength(resource);
   counts[countName]++;
-  resource.destroy = () => {
+  counts.byteCount += byteLength;
+  resource.destroy = (): undefined => {
     counts[countName]--;
+    counts.byteCount -= byteLength;
     resource.destroy = destroyResource;
-    return destroyResource();
+    destroyResource();
   };
   return resource;
 }
 
 function trackDevice(device: GPUDevice): DeviceCounts {
-  const counts = { bufferCount: 0, textureCount: 0 };
+  const counts = { bufferCount: 0, textureCount: 0, byteCount: 0 };
   const createBuffer = device.createBuffer.bind(device);
   const createTexture = device.createTexture.bind(device);
   device.createBuffer = (descriptor) =>
@@ -71,6 +83,7 @@ export function trackGpu(gpu: GPU, onDevice?: (device: GPUDevice) => void): GpuT
       deviceCount: countsByDevice.size,
       bufferCount: sumCounts("bufferCount"),
       textureCount: sumCounts("textureCount"),
+      byteCount: sumCounts("byteCount"),
     }),
     destroyDevices: () => [...countsByDevice.keys()].forEach((device) => device.destroy()),
   };

@@ -1,0 +1,3 @@
+import { describeInterruptions } from "@test/stress/describe-interruptions";
+
+describeInterruptions("default");
