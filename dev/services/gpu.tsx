@@ -1,5 +1,6 @@
 import { useCallback, type CSSProperties, type ReactElement } from "react";
 import type { AppServices, GpuCanvasProps, GpuSurface } from "@/components/services-context";
+import { trackGpu } from "@test/services/gpu-tracker";
 import { createProxyGpu } from "../webgpu-proxy/client/proxy-gpu";
 import { createReadBackSurface } from "../webgpu-proxy/client/read-back-surface";
 
@@ -40,7 +41,10 @@ function createGpuCanvas(
 /** Uses the browser's WebGPU where it has a hardware adapter, and the dev server's otherwise. */
 export async function createGpuServices(): Promise<Pick<AppServices, "gpu" | "GpuCanvas">> {
   const adapter = await navigator.gpu?.requestAdapter();
-  return adapter && !adapter.info.isFallbackAdapter
-    ? { gpu: navigator.gpu, GpuCanvas: createGpuCanvas(createBrowserSurface) }
-    : { gpu: createProxyGpu(), GpuCanvas: createGpuCanvas(createReadBackSurface) };
+  const hasHardwareAdapter = adapter && !adapter.info.isFallbackAdapter;
+  const { gpu, countResources } = trackGpu(hasHardwareAdapter ? navigator.gpu : createProxyGpu());
+  // For the browser's console and the stress scripts.
+  Object.assign(window, { countGpuResources: countResources });
+  const createSurface = hasHardwareAdapter ? createBrowserSurface : createReadBackSurface;
+  return { gpu, GpuCanvas: createGpuCanvas(createSurface) };
 }

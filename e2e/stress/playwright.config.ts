@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+import testConfig from "../playwright.config";
+
+const STEP_TIMEOUT_MS = 300_000;
+
+export default defineConfig({
+  ...testConfig,
+  testDir: __dirname,
+  testMatch: "*.ts",
+  testIgnore: "playwright.config.ts",
+  workers: 1,
+  timeout: 1_800_000,
+  use: { ...testConfig.use, actionTimeout: STEP_TIMEOUT_MS },
+});
