@@ -29,6 +29,8 @@ export interface ButtonProps {
   readonly isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   readonly isBusy?: boolean;
+  /** For a row of study controls: one line, with limited font scaling. */
+  readonly isCompact?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isCompact = false,
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -67,6 +70,8 @@ export function Button({
         variant={size === "large" ? "heading" : "value"}
         color={foreground}
         align="center"
+        isCompact={isCompact}
+        adjustsFontSizeToFit={isCompact}
         style={styles.label}
       >
         {label}

@@ -37,12 +37,14 @@ export function DraftBar({ kind }: { readonly kind: AnnotationKind }): ReactElem
         label="Cancel"
         variant="plain"
         size="medium"
+        isCompact
         onPress={() => setDraft(session, null)}
       />
       {kind === "polygon" && (
         <Button
           label="Done"
           size="medium"
+          isCompact
           isDisabled={pointCount < POINT_COUNTS.polygon.min}
           onPress={finishPolygon}
         />

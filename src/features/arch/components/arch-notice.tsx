@@ -90,9 +90,20 @@ export function ArchNotice({ search }: { readonly search: Job }): ReactElement {
     <NoticeFrame text={describeMissingArch(state, jaw)}>
       <View style={styles.actions}>
         {!hasSearched && (
-          <Button label="Try again" variant="secondary" size="medium" onPress={search.reset} />
+          <Button
+            label="Try again"
+            variant="secondary"
+            size="medium"
+            isCompact
+            onPress={search.reset}
+          />
         )}
-        <Button label="Draw arch" size="medium" onPress={() => selectMode(session, "draw")} />
+        <Button
+          label="Draw arch"
+          size="medium"
+          isCompact
+          onPress={() => selectMode(session, "draw")}
+        />
       </View>
     </NoticeFrame>
   );

@@ -45,6 +45,7 @@ function ProposedStatus({ arch, isStacked }: ArchStatusProps): ReactElement {
         label="Accept arch"
         icon={Check}
         size="medium"
+        isCompact
         onPress={() =>
           editDocument((document) => saveArch(document, { ...arch, isProposed: false }))
         }

@@ -66,12 +66,14 @@ export function DrawControls(): ReactElement {
           label="Cancel"
           variant="secondary"
           size="medium"
+          isCompact
           onPress={cancelDrawing}
           style={styles.cancel}
         />
         <Button
           label="Done"
           size="medium"
+          isCompact
           isDisabled={!arch}
           onPress={finishDrawing}
           style={styles.fill}

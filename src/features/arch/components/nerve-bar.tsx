@@ -71,10 +71,21 @@ export function NerveBar({ arch }: { readonly arch: Arch }): ReactElement {
         </AppText>
       </View>
       {sectionPoint?.isConfirmed === false ? (
-        <Button label="Confirm" size="medium" onPress={() => confirmPoint(sectionPoint)} />
+        <Button
+          label="Confirm"
+          size="medium"
+          isCompact
+          onPress={() => confirmPoint(sectionPoint)}
+        />
       ) : (
         hasUnconfirmedPoint && (
-          <Button label="Check" variant="secondary" size="medium" onPress={checkNextPoint} />
+          <Button
+            label="Check"
+            variant="secondary"
+            size="medium"
+            isCompact
+            onPress={checkNextPoint}
+          />
         )
       )}
       {traces.length > 0 && (

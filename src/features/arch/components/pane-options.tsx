@@ -52,6 +52,7 @@ function DoneRow({ children }: { readonly children: ReactNode }): ReactElement {
         label="Done"
         variant="secondary"
         size="medium"
+        isCompact
         onPress={() => archStore.setState({ openPanel: null })}
       />
     </ToolRow>
@@ -90,6 +91,7 @@ function AxialOptions({ arch }: OptionsProps): ReactElement {
   const buttonProps = {
     variant: "secondary",
     size: "medium",
+    isCompact: true,
     isDisabled: offsetMm === 0,
   } as const;
   return (

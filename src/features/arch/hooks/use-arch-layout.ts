@@ -1,3 +1,4 @@
+import { useWindowLayout } from "@/theme/window-layout";
 import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useStudyStore } from "@/workspace/session/session-context";
 import { useArch, useArchView, useIsSeriesShown } from "./use-arch";
@@ -28,6 +29,7 @@ const SERIES_ROWS = [
 
 const LAYOUTS = {
   drawing: { rows: [["panorama"], ["archAxial"]], rowFlexes: [1, 1.8] },
+  largeNotice: { rows: [["panorama"], ["archAxial"]], rowFlexes: [2.2, 1] },
   wideDrawing: { rows: [["archAxial"]], panelCellId: "panorama" },
   single: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 2] },
   largePanorama: { rows: [["panorama"], ["archAxial", "section"]], rowFlexes: [1, 1.25] },
@@ -42,13 +44,16 @@ const LAYOUTS = {
 
 export function useArchLayout(): ArchLayout {
   const { hasSidePanel, isTablet, isShortPortrait } = useStudyLayout();
+  const { hasLargeText } = useWindowLayout();
   const isSeriesShown = useIsSeriesShown();
   const mode = useArchView("mode");
   const arch = useArch();
   const hasPinnedSection = useStudyStore(({ view }) => view.arch.pinnedSection !== null);
   const maximizedPaneId = useStudyStore(({ view }) => view.maximizedPaneId);
-  if (mode === "draw" || !(arch || hasPinnedSection))
-    return hasSidePanel ? LAYOUTS.wideDrawing : LAYOUTS.drawing;
+  if (mode === "draw" || !(arch || hasPinnedSection)) {
+    if (hasSidePanel) return LAYOUTS.wideDrawing;
+    return hasLargeText && mode === "navigate" ? LAYOUTS.largeNotice : LAYOUTS.drawing;
+  }
   if (hasSidePanel && maximizedPaneId === "archAxial")
     return { ...LAYOUTS.single, panelCellId: "panorama" };
   if (!isTablet && maximizedPaneId === "panorama") return LAYOUTS.single;
