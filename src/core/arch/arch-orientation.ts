@@ -6,6 +6,8 @@ import type { ArcOrigin } from "@/core/study/records/arch";
 
 /** A straight run within about 9° of the sagittal plane could belong to either side. */
 const MIN_CERTAIN_WINDING = 0.15;
+/** Less than 1, because a lower arch turns outward where it enters the ramus. */
+const TURN_WEIGHT = 0.5;
 /** Both ends of an arch that crosses the midline lie at least this far behind its front. */
 const MIN_FRONT_DEPTH_MM = 0.2;
 /** From the incisors to about the first premolars. */
@@ -25,7 +27,7 @@ export function computeWinding(pointsMm: readonly Vec2[]): number {
   const areaMm2 =
     getPolygonEdges(pointsMm).reduce((sum, edge) => sum + computeCross2(edge[0], edge[1]), 0) / 2;
   const turnRad = (12 * areaMm2) / chordMm ** 2;
-  return (last[0] - first[0]) / chordMm + turnRad;
+  return (last[0] - first[0]) / chordMm + TURN_WEIGHT * turnRad;
 }
 
 /** Returns the middle of the points that lie in front of `limitMm`, as a fractional index. */

@@ -61,6 +61,18 @@ test.each([
   },
 );
 
+test("a right side that turns outward into the ramus has negative arc positions", () => {
+  const pointsMm: Vec3[] = [
+    [-20, 0, 0],
+    [-27, 20, 0],
+    [-44, 36, 0],
+  ];
+
+  const curve = getArchCurve(orientArch(createJawArch({ pointsMm })));
+
+  expect(curve).toMatchObject({ arcOrigin: "mesialEnd", endMm: 0 });
+});
+
 test("a straight line from front to back claims neither side", () => {
   const arch = createJawArch({
     pointsMm: [

@@ -11,13 +11,7 @@ import {
 } from "@/core/geometry/vector";
 import { DEFAULT_PANORAMA_THICKNESS_MM, type Arch } from "@/core/study/records/arch";
 import type { Jaw } from "@/core/study/records/primitives";
-import {
-  convertArchToPatient,
-  getArchCurve,
-  getArchPlane,
-  orientArch,
-  type ArchCurve,
-} from "../arch-curve";
+import { convertArchToPatient, getArchCurve, getArchPlane, type ArchCurve } from "../arch-curve";
 import type { JawTrace } from "./trace-jaw";
 
 /** From the midline. They are closest together where an arch bends most. */
@@ -102,5 +96,6 @@ export function createProposedArch(
     thicknessMm: DEFAULT_PANORAMA_THICKNESS_MM,
     isProposed: true,
   };
-  return orientArch(reduceControlPoints(alignAxes(tracedArch)));
+  // The points keep the template's order, so a side is named only when the curve's shape agrees.
+  return reduceControlPoints(alignAxes(tracedArch));
 }

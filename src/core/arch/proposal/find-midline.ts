@@ -1,5 +1,6 @@
 /** The midline is the point about which both the curve and the pattern of its teeth are symmetric. */
 import { computeMean } from "@/core/geometry/mean";
+import { convertToRadians } from "@/core/geometry/scalar";
 import type { Vec2 } from "@/core/geometry/vector";
 import {
   addVectors2,
@@ -21,10 +22,12 @@ const REACHES_MM = { min: 8, teeth: 28, curve: 44 };
 const CURVE_STEP_MM = 4;
 /** From the front of the curve, which moves along it as the head turns. */
 const SEARCH_RADIUS_MM = 15;
+/** A straight row of back teeth is symmetric too, but it faces sideways. */
+const MAX_YAW_RAD = convertToRadians(30);
 /** Per square radian of yaw, and per square millimeter of the curve's asymmetry. */
 const YAW_PENALTY = 0.5;
 const ASYMMETRY_PENALTY = 0.1;
-const MAX_OFFSET_BETWEEN_JAWS_MM = 3.5;
+const MAX_OFFSET_BETWEEN_JAWS_MM = 5;
 
 interface MidlineCandidate {
   readonly pointMm: Vec2;
@@ -97,7 +100,8 @@ export function listMidlineCandidates(band: NeckBand): MidlineCandidate[] {
       return { rightIndex, leftIndex, pairCount };
     })
     .filter(({ pairCount }) => pairCount >= REACHES_MM.min)
-    .map((mirror) => scoreMirror(pointsMm, levels, mirror));
+    .map((mirror) => scoreMirror(pointsMm, levels, mirror))
+    .filter(({ leftAxis }) => leftAxis[0] >= Math.cos(MAX_YAW_RAD));
 }
 
 function findBestCandidate(candidates: readonly MidlineCandidate[]): MidlineCandidate | undefined {
