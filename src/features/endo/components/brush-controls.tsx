@@ -36,6 +36,7 @@ export function BrushControls({ tooth }: { readonly tooth: EndoTooth }): ReactEl
         icon={Paintbrush}
         variant="secondary"
         size="medium"
+        isCompact
         onPress={addMasks}
       />
     );

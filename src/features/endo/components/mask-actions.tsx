@@ -25,6 +25,7 @@ function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
         label="Export STL"
         icon={Box}
         size="medium"
+        isCompact
         onPress={() => setIsExporting(true)}
         style={styles.action}
       />
@@ -47,6 +48,7 @@ function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
         label="Discard"
         variant="secondary"
         size="medium"
+        isCompact
         onPress={() =>
           editWithUndo(discardMessage, (document) => discardToothMasks(document, tooth))
         }
@@ -56,6 +58,7 @@ function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
         label="Accept"
         isDisabled={isEmpty}
         size="medium"
+        isCompact
         onPress={() => editDocument((document) => acceptToothMasks(document, tooth))}
         style={styles.action}
       />
@@ -79,7 +82,7 @@ export function MaskActions({ tooth, onRunModel }: MaskActionsProps): ReactEleme
     );
 
   if (!status)
-    return <Button label="Find tooth" icon={Sparkles} size="medium" onPress={runModel} />;
+    return <Button label="Find tooth" icon={Sparkles} size="medium" isCompact onPress={runModel} />;
   return (
     <View style={styles.row}>
       <View style={styles.status}>

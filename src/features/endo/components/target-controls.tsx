@@ -66,6 +66,7 @@ export function TargetControls({ model }: { readonly model: ToothModel }): React
             label="Find tooth"
             icon={Sparkles}
             size="medium"
+            isCompact
             onPress={() => runModel(createTargetTooth())}
             style={styles.action}
           />
@@ -73,6 +74,7 @@ export function TargetControls({ model }: { readonly model: ToothModel }): React
             label="Skip model"
             variant="secondary"
             size="medium"
+            isCompact
             onPress={skipModel}
             style={styles.action}
           />

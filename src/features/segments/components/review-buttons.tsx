@@ -31,6 +31,7 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
           label="Export STL"
           icon={Box}
           size="medium"
+          isCompact
           onPress={() => setIsExporting(true)}
           style={styles.button}
         />
@@ -46,12 +47,14 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
         label="Discard"
         variant="secondary"
         size="medium"
+        isCompact
         onPress={discardWork}
         style={styles.button}
       />
       <Button
         label="Accept"
         size="medium"
+        isCompact
         isDisabled={!canAcceptSegment(segment)}
         onPress={() => saveSegment(session, acceptSegment(segment))}
         style={styles.button}

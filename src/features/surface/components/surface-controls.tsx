@@ -43,6 +43,7 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
         <Button
           label="Export STL"
           size="medium"
+          isCompact
           isDisabled={!canExport}
           onPress={onExport}
           style={styles.exportButton}
