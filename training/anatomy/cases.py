@@ -10,7 +10,7 @@ import numpy as np
 from anatomy.labels import convert_labels, fill_marrow, label_implants, mark_unlabelled_midface
 from common.normalization import normalize_gray_values
 from common.scans import read_scan
-from common.volume import Volume, read_label_map
+from common.volume import Volume, Volumes, load_cached_volumes, read_label_map
 from phantom.generate import Grid, generate_phantom
 
 # dentvoxel-0074 and mmdental-382 are left out for evaluation.
@@ -33,8 +33,6 @@ PHANTOM_SEEDS = [101, 102, 103]
 PHANTOM_WEIGHT = 0.13
 PHANTOM_GRID = Grid(size=(190, 164, 140), spacing_mm=0.6, center_mm=(0, 35, -2))
 
-type LabelledImage = tuple[Volume[np.float32], Volume[np.uint8]]
-
 
 @dataclass(frozen=True)
 class Case:
@@ -44,7 +42,7 @@ class Case:
     labels: Volume[np.uint8]
 
 
-def read_labelled_scan(scan_directory: Path, name: str) -> LabelledImage:
+def read_labelled_scan(scan_directory: Path, name: str) -> Volumes:
     image = read_scan(scan_directory / f"{name}.zip")
     source = read_label_map(scan_directory / "labels" / f"{name}.anatomy.nii.gz")
     if name in SCANS_WITH_UNLABELLED_IMPLANTS:
@@ -52,29 +50,19 @@ def read_labelled_scan(scan_directory: Path, name: str) -> LabelledImage:
     labels = convert_labels(source)
     if name in LABEL_CORRECTIONS:
         labels = LABEL_CORRECTIONS[name](labels)
-    return image, labels
+    return {"image": Volume(normalize_gray_values(image.voxels), image.affine), "labels": labels}
 
 
-def create_labelled_phantom(seed: int) -> LabelledImage:
+def create_labelled_phantom(seed: int) -> Volumes:
     phantom = generate_phantom(seed, PHANTOM_GRID)
     labels = convert_labels(Volume(phantom.anatomy, PHANTOM_GRID.affine))
-    return Volume(phantom.image.astype(np.float32), PHANTOM_GRID.affine), labels
+    image = normalize_gray_values(phantom.image.astype(np.float32))
+    return {"image": Volume(image, PHANTOM_GRID.affine), "labels": labels}
 
 
-def load_case(path: Path, weight: float, create_source: Callable[[], LabelledImage]) -> Case:
-    if not path.exists():
-        image, labels = create_source()
-        path.parent.mkdir(parents=True, exist_ok=True)
-        np.savez(
-            path,
-            image=normalize_gray_values(image.voxels),
-            image_affine=image.affine,
-            labels=labels.voxels,
-            label_affine=labels.affine,
-        )
-    with np.load(path) as archive:
-        image = Volume(archive["image"], archive["image_affine"])
-        return Case(path.stem, weight, image, Volume(archive["labels"], archive["label_affine"]))
+def load_case(path: Path, weight: float, create_volumes: Callable[[], Volumes]) -> Case:
+    volumes = load_cached_volumes(path, create_volumes)
+    return Case(path.stem, weight, volumes["image"], volumes["labels"])
 
 
 def load_cases(scan_directory: Path, cache_directory: Path) -> list[Case]:
@@ -87,6 +75,6 @@ def load_cases(scan_directory: Path, cache_directory: Path) -> list[Case]:
         for seed in PHANTOM_SEEDS
     ]
     return [
-        load_case(cache_directory / f"{name}.npz", weight, create_source)
-        for name, weight, create_source in sources
+        load_case(cache_directory / f"{name}.npz", weight, create_volumes)
+        for name, weight, create_volumes in sources
     ]

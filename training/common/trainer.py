@@ -22,10 +22,10 @@ CHECKPOINT_INTERVAL = 100
 type LossFunction = Callable[[nn.Module, np.random.Generator], Tensor]
 
 
-def compute_learning_rate(step: int, step_count: int) -> float:
+def compute_learning_rate(step: int, step_count: int, peak_learning_rate: float) -> float:
     warmup = (step + 1) / WARMUP_STEP_COUNT
     decay = (1 - step / step_count) / DECAY_FRACTION
-    return PEAK_LEARNING_RATE * min(warmup, 1, decay)
+    return peak_learning_rate * min(warmup, 1, decay)
 
 
 class Trainer:
@@ -48,7 +48,12 @@ class Trainer:
         if checkpoint_path.exists():
             self.load_checkpoint()
 
-    def train_network(self, compute_loss: LossFunction, step_count: int) -> nn.Module:
+    def train_network(
+        self,
+        compute_loss: LossFunction,
+        step_count: int,
+        peak_learning_rate: float = PEAK_LEARNING_RATE,
+    ) -> nn.Module:
         """Continues up to `step_count` and returns the averaged network in evaluation mode.
 
         Each step has its own random generator, so a resumed run equals an uninterrupted one.
@@ -57,7 +62,8 @@ class Trainer:
         while self.step < step_count:
             self.network.train(self.step < (1 - FROZEN_NORMALIZATION_FRACTION) * step_count)
             loss = compute_loss(self.network, np.random.default_rng([SEED, self.step]))
-            self.update_weights(loss, compute_learning_rate(self.step, step_count))
+            learning_rate = compute_learning_rate(self.step, step_count, peak_learning_rate)
+            self.update_weights(loss, learning_rate)
             losses.append(loss.item())
             self.step += 1
             if self.step % CHECKPOINT_INTERVAL == 0 or self.step == step_count:

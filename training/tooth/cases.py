@@ -6,12 +6,13 @@ from functools import partial
 from pathlib import Path
 
 import numpy as np
+from scipy import ndimage
 
 from anatomy.cases import SCANS_WITH_UNLABELLED_IMPLANTS
 from anatomy.labels import label_implants
 from common.normalization import normalize_gray_values
 from common.scans import read_scan
-from common.volume import Volume, read_label_map
+from common.volume import Volume, Volumes, load_cached_volumes, read_label_map
 from phantom.generate import Grid, create_random_dentition, render_phantom
 from phantom.scanner import Scanner
 from tooth.network import SPACING_MM
@@ -26,13 +27,12 @@ SCAN_WEIGHTS = {
     "dentvoxel-0047": 0.09,
     "dentvoxel-0074": 0.09,
 }
+MIN_FDI_NUMBER = 11
 PHANTOM_COUNT = 12
 PHANTOM_WEIGHT = 0.015
 PHANTOM_SIZE = (96, 104, 176)
 SCANNED_SHAPE_PROBABILITY = 0.4
 SCANNER_VOXEL_RANGE_MM = (0.075, 0.4)
-
-type Volumes = dict[str, Volume[np.float32] | Volume[np.uint8]]
 
 
 @dataclass(frozen=True)
@@ -41,6 +41,23 @@ class Case:
     image: Volume[np.float32]
     anatomy: Volume[np.uint8]
     pulp: Volume[np.uint8] | None
+
+
+def fill_pulp_cavities(anatomy: Volume[np.uint8], pulp: Volume[np.uint8]) -> Volume[np.uint8]:
+    """Adds each pulp to its tooth. The model labels leave most upper pulps as background."""
+    is_pulp = ndimage.affine_transform(
+        pulp.voxels.T > 0,
+        np.linalg.inv(pulp.affine) @ anatomy.affine,
+        output_shape=anatomy.voxels.shape[::-1],
+        order=0,
+    ).T
+    labels = anatomy.voxels.copy()
+    for number, box in enumerate(ndimage.find_objects(labels), start=1):
+        if number >= MIN_FDI_NUMBER and box:
+            is_tooth = labels[box] == number
+            is_cavity = ndimage.binary_fill_holes(is_tooth | is_pulp[box]) & (labels[box] == 0)
+            labels[box][ndimage.binary_propagation(is_tooth, mask=is_cavity)] = number
+    return Volume(labels, anatomy.affine)
 
 
 def read_labelled_scan(scan_directory: Path, name: str) -> Volumes:
@@ -54,7 +71,8 @@ def read_labelled_scan(scan_directory: Path, name: str) -> Volumes:
     }
     pulp_path = scan_directory / "labels" / f"{name}.pulp.nii.gz"
     if pulp_path.exists():
-        volumes["pulp"] = read_label_map(pulp_path)
+        pulp = read_label_map(pulp_path)
+        volumes.update(anatomy=fill_pulp_cavities(anatomy, pulp), pulp=pulp)
     return volumes
 
 
@@ -80,17 +98,8 @@ def create_phantom(shape_directory: Path, seed: int) -> Volumes:
 
 
 def load_case(path: Path, sampling_weight: float, create_volumes: Callable[[], Volumes]) -> Case:
-    """Reads the case from the archive at `path`, which the first call creates."""
-    if not path.exists():
-        volumes = create_volumes()
-        voxels = {name: volume.voxels for name, volume in volumes.items()}
-        affines = {f"{name}_affine": volume.affine for name, volume in volumes.items()}
-        path.parent.mkdir(parents=True, exist_ok=True)
-        np.savez(path, allow_pickle=False, **voxels, **affines)
-    with np.load(path) as archive:
-        names = [name for name in archive if not name.endswith("_affine")]
-        loaded = {name: Volume(archive[name], archive[f"{name}_affine"]) for name in names}
-    return Case(sampling_weight, loaded["image"], loaded["anatomy"], loaded.get("pulp"))
+    volumes = load_cached_volumes(path, create_volumes)
+    return Case(sampling_weight, volumes["image"], volumes["anatomy"], volumes.get("pulp"))
 
 
 def load_cases(scan_directory: Path, shape_directory: Path, cache_directory: Path) -> list[Case]:

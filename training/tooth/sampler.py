@@ -6,13 +6,14 @@ import numpy as np
 import torch
 from numpy.typing import NDArray
 from scipy import ndimage
+from scipy.spatial.transform import Rotation
 from torch import Tensor
 from torch.nn import functional
 
 from common.augmentation import add_metal, blur_patch, create_field_of_view, simulate_scanner
 from common.normalization import MIN_VALUE
 from common.patches import create_patch_points, sample_image, sample_labels
-from tooth.cases import Case
+from tooth.cases import MIN_FDI_NUMBER, Case
 from tooth.network import SPACING_MM
 
 POINT_STRIDE = 2
@@ -20,7 +21,6 @@ POINT_STRIDE = 2
 BONE_LABELS = (1, 2)
 CROWN_LABEL = 5
 IMPLANT_LABEL = 6
-MIN_FDI_NUMBER = 11
 NO_TOOTH = 255
 
 MIN_TOOTH_POINT_COUNT = 150
@@ -34,12 +34,22 @@ CENTRAL_TARGET_PROBABILITY = 0.6
 PULP_BLUR_PROBABILITY = 0.35
 METAL_PROBABILITY = 0.08
 CROPPED_FIELD_PROBABILITY = 0.08
+TILT_PROBABILITY = 0.15
+MAX_TILT_DEG = 90
 
 type PointList = NDArray[np.float64]
 
 
 def choose_point(rng: np.random.Generator, points_mm: PointList) -> PointList:
     return np.asarray(rng.choice(points_mm))
+
+
+def tilt_points(rng: np.random.Generator, points_mm: Tensor, center_mm: PointList) -> Tensor:
+    """Rotates about the left-right axis, so that a tooth lies like an impacted third molar."""
+    angle_deg = rng.uniform(-MAX_TILT_DEG, MAX_TILT_DEG)
+    rotation = torch.tensor(Rotation.from_euler("x", angle_deg, degrees=True).as_matrix()).float()
+    center = torch.tensor(center_mm).float()
+    return functional.linear(points_mm - center, rotation, center)
 
 
 class BatchShape(NamedTuple):
@@ -122,6 +132,8 @@ class PatchSampler:
         points_mm = create_patch_points(rng, center_mm, shape.depth, SPACING_MM)[
             region
         ].contiguous()
+        if rng.random() < TILT_PROBABILITY:
+            points_mm = tilt_points(rng, points_mm, center_mm)
         distances_mm = torch.linalg.vector_norm(points_mm - torch.tensor(target_mm).float(), dim=-1)
         target_zyx = torch.tensor(
             np.unravel_index(distances_mm.numpy().argmin(), distances_mm.shape)

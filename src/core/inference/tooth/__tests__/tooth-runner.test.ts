@@ -1,4 +1,5 @@
-import type { Vec3 } from "@/core/geometry/vector";
+import { convertToRadians } from "@/core/geometry/scalar";
+import { rotateVector, type Vec3 } from "@/core/geometry/vector";
 import { convertPatientToVoxel } from "@/core/geometry/voxel-grid";
 import { createGpuRoot } from "@/core/gpu/gpu-root";
 import { hasVoxel, isMaskEmpty } from "@/core/mask/mask";
@@ -67,6 +68,29 @@ describe("a target in the crown of a lower molar", () => {
   test("names no side in a field of view without the midline", () => {
     expect(proposal.position.side).toBeUndefined();
   });
+});
+
+test("outlines the crown and both roots of a molar that lies on its side", async () => {
+  const tipForward = (vector: Vec3) => rotateVector(vector, [1, 0, 0], convertToRadians(80));
+  const study = {
+    ...volume.study,
+    originMm: tipForward(volume.study.originMm),
+    orientation: [1, 0, 0, ...tipForward([0, 1, 0])] as const,
+  };
+
+  const proposal = await runner.run(
+    { volume: { ...volume, study }, pointMm: tipForward(POINTS_MM.crown) },
+    jest.fn(),
+  );
+
+  const isInTooth = (pointMm: Vec3) =>
+    proposal !== null &&
+    hasVoxel(proposal.masks.tooth, convertPatientToVoxel(study, tipForward(pointMm)));
+  expect([POINTS_MM.crown, POINTS_MM.mesialRoot, POINTS_MM.distalRoot].map(isInTooth)).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test.each(["bone", "air"] as const)("finds no tooth at a target in %s", async (pointName) => {
