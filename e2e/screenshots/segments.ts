@@ -39,7 +39,10 @@ test("segments of a broken canal", async ({ page, touch }) => {
   await breakCanalOutput(page);
   await pressButton(page, "Propose segments");
   await waitForProposal(page);
-  await page.getByRole("button", { name: /bridged/ }).tap();
+  await page
+    .getByRole("button", { name: /bridged/ })
+    .first()
+    .tap();
   await captureScreen(page, "segments-canal-warnings");
 
   await toggleTool(page, "Paint");

@@ -21,10 +21,12 @@ export function StlSummary({
     <View aria-live="polite" style={styles.row}>
       {figures.map(({ label, value }) => (
         <View key={label} accessible>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" isCompact>
             {label}
           </AppText>
-          <AppText variant="heading">{value}</AppText>
+          <AppText variant="heading" isCompact>
+            {value}
+          </AppText>
         </View>
       ))}
     </View>

@@ -56,10 +56,8 @@ export function SurfaceControls({ canExport, onExport }: SurfaceControlsProps): 
 const styles = StyleSheet.create({
   actions: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACING.xs,
-    rowGap: SPACING.sm,
+    gap: SPACING.xs,
     marginTop: SPACING.xs,
   },
   exportButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
