@@ -18,8 +18,8 @@ import { getPoint, type Point } from "../support/touch-driver";
 /** In fractions of the panorama in Nerve, and of the axial pane in Draw. */
 const CANAL_POSITIONS = [
   [0.25, 0.45],
-  [0.45, 0.62],
-  [0.7, 0.68],
+  [0.38, 0.62],
+  [0.52, 0.7],
 ];
 const ARCH_POSITIONS = [
   [0.27, 0.55],

@@ -70,18 +70,18 @@ test("measure", async ({ page, touch }) => {
   await page.getByRole("dialog").waitFor({ state: "hidden" });
 
   await touch.drag([await getPanePoint(0.25, 0.5), await getPanePoint(0.27, 0.75)]);
-  await toggleTool(page, "Ellipse");
-  await touch.drag([await getPanePoint(0.42, 0.3), await getPanePoint(0.6, 0.4)]);
   await toggleTool(page, "Angle");
   await touch.drag([await getPanePoint(0.8, 0.55), await getPanePoint(0.7, 0.78)]);
   await touch.drag([await getPanePoint(0.6, 0.6), await getPanePoint(0.58, 0.62)], {
     beforeRelease: () => captureScreen(page, "measure-loupe", { isTransient: true }),
   });
   await toggleTool(page, "Note");
-  await touch.tap(await getPanePoint(0.15, 0.85));
+  await touch.tap(await getPanePoint(0.15, 0.9));
   await page.getByRole("textbox", { name: "Text" }).fill(LONG_NOTE);
   await captureScreen(page, "measure-note");
   await pressButton(page, "Save");
+  await toggleTool(page, "Ellipse");
+  await touch.drag([await getPanePoint(0.42, 0.3), await getPanePoint(0.6, 0.4)]);
 
   await pressButton(page, "List");
   await captureScreen(page, "measure-list");

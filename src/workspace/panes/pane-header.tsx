@@ -5,11 +5,19 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import type { HeaderExtent } from "@/core/overlay/orientation-labels";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
-import { RADII, SIZES, SPACING } from "@/theme/tokens";
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from "@/theme/tokens";
 import { PaneButton } from "./pane-button";
 import type { MaximizeControl } from "./use-maximize";
 
+/** In a narrower pane, an enlarged title and badges would cover the image. */
+const MIN_SCALABLE_WIDTH_PT = 190;
+
+export function getMaxHeaderFontScale(paneWidthPt: number): number {
+  return paneWidthPt < MIN_SCALABLE_WIDTH_PT ? 1 : MAX_BAR_FONT_SCALE;
+}
+
 interface PaneHeaderProps {
+  readonly paneWidthPt: number;
   readonly title: string;
   readonly color: string;
   readonly badges: readonly string[];
@@ -18,12 +26,18 @@ interface PaneHeaderProps {
 }
 
 export function PaneHeader({
+  paneWidthPt,
   title,
   color,
   badges,
   maximizeControl,
   onExtentChange,
 }: PaneHeaderProps): ReactElement {
+  const textProps = {
+    variant: "smallLabel",
+    isCompact: true,
+    maxFontSizeMultiplier: getMaxHeaderFontScale(paneWidthPt),
+  } as const;
   return (
     <>
       <View
@@ -37,14 +51,14 @@ export function PaneHeader({
           }
           style={styles.pill}
         >
-          <AppText variant="smallLabel" isCompact numberOfLines={2} style={{ color }}>
+          <AppText {...textProps} numberOfLines={2} style={{ color }}>
             {title}
           </AppText>
         </View>
         <View style={styles.badges}>
           {badges.map((badge) => (
             <View key={badge} style={[styles.pill, styles.badge]}>
-              <AppText variant="smallLabel" color="warning" isCompact style={styles.badgeText}>
+              <AppText {...textProps} color="warning" style={styles.badgeText}>
                 {badge}
               </AppText>
             </View>

@@ -94,8 +94,9 @@ export function Pane<Content extends ViewContent>(props: PaneProps<Content>): Re
         size={size}
         onRetry={() => setAttemptIndex(attemptIndex + 1)}
       />
-      {title !== undefined && (
+      {size && title !== undefined && (
         <PaneHeader
+          paneWidthPt={size.widthPt}
           title={title}
           color={color}
           badges={badges}

@@ -6,7 +6,8 @@ import { ProgressState } from "@/components/progress-state";
 import type { Job, JobState } from "@/components/use-job";
 import type { Jaw } from "@/core/study/records/primitives";
 import { useColors } from "@/theme/color-scheme";
-import { SPACING } from "@/theme/tokens";
+import { MAX_BAR_FONT_SCALE, SPACING } from "@/theme/tokens";
+import { useStudyLayout } from "@/workspace/frame/use-study-layout";
 import { useSession } from "@/workspace/session/session-context";
 import { useArchView } from "../hooks/use-arch";
 import { selectMode } from "../store/arch-actions";
@@ -41,18 +42,22 @@ function NoticeFrame({
   readonly children?: ReactNode;
 }): ReactElement {
   const colors = useColors();
+  const { hasSidePanel } = useStudyLayout();
+  const isShortFrame = useArchView("mode") === "draw" || hasSidePanel;
+  const textProps = isShortFrame ? { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } : {};
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       style={{ backgroundColor: colors.surface }}
       contentContainerStyle={styles.content}
     >
       {text && (
         <View aria-live="polite" style={styles.text}>
-          <AppText role="heading" variant="heading" align="center">
+          <AppText role="heading" variant="heading" align="center" {...textProps}>
             {text.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText variant="caption" color="textSecondary" align="center" {...textProps}>
             {text.message}
           </AppText>
         </View>

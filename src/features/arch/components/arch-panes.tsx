@@ -19,9 +19,10 @@ import {
 } from "@/core/scene/slice-content";
 import type { Arch } from "@/core/study/records/arch";
 import { useColors } from "@/theme/color-scheme";
-import { MAX_BAR_FONT_SCALE, TYPOGRAPHY } from "@/theme/tokens";
+import { TYPOGRAPHY } from "@/theme/tokens";
 import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
 import { Pane } from "@/workspace/panes/pane";
+import { getMaxHeaderFontScale } from "@/workspace/panes/pane-header";
 import { SlicePane } from "@/workspace/panes/slice-pane";
 import { useSession } from "@/workspace/session/session-context";
 import { fitSectionTitle } from "../domain/arch-text";
@@ -35,7 +36,7 @@ import { startAxialDrag } from "../store/axial-tool";
 import { OptionsButton } from "./options-button";
 
 /** The padding around a pane's title, and its maximize button. */
-const TITLE_MARGINS_PT = 51;
+const TITLE_MARGINS_PT = 54;
 
 export function PanoramaPane({ arch }: { readonly arch: Arch }): ReactElement {
   const isSeriesShown = useIsSeriesShown();
@@ -74,7 +75,6 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
   const isSeriesShown = useIsSeriesShown();
   const tool = useSectionTool();
   const { fontScale } = useWindowDimensions();
-  const titleSizePt = TYPOGRAPHY.smallLabel.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const isCurrent = seriesOffset === 0;
 
   const buildContent = (scene: Scene, size: ViewSize): SliceContent => {
@@ -87,6 +87,8 @@ export function SectionPane({ seriesOffset }: { readonly seriesOffset: number })
     const slice = getSectionSlice(scene, section, size);
     const points = view.arch.mode === "nerve" ? listSectionPoints(document, section.plane) : [];
     const isNeighbor = !isCurrent && view.maximizedPaneId === null;
+    const titleSizePt =
+      TYPOGRAPHY.smallLabel.fontSize * Math.min(fontScale, getMaxHeaderFontScale(size.widthPt));
     const paneSlice: SliceDefinition = {
       ...slice,
       title: fitSectionTitle(section.location, (size.widthPt - TITLE_MARGINS_PT) / titleSizePt),

@@ -57,12 +57,13 @@ export function NerveBar({ arch }: { readonly arch: Arch }): ReactElement {
   return (
     <ToolRow>
       <View accessible aria-live="polite" style={styles.text}>
-        <AppText variant="bodyStrong" isCompact>
+        <AppText variant="bodyStrong" isCompact adjustsFontSizeToFit>
           {traces.length > 0 ? formatPointCounts(traces) : "Tap along the canal"}
         </AppText>
         <AppText
           variant="caption"
           color={hasUnconfirmedPoint ? "warning" : "textSecondary"}
+          adjustsFontSizeToFit
           isCompact
         >
           {traces.length > 0

@@ -65,7 +65,8 @@ function TraceGroup({
       {trace.points.map((point, index) => (
         <ListRow
           key={index}
-          title={`Point ${index + 1} · ${formatPointPosition(arch, point)}`}
+          title={`Point ${index + 1}`}
+          subtitle={formatPointPosition(arch, point)}
           trailing={point.isConfirmed ? undefined : <Badge label="Unconfirmed" tone="warning" />}
           hasChevron
           onPress={() => showPoint(point)}
