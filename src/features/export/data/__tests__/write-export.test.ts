@@ -69,7 +69,7 @@ describe("an image", () => {
 
   test("draws a 10 mm measurement over 10 mm of the patient's left", async () => {
     const request = phantom.createRequest(
-      { overlays: ["measurements"] },
+      { type: "png", overlays: ["measurements"] },
       { annotations: [{ ...createDistanceRecord(10), labelPositionMm: [5, 12, 0] }] },
     );
 
