@@ -1,7 +1,8 @@
 import { defineConfig } from "@playwright/test";
 import testConfig from "../playwright.config";
 
-const STEP_TIMEOUT_MS = 300_000;
+/** A software driver takes minutes to draw the 300 frames of a 3D video. */
+const STEP_TIMEOUT_MS = 900_000;
 
 export default defineConfig({
   ...testConfig,
