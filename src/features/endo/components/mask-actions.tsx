@@ -96,5 +96,5 @@ export function MaskActions({ tooth, onRunModel }: MaskActionsProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   status: { minWidth: 76, flexDirection: "row", justifyContent: "center" },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });
