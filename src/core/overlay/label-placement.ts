@@ -4,8 +4,8 @@ import type { ViewSize } from "@/core/geometry/viewport";
 import { measureLabel } from "./label-metrics";
 import type { LabelShape } from "./overlay-shape";
 
-/** The strips that hold a view's title and its scale bar. */
-const TOP_INSET_PT = 42;
+/** The strips that hold a view's title with one row of badges, and its scale bar. */
+const TOP_INSET_PT = 50;
 const BOTTOM_INSET_PT = 34;
 const SIDE_INSET_PT = 2;
 /** A label is this far from its shape, or as near as the minimum where the view's edge pushes it. */

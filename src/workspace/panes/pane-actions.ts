@@ -5,7 +5,7 @@ import type { ViewSize } from "@/core/geometry/viewport";
 import type { PaneTouchEvent } from "@/workspace/gestures/touch-interpreter";
 
 const ZOOM_FACTOR = 1.5;
-const PAN_DISTANCE_PT = 30;
+const PAN_DISTANCE_PT = 40;
 /** Just over the length of a tap, so that a point moves in small steps. */
 const DRAG_DISTANCE_PT = 10;
 

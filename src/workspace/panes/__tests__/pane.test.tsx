@@ -60,7 +60,7 @@ test("a screen reader places a distance by moving the image between two taps", a
   await performActions("activate", "panLeft", "activate");
 
   const [{ pointsMm }] = store.getState().document.annotations;
-  expect(pointsMm.map(([x]) => x)).toEqual(matchVector([0, 3]));
+  expect(pointsMm.map(([x]) => x)).toEqual(matchVector([0, 4]));
 });
 
 test("a screen reader moves the point at the center by dragging", async () => {
@@ -70,7 +70,7 @@ test("a screen reader moves the point at the center by dragging", async () => {
   await performActions("dragRight");
 
   const [{ pointsMm }] = store.getState().document.annotations;
-  expect(pointsMm.map(([x]) => x)).toEqual(matchVector([0, 4]));
+  expect(pointsMm.map(([x]) => x)).toEqual(matchVector([0, 5]));
 });
 
 test("a gesture draws new frames without re-rendering the pane", async () => {
