@@ -17,6 +17,8 @@ interface TextElement {
 }
 
 const TEXT_COMPONENT_NAMES = ["Text", "TextInput"];
+/** Glyph widths are rounded, so text does not shrink exactly in proportion. */
+const FIT_MARGIN_PT = 3;
 
 let fontScale = 1;
 
@@ -40,11 +42,19 @@ function scaleText({ element, props }: TextElement): void {
 
 /** Shrinks a line that overflows. As on the phone, layout sees its width before it shrinks. */
 function fitText({ element, props }: TextElement): void {
-  const { clientWidth, scrollWidth, style } = element;
-  if (scrollWidth <= clientWidth) return;
-  const fraction = Math.max((clientWidth - 1) / scrollWidth, props.minimumFontScale ?? 0);
+  // `scrollWidth` would round away an overflow that is enough for an ellipsis.
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const textWidthPt = range.getBoundingClientRect().width;
+  const boxWidthPt = element.getBoundingClientRect().width;
+  if (textWidthPt <= boxWidthPt) return;
+  const { style } = element;
+  const fraction = Math.max(
+    (boxWidthPt - FIT_MARGIN_PT) / textWidthPt,
+    props.minimumFontScale ?? 0,
+  );
   style.fontSize = `${parseFloat(style.fontSize) * fraction}px`;
-  style.inlineSize = `${scrollWidth}px`;
+  style.inlineSize = `${textWidthPt}px`;
 }
 
 function scaleAllText(): void {

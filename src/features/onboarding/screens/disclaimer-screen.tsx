@@ -37,7 +37,7 @@ export function DisclaimerScreen(): ReactElement {
               subtitle={DISCLAIMER_TEXT}
             />
             <ListRow
-              icon={ShieldCheck}
+              leading={<Icon icon={ShieldCheck} color="accent" />}
               title="Studies stay on this device"
               subtitle="There is no account and no network connection. Lamina collects no data."
             />
