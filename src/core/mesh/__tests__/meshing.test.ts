@@ -20,6 +20,7 @@ import {
   type StlTriangle,
 } from "@test/inspect-stl";
 import { setUpGpuRoot } from "@test/shared-gpu-root";
+import { planStlSurface } from "../plan-stl";
 import { planSurface } from "../plan-surface";
 import { writeStl } from "../write-stl";
 
