@@ -26,6 +26,8 @@ export interface TouchDriver {
 const DEFAULT_STEP_COUNT = 8;
 /** Half the distance between two fingers. */
 const FINGER_OFFSET_PT = 30;
+/** Lifting a moving finger starts a fling, and Chromium discards the tap that stops one. */
+const REST_BEFORE_RELEASE_MS = 100;
 
 /** Returns the point at fractions of the element's width and height; its center by default. */
 export async function getPoint(element: Locator, xFraction = 0.5, yFraction = 0.5): Promise<Point> {
@@ -61,6 +63,7 @@ export async function createTouchDriver(page: Page): Promise<TouchDriver> {
         touchPoints: paths.map((path, id) => ({ id, ...interpolatePath(path, step / stepCount) })),
       });
     }
+    await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
     await beforeRelease?.();
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   };
