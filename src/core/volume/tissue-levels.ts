@@ -1,3 +1,4 @@
+import { computeMean } from "@/core/geometry/mean";
 import type { IntensityCount } from "./intensity-counts";
 import { findShortestInterval } from "./shortest-interval";
 
@@ -41,10 +42,6 @@ function computeQuantiles(counts: readonly IntensityCount[]): number[] {
 
 function getQuantile(sortedValues: readonly number[], fraction: number): number {
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Returns the mean of the shortest interval that holds `MODE_SAMPLE_SHARE` of the values. */
