@@ -6,6 +6,11 @@ import { createNodeServices } from "@test/services/node-services";
 import { COLLECTION_SCHEMAS } from "../collection-schemas";
 import { loadState, saveState } from "../state-repository";
 
+const openedWriters = [];
+
+// A simulated crash leaves its writers open.
+afterEach(() => Promise.all(openedWriters.splice(0).map((writer) => writer.discard())));
+
 /** Wraps every method of `files` and of its writers; the operation at `faultIndex` fails. */
 function createFailingFiles(files, faultIndex, isCrash) {
   let operationCount = 0;
@@ -18,7 +23,9 @@ function createFailingFiles(files, faultIndex, isCrash) {
           if (index === faultIndex || (isCrash && index > faultIndex))
             throw new ServiceError("disk-full", `Operation ${index} failed`);
           const result = await target[name](...callArguments);
-          return name === "openWriter" ? wrapMethods(result) : result;
+          if (name !== "openWriter") return result;
+          openedWriters.push(result);
+          return wrapMethods(result);
         };
       },
     });
