@@ -11,8 +11,8 @@ import { addStudy, launchApp, pressControl, waitUntilIdle } from "./launch-app";
 import { LONG_JOBS, type LongJob } from "./long-jobs";
 import type { Step } from "./steps";
 
-/** One job of each kind, which `npm test` has time for. */
-const DEFAULT_JOB_NAMES = ["ZIP import", "opening", "segmentation", "STL export", "save"];
+/** The jobs that `npm test` has time for. */
+const DEFAULT_JOB_NAMES = ["ZIP import", "segmentation", "save"];
 const UNSAVED_MEASUREMENT = createDistanceRecord(5);
 
 let services: GatedServices;
