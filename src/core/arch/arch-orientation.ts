@@ -19,7 +19,7 @@ const MIN_ONE_SIDED_SLOPE = 0.35;
  * Positive when `pointsMm` run from the patient's right to the patient's left. It adds two cues: the
  * leftward share of their chord, and their turn in radians, since an arch curves around the tongue.
  */
-export function computeWinding(pointsMm: readonly Vec2[]): number {
+export function computeWinding(pointsMm: readonly Vec2[], turnWeight = TURN_WEIGHT): number {
   const first = pointsMm[0];
   const last = pointsMm[pointsMm.length - 1];
   const chordMm = computeDistance2(first, last);
@@ -27,7 +27,13 @@ export function computeWinding(pointsMm: readonly Vec2[]): number {
   const areaMm2 =
     getPolygonEdges(pointsMm).reduce((sum, edge) => sum + computeCross2(edge[0], edge[1]), 0) / 2;
   const turnRad = (12 * areaMm2) / chordMm ** 2;
-  return (last[0] - first[0]) / chordMm + TURN_WEIGHT * turnRad;
+  return (last[0] - first[0]) / chordMm + turnWeight * turnRad;
+}
+
+/** The turn counts in full where the chord agrees with it, which it does not at the ramus. */
+function isSideCertain(pointsMm: readonly Vec2[]): boolean {
+  if (computeWinding(pointsMm) >= MIN_CERTAIN_WINDING) return true;
+  return computeWinding(pointsMm, 0) >= 0 && computeWinding(pointsMm, 1) >= MIN_CERTAIN_WINDING;
 }
 
 /** Returns the middle of the points that lie in front of `limitMm`, as a fractional index. */
@@ -56,7 +62,7 @@ export function locateArcOrigin(
   }
   const isOneSided =
     Math.abs(first[1] - last[1]) >= MIN_ONE_SIDED_SLOPE * computeDistance2(first, last);
-  return isOneSided && computeWinding(controlPointsMm) >= MIN_CERTAIN_WINDING
+  return isOneSided && isSideCertain(controlPointsMm)
     ? { arcOrigin: "mesialEnd", index: first[1] < last[1] ? 0 : lastIndex }
     : { arcOrigin: "firstPoint", index: 0 };
 }

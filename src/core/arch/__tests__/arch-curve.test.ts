@@ -73,6 +73,18 @@ test("a right side that turns outward into the ramus has negative arc positions"
   expect(curve).toMatchObject({ arcOrigin: "mesialEnd", endMm: 0 });
 });
 
+test("a gently curved row of right molars has a side", () => {
+  const pointsMm: Vec3[] = [
+    [-26, 40, 0],
+    [-25.3, 20, 0],
+    [-23, 0, 0],
+  ];
+
+  const curve = getArchCurve(createJawArch({ pointsMm }));
+
+  expect(curve).toMatchObject({ arcOrigin: "mesialEnd", endMm: 0 });
+});
+
 test("a straight line from front to back claims neither side", () => {
   const arch = createJawArch({
     pointsMm: [

@@ -108,15 +108,16 @@ function findBestCandidate(candidates: readonly MidlineCandidate[]): MidlineCand
   return [...candidates].sort((first, second) => second.score - first.score).at(0);
 }
 
-/** Returns each jaw's midline in the bite plane. The clearest of them limits the other. */
+/** Returns each jaw's midline in the bite plane. The best of them limits the other. */
 export function selectMidlinesMm(
   candidatesByJaw: readonly (readonly MidlineCandidate[])[],
 ): (Vec2 | undefined)[] {
-  const clearest = findBestCandidate(candidatesByJaw.flat());
+  const bestCandidate = findBestCandidate(candidatesByJaw.flat());
   const isAligned = ({ pointMm }: MidlineCandidate): boolean =>
-    clearest !== undefined &&
-    Math.abs(computeDot2(subtractVectors2(pointMm, clearest.pointMm), clearest.leftAxis)) <=
-      MAX_OFFSET_BETWEEN_JAWS_MM;
+    bestCandidate !== undefined &&
+    Math.abs(
+      computeDot2(subtractVectors2(pointMm, bestCandidate.pointMm), bestCandidate.leftAxis),
+    ) <= MAX_OFFSET_BETWEEN_JAWS_MM;
   return candidatesByJaw.map(
     (candidates) => findBestCandidate(candidates.filter(isAligned))?.pointMm,
   );

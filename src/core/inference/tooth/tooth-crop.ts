@@ -24,7 +24,7 @@ export interface CropPose {
 }
 
 /** Returns the patient's axes, turned the shortest way until z is `sliceAxis`, which is not vertical. */
-export function createTurnedOrientation(sliceAxis: Vec3): VoxelGrid["orientation"] {
+export function createRotatedOrientation(sliceAxis: Vec3): VoxelGrid["orientation"] {
   const rotationAxis = normalizeVector(computeCross([0, 0, 1], sliceAxis));
   const angleRad = Math.acos(sliceAxis[2]);
   return [

@@ -26,7 +26,7 @@ import type { GpuVolume } from "@/core/volume/gpu-volume";
 import { ARCH_SLICE_SIZE, estimateArchDirection } from "./arch-direction";
 import { estimateLongAxis, sampleTooth, type ToothSample } from "./long-axis";
 import { thresholdPrediction } from "./threshold-prediction";
-import { createTurnedOrientation, readCrop, type CropPose, type CropSize } from "./tooth-crop";
+import { createRotatedOrientation, readCrop, type CropPose, type CropSize } from "./tooth-crop";
 
 export interface ToothTarget {
   readonly volume: GpuVolume;
@@ -91,7 +91,7 @@ function fitCropPose({ samples }: Detection): CropPose {
   const centerMm = computeCentroid(pointsMm);
   const longAxis = computePrincipalAxis(pointsMm, [0, 0, 1]);
   const isUpright = longAxis[2] > Math.cos(MAX_UPRIGHT_TILT_RAD);
-  return isUpright ? { centerMm } : { centerMm, orientation: createTurnedOrientation(longAxis) };
+  return isUpright ? { centerMm } : { centerMm, orientation: createRotatedOrientation(longAxis) };
 }
 
 async function createStudyMasks(

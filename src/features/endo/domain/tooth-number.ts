@@ -36,8 +36,12 @@ export function hasNumberConflict(tooth: EndoTooth): boolean {
   return quadrants.length > 0 && !quadrants.some((quadrant) => isPossible(tooth, quadrant));
 }
 
-/** Takes a missing jaw or side from the tooth's number, when that leaves only one quadrant. */
+/**
+ * Takes a missing jaw or side from a number that has only one reading. Choosing the reading that
+ * fits the jaw would turn a mistyped FDI 26 into Universal 26, which is on the other side.
+ */
 export function completeQuadrant(tooth: EndoTooth): EndoTooth {
-  const quadrants = listQuadrants(tooth).filter((quadrant) => isPossible(tooth, quadrant));
-  return quadrants.length === 1 ? { ...tooth, ...quadrants[0] } : tooth;
+  const quadrants = listQuadrants(tooth);
+  const isCertain = quadrants.length === 1 && isPossible(tooth, quadrants[0]);
+  return isCertain ? { ...tooth, ...quadrants[0] } : tooth;
 }

@@ -74,6 +74,29 @@ test.each([
   expect((await assembleCanals(canal, ramus)).canalSides).toEqual([side]);
 });
 
+test.each([
+  ["right", -1],
+  ["left", 1],
+])("names a nearly sagittal %s canal from its offset", async (side, sign) => {
+  const jaw = createTubes(
+    [
+      [
+        [16 * sign, 12, 0],
+        [24 * sign, 42, 0],
+      ],
+    ],
+    8,
+  );
+  const canal = createTubes([
+    [
+      [25 * sign, 15, 0],
+      [23 * sign, 38, 0],
+    ],
+  ]);
+
+  expect((await assembleCanals(canal, jaw)).canalSides).toEqual([side]);
+});
+
 test("a broken canal becomes one connected path", async () => {
   const { mask } = await assembleCanals(BROKEN_CANAL, WHOLE_JAW);
 

@@ -29,6 +29,7 @@ test.each([
   ["36", "left"],
   ["30", "right"],
   ["31", undefined],
+  ["26", undefined],
 ])("gives a lower tooth %s of unknown side the side %s", (toothNumber, expectedSide) => {
   const tooth = createEndoTooth({ toothNumber, side: undefined });
 
