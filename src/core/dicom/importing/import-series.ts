@@ -3,7 +3,12 @@ import type { Source } from "@/core/services";
 import { listOrphanedStates } from "@/core/study/library/orphaned-states";
 import { releaseUnusedSources } from "@/core/study/library/source-grants";
 import { createStudyLabel } from "@/core/study/library/study-label";
-import { listStudies, removeStudy, saveStudy } from "@/core/study/library/study-repository";
+import {
+  hasIntactVolume,
+  listStudies,
+  removeStudy,
+  saveStudy,
+} from "@/core/study/library/study-repository";
 import { hasVerifiedVolume } from "@/core/study/library/volume-integrity";
 import type { Study } from "@/core/study/records/study";
 import { throwIfAborted } from "@/core/tasks/cancellation";
@@ -72,9 +77,13 @@ async function refreshStudy(
   options: JobOptions,
 ): Promise<Study> {
   const { files } = services;
+  // Importing again gives a copy its missing CRC-32. Reselecting must not need room for a second copy.
+  const checksSizeOnly = study.volumeCrc32 === undefined && request.reselectedStudyId !== undefined;
   const isCopyCurrent =
     study.downsampleFactor === request.downsampleFactor &&
-    (await hasVerifiedVolume(services, study, options));
+    (await (checksSizeOnly
+      ? hasIntactVolume(files, study)
+      : hasVerifiedVolume(services, study, options)));
   const volumeFields = isCopyCurrent
     ? null
     : await writeVolume(services, study.id, request, options);

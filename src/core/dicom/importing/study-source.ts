@@ -58,7 +58,8 @@ export async function readStudySource(
   study: Study,
   options: JobOptions = {},
 ): Promise<StudySourceDetails> {
-  const scan = await scanSources(services, await locateStudySources(services, study), options);
+  const sources = await locateStudySources(services, study);
+  const scan = await scanSources(services, sources, { ...options, ignoresDamagedFiles: true });
   const matches = scan.series.filter((candidate) => isSourceOfStudy(candidate, study));
   const patientCount = new Set(matches.map(({ patient }) => JSON.stringify(patient))).size;
   if (patientCount !== 1) {

@@ -21,14 +21,14 @@ export function createKernelRunner(
   const lease = leaseSharedDevice(services);
   const compileKernel = cachePerRoot((root) => compilePipelines([getPipeline(root)]));
   const yieldIfDue = createTimeSlicer();
-  let turn = Promise.resolve();
+  let previousDispatch = Promise.resolve();
   return {
     async runKernel(createDispatch) {
       const root = await lease.getRoot();
       await compileKernel(root);
       // Frames that waited for the device would otherwise all be dispatched in one task.
-      turn = turn.then(yieldIfDue).then(() => waitUntilResumed(root));
-      await turn;
+      previousDispatch = previousDispatch.then(yieldIfDue).then(() => waitUntilResumed(root));
+      await previousDispatch;
       return dispatchFrameKernel(root, getPipeline(root), createDispatch());
     },
     close: () => lease.release(),

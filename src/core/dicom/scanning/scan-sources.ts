@@ -26,6 +26,11 @@ export interface SourceScan {
   readonly fileRefusals: readonly Refusal[];
 }
 
+interface ScanOptions extends JobOptions {
+  /** For finding an imported study's series, whose known geometry shows whether it is complete. */
+  readonly ignoresDamagedFiles?: boolean;
+}
+
 interface Findings {
   readonly frameGroups: FrameGroups;
   readonly archives: SourceFile[];
@@ -40,7 +45,7 @@ function scanFiles(
   services: ImportServices,
   files: readonly InputFile[],
   findings: Findings,
-  { signal, onProgress }: JobOptions,
+  { signal, onProgress, ignoresDamagedFiles }: ScanOptions,
 ): Promise<void> {
   const yieldIfDue = createTimeSlicer(signal);
   return processInOrder(files, {
@@ -48,7 +53,9 @@ function scanFiles(
     load: (file) => identifyFile(services, file, signal),
     async consume(content, index) {
       if (content.kind === "zip") findings.archives.push(files[index].sourceFile);
-      if (content.kind === "unread") findings.unreadFiles.push({ ...content, file: files[index] });
+      if (content.kind === "unread" && !ignoresDamagedFiles) {
+        findings.unreadFiles.push({ ...content, file: files[index] });
+      }
       if ("refusal" in content) findings.refusals.push(content.refusal);
       if (content.kind === "image") {
         for (let frameIndex = 0; frameIndex < content.instance.frameCount; frameIndex++) {
@@ -107,7 +114,7 @@ async function rankSeries(
 export async function scanSources(
   services: ImportServices,
   sources: readonly Source[],
-  options: JobOptions = {},
+  options: ScanOptions = {},
 ): Promise<SourceScan> {
   const findings: Findings = {
     frameGroups: new FrameGroups(),

@@ -45,11 +45,10 @@ export async function reselectSource(
   options: JobOptions = {},
 ): Promise<void> {
   try {
-    const scan = await scanSources(
-      services,
-      sources,
-      createStageOptions(options, 0, SCANNING_FRACTION),
-    );
+    const scan = await scanSources(services, sources, {
+      ...createStageOptions(options, 0, SCANNING_FRACTION),
+      ignoresDamagedFiles: true,
+    });
     const series = scan.series
       .filter((candidate) => candidate.outcome === "accept")
       .find((candidate) => isSourceOfStudy(candidate, study));

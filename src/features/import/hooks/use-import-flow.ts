@@ -60,7 +60,8 @@ export function useImportFlow(
 
   const startScan = useStableCallback(() => {
     void job.start(async (options) => {
-      const sourceScan = await scanSources(services, sources, options);
+      const ignoresDamagedFiles = reselectedStudyId !== undefined;
+      const sourceScan = await scanSources(services, sources, { ...options, ignoresDamagedFiles });
       setScan(sourceScan);
       const choice = await findAutomaticChoice(sourceScan);
       if (choice) await importChoice(choice, options);

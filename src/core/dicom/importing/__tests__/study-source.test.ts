@@ -1,3 +1,4 @@
+import { writeFileSync } from "node:fs";
 import { createSeriesDirectory, createTemporaryFile, zipDirectory } from "@test/import-fixtures";
 import { importPath } from "@test/import-path";
 import { createNodeServices } from "@test/services/node-services";
@@ -10,6 +11,17 @@ test("reads the patient from the source", async () => {
   const { patient } = await readStudySource(services, study);
 
   expect(patient).toMatchObject({ name: "CANARY^PLACEHOLDER", birthDate: "1901-02-03" });
+});
+
+test("reads a source that has an empty file named like one more slice", async () => {
+  const services = createNodeServices();
+  const directory = createSeriesDirectory();
+  const study = await importPath(services, directory);
+  writeFileSync(`${directory}/4.dcm`, "");
+
+  const { sliceReferences } = await readStudySource(services, study);
+
+  expect(sliceReferences).toHaveLength(4);
 });
 
 test("refers each slice to its source frame", async () => {
