@@ -27,7 +27,7 @@ export function reachesBothCanals(arch: Arch): boolean {
 }
 
 /** Returns the side whose canal Nerve shows, which is that of the current section. */
-export function getTracedSide({ arcPosMm }: ArchView): Side {
+export function getTracedSide({ arcPosMm }: Pick<ArchView, "arcPosMm">): Side {
   return arcPosMm > 0 ? "left" : "right";
 }
 

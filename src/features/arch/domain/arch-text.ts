@@ -13,13 +13,20 @@ import type { NerveTrace } from "@/core/study/records/nerve-trace";
 
 export const SIDE_NAMES = { right: "Right", left: "Left" } as const;
 
+const MIN_TWO_LINE_TITLE_WIDTH_EM = 6;
+
 /** "15 mm" or "2.5 mm" */
 export function formatSettingMm(lengthMm: number): string {
   return formatLengthMm(lengthMm, Number.isInteger(lengthMm) ? 0 : 1);
 }
 
-/** Returns the longest name of the section that fits on a line of `widthEm`, or else the shortest. */
+/** Returns the longest name of the section that fits lines of `widthEm`, or else the shortest. */
 export function fitSectionTitle(location: SectionLocation, widthEm: number): string {
+  const { arcOrigin = "midline" } = location;
+  // Without its origin, the distance would be read as one from the midline.
+  if (arcOrigin !== "midline" && widthEm >= MIN_TWO_LINE_TITLE_WIDTH_EM) {
+    return formatSectionTitle(location).replace(" · ", "\n");
+  }
   const position = formatSectionPosition(location);
   const titles = [
     formatSectionLocation(location),

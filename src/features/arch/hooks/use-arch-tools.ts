@@ -1,7 +1,9 @@
 import { useShowToast } from "@/components/toast";
 import { findArch, stepSection } from "@/core/arch/arch-view";
 import type { PanoramaContent } from "@/core/arch/panorama-content";
+import { getTracedSide, reachesBothCanals } from "@/core/arch/panorama-framing";
 import { MARKER_RADIUS_PT } from "@/core/arch/panorama-guides";
+import { convertPanoramaToArch } from "@/core/arch/panorama-projection";
 import { isInsideGrid } from "@/core/geometry/voxel-grid";
 import { OVERLAY_COLORS } from "@/core/overlay/overlay-colors";
 import type { OverlayShape } from "@/core/overlay/overlay-shape";
@@ -12,6 +14,7 @@ import type { PanePointer, PointerDrag, PointerTool } from "@/workspace/gestures
 import { startScrollDrag } from "@/workspace/gestures/scroll-drag";
 import { useMeasureTool } from "@/workspace/measure/use-measure-tool";
 import { useSession } from "@/workspace/session/session-context";
+import { selectCanal } from "../store/arch-actions";
 import { getArchStore } from "../store/arch-store";
 import {
   isOnPanoramaImage,
@@ -81,6 +84,10 @@ export function usePanoramaTool(arch: Arch): PointerTool<PanoramaContent> {
     if (mode !== "nerve") return mode === "measure" ? addScaleNotice(drag) : drag;
     if (!isOnPanoramaImage(session.study, content.spec, pointer.positionPt))
       return refuseTouch(OUTSIDE_SCAN_MESSAGE);
+    // A point on the other side would reframe the panorama under the finger.
+    const side = getTracedSide(convertPanoramaToArch(content.spec, pointer.positionPt));
+    if (reachesBothCanals(arch) && side !== getTracedSide(session.store.getState().view.arch))
+      return { onEnd: () => selectCanal(session, side) };
     return (
       startPanoramaNerveDrag(session, arch, content.spec, pointer) ??
       refuseTouch(UNKNOWN_SIDE_MESSAGE)
