@@ -33,12 +33,13 @@ export function useDelivery(request: ExportRequest): Delivery {
   const resetJob = job.reset;
   useEffect(() => resetJob(), [resetJob, request.options]);
 
+  const identifiedFilePath = request.options.includesPatientDetails ? readyFile?.path : undefined;
   // The receiving app reads a shared file after the share sheet closes, and so before this cleanup.
   useEffect(() => {
-    if (!written?.request.options.includesPatientDetails) return undefined;
+    if (identifiedFilePath === undefined) return undefined;
     // After a failed removal, `cleanUpExports` removes the file at the next launch.
-    return () => void services.files.remove(written.file.path).catch(() => undefined);
-  }, [services, written]);
+    return () => void services.files.remove(identifiedFilePath).catch(() => undefined);
+  }, [services, identifiedFilePath]);
 
   async function prepareFile(options: JobOptions): Promise<SharedFile> {
     // The system may have cleared the cache since the file was written.
