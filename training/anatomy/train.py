@@ -33,7 +33,7 @@ def main() -> None:
     parser.add_argument("--scans", type=Path, required=True, help="zipped scans and labels/")
     parser.add_argument("--stages", nargs="+", choices=STAGES, default=list(STAGES))
     arguments = parser.parse_args()
-    cases = load_cases(arguments.scans, OUTPUT_DIRECTORY / "cases")
+    cases = load_cases(arguments.scans, OUTPUT_DIRECTORY / "volumes")
     for name in arguments.stages:
         export_stage(name, train_stage(name, cases))
 

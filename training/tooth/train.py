@@ -73,7 +73,7 @@ def main() -> None:
     parser.add_argument("--shapes", type=Path, required=True, help="dundee-<FDI>.nii.gz files")
     arguments = parser.parse_args()
     sampler = PatchSampler(
-        load_cases(arguments.scans, arguments.shapes, OUTPUT_DIRECTORY / "cases")
+        load_cases(arguments.scans, arguments.shapes, OUTPUT_DIRECTORY / "volumes")
     )
     network = fine_tune_network(train_base_network(sampler), sampler)
     export_onnx(
