@@ -4,6 +4,8 @@ import { Dialog } from "@/components/dialog";
 import { MAX_NAME_LENGTH } from "@/components/prompt-dialog";
 import { TextField } from "@/components/text-field";
 import { formatCount } from "@/core/format/quantities";
+import { hasCanalWarnings } from "@/core/study/states/accepted-work";
+import { useStudyStore } from "@/workspace/session/session-context";
 import { describeSaveError } from "./state-text";
 import type { SaveForm } from "./use-save-form";
 
@@ -14,6 +16,7 @@ interface SaveFormFieldsProps {
 
 /** The parts of a save that the sheet and the unsaved-changes dialog share. */
 export function SaveFormFields({ form, hasNameField }: SaveFormFieldsProps): ReactElement {
+  const isCanalIncomplete = useStudyStore(({ document }) => hasCanalWarnings(document));
   return (
     <>
       {form.jobState.status === "failed" && (
@@ -43,7 +46,14 @@ export function SaveFormFields({ form, hasNameField }: SaveFormFieldsProps): Rea
             },
           ]}
           onClose={() => form.resolveUnaccepted("cancel")}
-        />
+        >
+          {isCanalIncomplete && (
+            <Banner
+              tone="warning"
+              message="A canal stops early or is bridged. Accepting removes that warning, so check it in Segments first."
+            />
+          )}
+        </Dialog>
       )}
     </>
   );

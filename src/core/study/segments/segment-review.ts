@@ -1,5 +1,5 @@
 /** The transitions between a segment's statuses: proposed, edited and accepted. */
-import { createEmptyMask, type Mask } from "@/core/mask/mask";
+import { createEmptyMask, isMaskEmpty, type Mask } from "@/core/mask/mask";
 import type { Segment, SegmentRecord } from "@/core/study/records/segment";
 
 export function createProposedSegment(
@@ -39,4 +39,8 @@ export function discardEdits(segment: Segment): Segment {
   if (segment.acceptedMask) return { ...segment, status: "accepted", mask: segment.acceptedMask };
   if (segment.proposedMask) return { ...segment, status: "proposed", mask: segment.proposedMask };
   return { ...segment, mask: createEmptyMask(segment.mask.grid) };
+}
+
+export function canAcceptSegment({ status, mask }: Segment): boolean {
+  return status !== "accepted" && !isMaskEmpty(mask);
 }

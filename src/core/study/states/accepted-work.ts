@@ -1,12 +1,20 @@
 import type { ReviewDocument } from "@/core/study/review-document";
-import { acceptSegment } from "@/core/study/segments/segment-review";
+import { acceptSegment, canAcceptSegment } from "@/core/study/segments/segment-review";
 
 export function countUnacceptedSegments({ segments }: ReviewDocument): number {
   return segments.filter(({ status }) => status !== "accepted").length;
 }
 
+/** Accepting a canal removes these warnings. */
+export function hasCanalWarnings({ segments }: ReviewDocument): boolean {
+  return segments.some(({ openEnds = [], bridges = [] }) => openEnds.length + bridges.length > 0);
+}
+
 export function acceptAllSegments(document: ReviewDocument): ReviewDocument {
-  return { ...document, segments: document.segments.map((segment) => acceptSegment(segment)) };
+  const segments = document.segments.map((segment) =>
+    canAcceptSegment(segment) ? acceptSegment(segment) : segment,
+  );
+  return { ...document, segments };
 }
 
 /**

@@ -9,6 +9,7 @@ import { mapInSlices } from "@/core/tasks/map-in-slices";
 import { COLLECTION_SCHEMAS } from "./collection-schemas";
 import { computeSha256Hex } from "./content-hash";
 import { isEndoCompatible } from "./endo-compatibility";
+import { migrateView } from "./migrate-view";
 import { repairView } from "./repair-view";
 import { resampleSourceMask } from "./source-masks";
 import type { Review, StateFiles, StateManifest } from "./state-files";
@@ -85,7 +86,7 @@ export async function decodeState(
   return {
     manifest,
     document,
-    view: repairView(study, manifest.view),
+    view: repairView(study, migrateView(manifest)),
     hasDroppedEndoLayers: !canReadEndo && files.teeth.length > 0,
   };
 }

@@ -16,7 +16,7 @@ import {
   stateManifestSchema,
   type StateFiles,
 } from "./state-files";
-import { assertDocumentFits } from "./state-limits";
+import { assertDocumentInRange } from "./state-limits";
 import { enqueueStateOperation } from "./state-queue";
 import { getStateDirectory } from "./state-repository";
 
@@ -96,7 +96,7 @@ export async function importStateArchive(
   try {
     const stateFiles = await readStateArchive(codecs, archive);
     const { document } = await decodeState(codecs, study, stateFiles);
-    assertDocumentFits(study, document);
+    assertDocumentInRange(study, document);
     const manifest = { ...stateFiles.manifest, id: createUuid() };
     await writeStateDirectory(files, getStateDirectory(files, study.id, manifest.id), {
       ...stateFiles,

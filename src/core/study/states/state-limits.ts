@@ -42,7 +42,7 @@ export function isArchValid(grid: VoxelGrid, { pointsMm, axes, trough = [] }: Ar
  * Throws `RecordError` for geometry that could blank or hang a view. Only a state file needs this:
  * the records of a stored state came from the app, and their hashes show any damage.
  */
-export function assertDocumentFits(grid: VoxelGrid, document: ReviewDocument): void {
+export function assertDocumentInRange(grid: VoxelGrid, document: ReviewDocument): void {
   const arePointsValid = (pointsMm: readonly Vec3[]): boolean =>
     pointsMm.length <= MAX_TRACE_POINT_COUNT && pointsMm.every((point) => isNearGrid(grid, point));
   const areRecordsValid = <Item>(

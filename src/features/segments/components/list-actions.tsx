@@ -4,9 +4,10 @@ import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import { ToolButton } from "@/components/tool-button";
+import { canAcceptSegment } from "@/core/study/segments/segment-review";
 import { ToolRow } from "@/workspace/frame/tool-row";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
-import { acceptAllSegments, canAcceptSegment, hasModelSegments } from "../domain/segment-edits";
+import { acceptAnatomySegments, hasModelSegments } from "../domain/segment-edits";
 import { useSegments } from "../hooks/use-segments";
 import { showSheet } from "../store/segments-store";
 
@@ -28,7 +29,7 @@ export function ListActions({ onRun }: { readonly onRun: () => void }): ReactEle
         icon={CheckCheck}
         label="Accept all"
         isDisabled={!segments.some(canAcceptSegment)}
-        onPress={() => session.editDocument(acceptAllSegments)}
+        onPress={() => session.editDocument(acceptAnatomySegments)}
       />
     </ToolRow>
   );

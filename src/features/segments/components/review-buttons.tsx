@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import type { Segment } from "@/core/study/records/segment";
-import { acceptSegment } from "@/core/study/segments/segment-review";
+import { acceptSegment, canAcceptSegment } from "@/core/study/segments/segment-review";
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
 import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
-import { canAcceptSegment, discardSegment } from "../domain/segment-edits";
+import { discardSegment } from "../domain/segment-edits";
 import { useSegments } from "../hooks/use-segments";
 import { saveSegment } from "../store/segments-store";
 

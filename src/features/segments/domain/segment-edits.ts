@@ -10,6 +10,7 @@ import type { Segment, SegmentRecord } from "@/core/study/records/segment";
 import { removeRecord, upsertRecord, type ReviewDocument } from "@/core/study/review-document";
 import {
   acceptSegment,
+  canAcceptSegment,
   createProposedSegment,
   discardEdits,
   editSegment,
@@ -98,11 +99,7 @@ export function updateAnatomySegments(
   );
 }
 
-export function canAcceptSegment({ status, mask }: Segment): boolean {
-  return status !== "accepted" && !isMaskEmpty(mask);
-}
-
-export function acceptAllSegments(document: ReviewDocument): ReviewDocument {
+export function acceptAnatomySegments(document: ReviewDocument): ReviewDocument {
   return updateAnatomySegments(document, (segment) =>
     canAcceptSegment(segment) ? acceptSegment(segment) : segment,
   );

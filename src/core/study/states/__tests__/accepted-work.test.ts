@@ -1,6 +1,7 @@
+import { createEmptyMask } from "@/core/mask/mask";
 import { createBoxMask, createMaskGrid } from "@test/builders/mask";
 import { createAcceptedSegment, createReview } from "@test/builders/review";
-import { selectAcceptedWork } from "../accepted-work";
+import { acceptAllSegments, selectAcceptedWork } from "../accepted-work";
 
 const createDocument = (overrides) =>
   createReview({ segments: [createAcceptedSegment(createMaskGrid(), overrides)] }).document;
@@ -21,4 +22,10 @@ test("stores an edited segment as it was last accepted", () => {
   const document = createDocument({ status: "edited", mask: createBoxMask([0, 0, 0], [1, 1, 1]) });
 
   expect(selectAcceptedWork(document).segments[0].mask).toBe(document.segments[0].acceptedMask);
+});
+
+test("accepting all never replaces an accepted mask with an empty one", () => {
+  const document = createDocument({ status: "edited", mask: createEmptyMask(createMaskGrid()) });
+
+  expect(acceptAllSegments(document).segments[0]).toBe(document.segments[0]);
 });
