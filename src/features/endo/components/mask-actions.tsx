@@ -1,6 +1,5 @@
-import Box from "lucide-react-native/icons/box";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Badge } from "@/components/badge";
@@ -12,28 +11,13 @@ import { SPACING } from "@/theme/tokens";
 import { STATUS_BADGES } from "@/workspace/segments/status-badges";
 import { useSession, useStudyStore } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
-import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
+import { SegmentExportButton } from "@/workspace/stl-export/segment-export-button";
 import { acceptToothMasks, areToothMasksEmpty, discardToothMasks } from "../domain/mask-review";
 import { useMaskStatus } from "../hooks/use-tooth-records";
 
 function ExportButton({ tooth }: { readonly tooth: EndoTooth }): ReactElement {
   const segments = useStudyStore(useShallow(({ document }) => listToothSegments(document, tooth)));
-  const [isExporting, setIsExporting] = useState(false);
-  return (
-    <>
-      <Button
-        label="Export STL"
-        icon={Box}
-        size="medium"
-        isCompact
-        onPress={() => setIsExporting(true)}
-        style={styles.action}
-      />
-      {isExporting && (
-        <SegmentExportSheet segments={segments} onClose={() => setIsExporting(false)} />
-      )}
-    </>
-  );
+  return <SegmentExportButton segments={segments} style={styles.action} />;
 }
 
 function ReviewButtons({ tooth }: { readonly tooth: EndoTooth }): ReactElement {

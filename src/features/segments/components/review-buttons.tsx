@@ -1,5 +1,4 @@
-import Box from "lucide-react-native/icons/box";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import type { Segment } from "@/core/study/records/segment";
@@ -7,7 +6,7 @@ import { acceptSegment, canAcceptSegment } from "@/core/study/segments/segment-r
 import { SPACING } from "@/theme/tokens";
 import { useSession } from "@/workspace/session/session-context";
 import { useUndoableEdit } from "@/workspace/session/use-undoable-edit";
-import { SegmentExportSheet } from "@/workspace/stl-export/segment-export-sheet";
+import { SegmentExportButton } from "@/workspace/stl-export/segment-export-button";
 import { discardSegment } from "../domain/segment-edits";
 import { useSegments } from "../hooks/use-segments";
 import { saveSegment } from "../store/segments-store";
@@ -17,7 +16,6 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
   const session = useSession();
   const editWithUndo = useUndoableEdit();
   const { segments } = useSegments();
-  const [isExporting, setIsExporting] = useState(false);
 
   function discardWork(): void {
     const message = `${segment.name}: ${segment.status === "proposed" ? "proposal" : "edits"} discarded`;
@@ -27,17 +25,7 @@ export function ReviewButtons({ segment }: { readonly segment: Segment }): React
   if (segment.status === "accepted") {
     return (
       <View style={styles.row}>
-        <Button
-          label="Export STL"
-          icon={Box}
-          size="medium"
-          isCompact
-          onPress={() => setIsExporting(true)}
-          style={styles.button}
-        />
-        {isExporting && (
-          <SegmentExportSheet segments={segments} onClose={() => setIsExporting(false)} />
-        )}
+        <SegmentExportButton segments={segments} style={styles.button} />
       </View>
     );
   }
