@@ -76,7 +76,7 @@ test("measure", async ({ page, touch }) => {
     beforeRelease: () => captureScreen(page, "measure-loupe", { isTransient: true }),
   });
   await toggleTool(page, "Note");
-  await touch.tap(await getPanePoint(0.15, 0.9));
+  await touch.tap(await getPanePoint(0.42, 0.72));
   await page.getByRole("textbox", { name: "Text" }).fill(LONG_NOTE);
   await captureScreen(page, "measure-note");
   await pressButton(page, "Save");

@@ -39,7 +39,9 @@ test("surface job: a corrected jaw and its teeth are printable", async ({
     await page.getByRole("slider", { name: "Brush", disabled: false }).waitFor();
     const pane = getPane(page, "segments-slice");
     const [[xMm, yMm]] = (await findColorOffsetsMm(pane, isJawTan)).slice(-1);
+    // Chromium redirects a touch that starts beside the list's handle to that handle.
     await touch.drag([
+      await locateOffset(pane, [xMm - 8, yMm - 8]),
       await locateOffset(pane, [xMm - 4, yMm]),
       await locateOffset(pane, [xMm + 4, yMm]),
     ]);
